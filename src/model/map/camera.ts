@@ -1,0 +1,144 @@
+import type { LatLng } from '../geo';
+import {
+  boundsOf,
+  clamp,
+  clearPartsOf,
+  contains,
+  distanceBetween,
+  grow,
+  middleOf,
+  nearestPointIn,
+  type MapSpace,
+  type Point,
+  type Rect,
+  type Size,
+} from './geometry';
+
+/** Web Mercator, north up. `centre` is at the middle of the whole view, covered or not. */
+export type Camera = { centre: LatLng; zoom: number };
+
+export const MIN_ZOOM = 5;
+export const MAX_ZOOM = 19;
+/** A fit goes no closer, so that a lone station keeps its streets around it. */
+export const STREET_ZOOM = 15.5;
+
+type Margins = { side: number; top: number; bottom: number };
+
+/** Room for labels around the outermost dots; most at the top, where labels prefer to be. */
+const FIT_MARGINS: Margins = { side: 46, top: 60, bottom: 36 };
+/** Less than a fit leaves, so that revealing a fitted station never moves the map. */
+const REVEAL_MARGINS: Margins = { side: 32, top: 32, bottom: 24 };
+const OBSTACLE_MARGIN = 12;
+
+const WORLD_WIDTH = 256;
+const RADIANS = Math.PI / 180;
+/** Where Mercator's square world ends. */
+const MAX_LATITUDE = 85.051129;
+
+export function toScreen(camera: Camera, view: Size, position: LatLng): Point {
+  const scale = 2 ** camera.zoom;
+  const centre = project(camera.centre);
+  const { x, y } = project(position);
+  return {
+    x: view.width / 2 + (x - centre.x) * scale,
+    y: view.height / 2 + (y - centre.y) * scale,
+  };
+}
+
+export function toLatLng(camera: Camera, view: Size, point: Point): LatLng {
+  const scale = 2 ** camera.zoom;
+  const centre = project(camera.centre);
+  return unproject({
+    x: centre.x + (point.x - view.width / 2) / scale,
+    y: centre.y + (point.y - view.height / 2) / scale,
+  });
+}
+
+/** The closest camera that shows every position uncovered, with room for labels. */
+export function fitCamera(positions: readonly LatLng[], space: MapSpace): Camera | null {
+  if (positions.length === 0) return null;
+
+  const bounds = boundsOf(positions.map(project));
+  const fitInto = (frame: Rect): Camera => {
+    const scale = Math.min(
+      bounds.width > 0 ? frame.width / bounds.width : Infinity,
+      bounds.height > 0 ? frame.height / bounds.height : Infinity,
+    );
+    const zoom = clamp(Math.log2(scale), MIN_ZOOM, STREET_ZOOM);
+    return cameraShowing(unproject(middleOf(bounds)), middleOf(frame), zoom, space.view);
+  };
+
+  const frame = frameWithin(space.free, FIT_MARGINS);
+  const obstacles = paddedObstacles(space);
+  const whole = fitInto(frame);
+  const dots = positions.map((position) => toScreen(whole, space.view, position));
+  // Obstacles sit in corners, which are mostly empty: give up room only when one hides a dot.
+  if (!dots.some((dot) => obstacles.some((obstacle) => contains(obstacle, dot)))) return whole;
+
+  const cameras = clearPartsOf(frame, obstacles).map(fitInto);
+  return cameras.sort((a, b) => b.zoom - a.zoom)[0] ?? whole;
+}
+
+/** Zooms about the middle of what the driver can see, which the sheet moves off the centre. */
+export function zoomCamera(camera: Camera, steps: number, space: MapSpace): Camera {
+  const pivot = middleOf(space.free);
+  const zoom = clamp(camera.zoom + steps, MIN_ZOOM, MAX_ZOOM);
+  return cameraShowing(toLatLng(camera, space.view, pivot), pivot, zoom, space.view);
+}
+
+/** The smallest pan that brings the position well into view; `camera` itself if it is there. */
+export function revealCamera(camera: Camera, position: LatLng, space: MapSpace): Camera {
+  const dot = toScreen(camera, space.view, position);
+  const frame = frameWithin(space.free, REVEAL_MARGINS);
+  const target =
+    clearPartsOf(frame, paddedObstacles(space))
+      .map((part) => nearestPointIn(part, dot))
+      .sort((a, b) => distanceBetween(a, dot) - distanceBetween(b, dot))[0] ??
+    nearestPointIn(frame, dot);
+  if (distanceBetween(dot, target) < 1) return camera;
+  return cameraShowing(position, target, camera.zoom, space.view);
+}
+
+/** True if nothing in view moves by more than 1 dp. Native maps round the camera they are given. */
+export function isSameCamera(a: Camera, b: Camera, view: Size): boolean {
+  // A pan and a zoom move no point further than they move one of the corners.
+  return [0, view.width].every((x) =>
+    [0, view.height].every(
+      (y) => distanceBetween({ x, y }, toScreen(b, view, toLatLng(a, view, { x, y }))) <= 1,
+    ),
+  );
+}
+
+function cameraShowing(position: LatLng, at: Point, zoom: number, view: Size): Camera {
+  const opposite = { x: view.width - at.x, y: view.height - at.y };
+  return { centre: toLatLng({ centre: position, zoom }, view, opposite), zoom };
+}
+
+/** In a small space the margins shrink, to take at most half of it. */
+function frameWithin(free: Rect, { side, top, bottom }: Margins): Rect {
+  const width = Math.max(free.width, 0);
+  const height = Math.max(free.height, 0);
+  const across = Math.min(2 * side, width / 2);
+  const down = Math.min(top + bottom, height / 2);
+  return {
+    x: free.x + across / 2,
+    y: free.y + (down * top) / (top + bottom),
+    width: width - across,
+    height: height - down,
+  };
+}
+
+function paddedObstacles(space: MapSpace): Rect[] {
+  return space.obstacles.map((obstacle) => grow(obstacle, OBSTACLE_MARGIN));
+}
+
+/** To dp at zoom 0, from where the equator meets the prime meridian. */
+function project({ lat, lng }: LatLng): Point {
+  const northing = Math.atanh(Math.sin(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS));
+  return { x: (lng / 360) * WORLD_WIDTH, y: (-northing / (2 * Math.PI)) * WORLD_WIDTH };
+}
+
+function unproject({ x, y }: Point): LatLng {
+  const northing = (-y / WORLD_WIDTH) * 2 * Math.PI;
+  return { lat: Math.atan(Math.sinh(northing)) / RADIANS, lng: (x / WORLD_WIDTH) * 360 };
+}

@@ -6,7 +6,8 @@ import type { BuildSettings } from './src/config/settings';
 
 // Expo compiles this file alone, so it can import JSON and types but no other TypeScript.
 
-const setting = (name: string): string | undefined => process.env[name]?.trim() || undefined;
+/** A setting from the environment. Blank means unset. */
+export const setting = (name: string): string | undefined => process.env[name]?.trim() || undefined;
 
 function readIosMapProvider(): BuildSettings['iosMapProvider'] {
   const provider = setting('IOS_MAP_PROVIDER') ?? 'google';

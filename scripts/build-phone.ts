@@ -1,0 +1,43 @@
+// Builds the app with the Android or Apple toolchain. See docs/building.md.
+import { parseProjectEnv } from '@expo/env';
+import { spawnSync } from 'node:child_process';
+
+import { developmentSteps, PHONES, releaseProblems, releaseSteps, type Step } from './builds/plan';
+
+function fail(...lines: string[]): never {
+  console.error(lines.join('\n'));
+  process.exit(1);
+}
+
+function run({ command, args, cwd }: Step): void {
+  const { status, error } = spawnSync(command, args, { cwd, stdio: 'inherit' });
+  // The arguments are left out: they may hold the keystore's password.
+  if (error) fail(`Could not start ${command}. Is the toolchain in docs/building.md installed?`);
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+const [kind, platform, ...runOptions] = process.argv.slice(2);
+const phone = PHONES.find((name) => name === platform);
+if (!phone || (kind !== 'development' && kind !== 'release')) {
+  fail('Usage: build-phone.ts <development|release> <android|ios> [options for expo run]');
+}
+
+// Read once and handed down. Left alone, prebuild would read the development files even for a
+// release, and so build with other values than those checked here.
+const mode = kind === 'release' ? 'production' : 'development';
+const { env } = parseProjectEnv(process.cwd(), { mode });
+Object.assign(process.env, { ...env, ...process.env, EXPO_NO_DOTENV: '1' });
+
+if (kind === 'development') {
+  developmentSteps(phone, runOptions).forEach(run);
+} else {
+  const problems = releaseProblems(phone);
+  if (problems.length > 0) {
+    fail(
+      `Cannot build the ${phone} release:`,
+      ...problems.map((problem) => `  - ${problem}`),
+      'Fix these in .env or the environment. See docs/building.md.',
+    );
+  }
+  releaseSteps(phone).forEach(run);
+}

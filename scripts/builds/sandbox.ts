@@ -1,0 +1,57 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { parseEnv } from 'node:util';
+
+import { expoStep, type Phone } from './plan';
+
+export type Settings = Record<string, string>;
+
+export const ROOT = resolve(__dirname, '../..');
+
+export const PLACEHOLDER_KEYS = {
+  OPINET_API_KEY: 'placeholder-opinet-key',
+  GOOGLE_MAPS_ANDROID_KEY: 'placeholder-android-map-key',
+  GOOGLE_MAPS_IOS_KEY: 'placeholder-ios-map-key',
+};
+
+/** Writes stand-ins for Firebase's files, and returns the settings that name them. */
+export function placeholderFirebase(folder: string, phones: readonly Phone[]): Settings {
+  const contents = { android: '{}', ios: '<plist version="1.0"><dict/></plist>' };
+  return Object.fromEntries(
+    phones.map((phone) => {
+      const path = join(folder, `firebase-${phone}`);
+      writeFileSync(path, contents[phone]);
+      return [`FIREBASE_${phone.toUpperCase()}_FILE`, path];
+    }),
+  );
+}
+
+/** The environment without any of the app's settings, so that a developer's own keys stay out. */
+export function envWithoutSettings(): NodeJS.ProcessEnv {
+  const env = { ...process.env };
+  const names = Object.keys(parseEnv(readFileSync(join(ROOT, '.env.example'), 'utf8')));
+  for (const name of names) delete env[name];
+  return env;
+}
+
+export async function inTemporaryFolder<T>(work: (folder: string) => T | Promise<T>): Promise<T> {
+  const folder = mkdtempSync(join(tmpdir(), 'gas-prices-'));
+  try {
+    return await work(folder);
+  } finally {
+    rmSync(folder, { recursive: true, force: true });
+  }
+}
+
+/** Runs Node offline with only the given settings. Returns its output, or throws with it. */
+export function runNode(args: string[], cwd: string, settings: Settings): string {
+  const offline = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', CI: '1' };
+  const env = { ...envWithoutSettings(), ...offline, ...settings };
+  return execFileSync(process.execPath, args, { cwd, env, encoding: 'utf8', stdio: 'pipe' });
+}
+
+export function runExpo(args: string[], cwd: string, settings: Settings): void {
+  runNode(expoStep(...args).args, cwd, settings);
+}

@@ -1,0 +1,74 @@
+// Generates the native projects and the release bundles, and checks what is in them. It needs no
+// phone toolchain, no key and no network.
+import { checkAndroid } from './builds/checkAndroid';
+import { checkBundle } from './builds/checkBundle';
+import { checkIos } from './builds/checkIos';
+import type { Checks } from './builds/expectations';
+import { androidBytecodeSize, bundledModules, BYTECODE_LIMIT } from './builds/exportBundles';
+import { type Phone, PHONES } from './builds/plan';
+import { prebuild } from './builds/prebuild';
+import {
+  inTemporaryFolder,
+  PLACEHOLDER_KEYS,
+  placeholderFirebase,
+  type Settings,
+} from './builds/sandbox';
+
+const PROJECTS: { name: string; firebase: readonly Phone[]; settings?: Settings }[] = [
+  { name: 'without Firebase', firebase: [] },
+  { name: 'with Firebase', firebase: PHONES },
+  { name: 'with Firebase on iOS only', firebase: ['ios'] },
+  {
+    name: 'with Firebase on Android only, and Apple Maps',
+    firebase: ['android'],
+    settings: { IOS_MAP_PROVIDER: 'apple' },
+  },
+];
+
+function report(title: string, checks: Checks): void {
+  const failed = Object.keys(checks).filter((statement) => !checks[statement]);
+  console.log(`${failed.length > 0 ? 'FAIL' : 'ok  '} ${title}`);
+  for (const statement of failed) console.log(`       expected: ${statement}`);
+  if (failed.length > 0) process.exitCode = 1;
+}
+
+async function checkProjects(): Promise<void> {
+  for (const { name, firebase, settings } of PROJECTS) {
+    await inTemporaryFolder(async (folder) => {
+      const files = placeholderFirebase(folder, firebase);
+      const project = prebuild(folder, { ...PLACEHOLDER_KEYS, ...files, ...settings });
+      report(`android project ${name}`, await checkAndroid(project));
+      report(`ios project ${name}`, checkIos(project));
+    });
+  }
+}
+
+async function checkBundles(): Promise<void> {
+  // A build with no key is the one most likely to reach for the samples.
+  for (const [phone, modules] of await bundledModules({})) {
+    report(`${phone} bundle with nothing set`, checkBundle(modules, false));
+  }
+  const complete = await inTemporaryFolder((folder) =>
+    bundledModules({ ...PLACEHOLDER_KEYS, ...placeholderFirebase(folder, PHONES) }),
+  );
+  for (const [phone, modules] of complete) {
+    report(`${phone} bundle with keys and Firebase`, checkBundle(modules, true));
+  }
+}
+
+async function checkSize(): Promise<void> {
+  const size = await androidBytecodeSize();
+  if (size === undefined)
+    return console.log('skip android bytecode: no Hermes compiler for this CPU');
+  report(`android bytecode: ${size.toLocaleString('en')} bytes`, {
+    [`at most ${BYTECODE_LIMIT.toLocaleString('en')} bytes`]: size <= BYTECODE_LIMIT,
+  });
+}
+
+async function main(): Promise<void> {
+  await checkProjects();
+  await checkBundles();
+  await checkSize();
+}
+
+void main();

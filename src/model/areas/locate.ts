@@ -1,0 +1,53 @@
+import { isInKoreaBox, metresBetween, type LatLng } from '../geo';
+import { DISTRICTS, type District } from './areas';
+import { outlineOf } from './outlines';
+import { boundsOf, centreOf } from './places';
+import { METRES_PER_DEGREE, metresPerDegreeEast, metresToEdge, ringsHold } from './rings';
+
+/** Bridges, harbours and reclaimed land lie outside every outline, but not far outside. */
+const REACH_M = 5_000;
+
+/** Boxes rule out nearly every district, so only a few outlines are ever decoded. */
+function districtsAround({ lat, lng }: LatLng, metres: number): District[] {
+  const latMargin = metres / METRES_PER_DEGREE;
+  const lngMargin = metres / metresPerDegreeEast(lat);
+  return DISTRICTS.filter(({ code }) => {
+    const bounds = boundsOf(code);
+    return (
+      lat >= bounds[0].lat - latMargin &&
+      lat <= bounds[1].lat + latMargin &&
+      lng >= bounds[0].lng - lngMargin &&
+      lng <= bounds[1].lng + lngMargin
+    );
+  });
+}
+
+/** All that tie for the least distance, as districts that share an outline do. */
+function nearest(
+  districts: readonly District[],
+  metresTo: (code: string) => number,
+  limit = Infinity,
+): District[] {
+  const distances = districts.map(({ code }) => metresTo(code));
+  const least = Math.min(limit, ...distances);
+  return districts.filter((_, index) => distances[index] === least);
+}
+
+function candidatesAt(position: LatLng): District[] {
+  const holding = districtsAround(position, 0).filter(({ code }) =>
+    ringsHold(outlineOf(code), position),
+  );
+  if (holding.length > 0) return holding;
+  const metresToOutline = (code: string) => metresToEdge(outlineOf(code), position);
+  return nearest(districtsAround(position, REACH_M), metresToOutline, REACH_M);
+}
+
+/**
+ * The district at a position, or null abroad and at sea. Outlines narrow the candidates before
+ * the nearest centre chooses: centres alone misplace many towns, and put Fukuoka in Busan.
+ */
+export function districtAt(position: LatLng): District | null {
+  if (!isInKoreaBox(position)) return null;
+  const metresToCentre = (code: string) => metresBetween(centreOf(code), position);
+  return nearest(candidatesAt(position), metresToCentre)[0] ?? null;
+}

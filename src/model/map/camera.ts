@@ -1,6 +1,5 @@
 import type { LatLng } from '../geo';
 import {
-  boundsOf,
   clamp,
   clearPartsOf,
   contains,
@@ -22,12 +21,12 @@ export const MAX_ZOOM = 19;
 /** A fit goes no closer, so that a lone station keeps its streets around it. */
 export const STREET_ZOOM = 15.5;
 
-type Margins = { side: number; top: number; bottom: number };
-
-/** Room for labels around the outermost dots; most at the top, where labels prefer to be. */
-const FIT_MARGINS: Margins = { side: 46, top: 60, bottom: 36 };
-/** Less than a fit leaves, so that revealing a fitted station never moves the map. */
-const REVEAL_MARGINS: Margins = { side: 32, top: 32, bottom: 24 };
+/** Room for a label beside the outermost dots; most at the top, where labels prefer to be. */
+const MARGIN = { side: 56, top: 56, bottom: 40 };
+/** Dots this close compete for label room, the more so the closer they are. */
+const CROWD_RADIUS = 120;
+/** The further margin that each such neighbour earns a dot. Labels are wider than they are tall. */
+const CROWD_MARGIN = { x: 18, y: 6 };
 const OBSTACLE_MARGIN = 12;
 
 const WORLD_WIDTH = 256;
@@ -58,24 +57,21 @@ export function toLatLng(camera: Camera, view: Size, point: Point): LatLng {
 export function fitCamera(positions: readonly LatLng[], space: MapSpace): Camera | null {
   if (positions.length === 0) return null;
 
-  const bounds = boundsOf(positions.map(project));
-  const fitInto = (frame: Rect): Camera => {
-    const scale = Math.min(
-      bounds.width > 0 ? frame.width / bounds.width : Infinity,
-      bounds.height > 0 ? frame.height / bounds.height : Infinity,
-    );
-    const zoom = clamp(Math.log2(scale), MIN_ZOOM, STREET_ZOOM);
-    return cameraShowing(unproject(middleOf(bounds)), middleOf(frame), zoom, space.view);
-  };
+  const points = positions.map(project);
+  const frame = frameWithin(space.free);
+  // A crowd at the edge has no room for its labels. A plain fit shows where the crowds are.
+  const plainScale = 2 ** fitInto(frame, points, [], space.view).zoom;
+  const crowding = points.map((point) => neighboursOf(point, points, CROWD_RADIUS / plainScale));
 
-  const frame = frameWithin(space.free, FIT_MARGINS);
+  const whole = fitInto(frame, points, crowding, space.view);
   const obstacles = paddedObstacles(space);
-  const whole = fitInto(frame);
   const dots = positions.map((position) => toScreen(whole, space.view, position));
   // Obstacles sit in corners, which are mostly empty: give up room only when one hides a dot.
   if (!dots.some((dot) => obstacles.some((obstacle) => contains(obstacle, dot)))) return whole;
 
-  const cameras = clearPartsOf(frame, obstacles).map(fitInto);
+  const cameras = clearPartsOf(frame, obstacles).map((part) =>
+    fitInto(part, points, crowding, space.view),
+  );
   return cameras.sort((a, b) => b.zoom - a.zoom)[0] ?? whole;
 }
 
@@ -89,7 +85,7 @@ export function zoomCamera(camera: Camera, steps: number, space: MapSpace): Came
 /** The smallest pan that brings the position well into view; `camera` itself if it is there. */
 export function revealCamera(camera: Camera, position: LatLng, space: MapSpace): Camera {
   const dot = toScreen(camera, space.view, position);
-  const frame = frameWithin(space.free, REVEAL_MARGINS);
+  const frame = frameWithin(space.free);
   const target =
     clearPartsOf(frame, paddedObstacles(space))
       .map((part) => nearestPointIn(part, dot))
@@ -109,13 +105,57 @@ export function isSameCamera(a: Camera, b: Camera, view: Size): boolean {
   );
 }
 
+function neighboursOf(point: Point, points: readonly Point[], radius: number): number {
+  const closeness = (other: Point) => Math.max(0, 1 - distanceBetween(point, other) / radius);
+  return points.reduce((sum, other) => sum + closeness(other), 0) - closeness(point);
+}
+
+function fitInto(
+  frame: Rect,
+  points: readonly Point[],
+  crowding: readonly number[],
+  view: Size,
+): Camera {
+  const along = (axis: 'x' | 'y', length: number): Padded[] =>
+    points.map((point, i) => ({
+      at: point[axis],
+      padding: Math.min((crowding[i] ?? 0) * CROWD_MARGIN[axis], length / 4),
+    }));
+  const across = along('x', frame.width);
+  const down = along('y', frame.height);
+  const scale = Math.min(largestScale(across, frame.width), largestScale(down, frame.height));
+  const zoom = clamp(Math.log2(scale), MIN_ZOOM, STREET_ZOOM);
+  const middle = { x: middleAt(across, 2 ** zoom), y: middleAt(down, 2 ** zoom) };
+  return cameraShowing(unproject(middle), middleOf(frame), zoom, view);
+}
+
+/** A projected coordinate, and the dp to keep free on both sides of it at any zoom. */
+type Padded = { at: number; padding: number };
+
+function largestScale(values: readonly Padded[], length: number): number {
+  let scale = Infinity;
+  for (const a of values) {
+    for (const b of values) {
+      if (b.at > a.at) scale = Math.min(scale, (length - a.padding - b.padding) / (b.at - a.at));
+    }
+  }
+  return scale;
+}
+
+function middleAt(values: readonly Padded[], scale: number): number {
+  const start = Math.min(...values.map(({ at, padding }) => at - padding / scale));
+  const end = Math.max(...values.map(({ at, padding }) => at + padding / scale));
+  return (start + end) / 2;
+}
+
 function cameraShowing(position: LatLng, at: Point, zoom: number, view: Size): Camera {
   const opposite = { x: view.width - at.x, y: view.height - at.y };
   return { centre: toLatLng({ centre: position, zoom }, view, opposite), zoom };
 }
 
 /** In a small space the margins shrink, to take at most half of it. */
-function frameWithin(free: Rect, { side, top, bottom }: Margins): Rect {
+function frameWithin(free: Rect): Rect {
+  const { side, top, bottom } = MARGIN;
   const width = Math.max(free.width, 0);
   const height = Math.max(free.height, 0);
   const across = Math.min(2 * side, width / 2);

@@ -46,15 +46,6 @@ export function distanceBetween(a: Point, b: Point): number {
   return Math.sqrt((a.x - b.x) * (a.x - b.x) + (a.y - b.y) * (a.y - b.y));
 }
 
-/** The smallest rect that holds the points, of which there must be at least one. */
-export function boundsOf(points: readonly Point[]): Rect {
-  const xs = points.map(({ x }) => x);
-  const ys = points.map(({ y }) => y);
-  const x = Math.min(...xs);
-  const y = Math.min(...ys);
-  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
-}
-
 /** The largest rects within `frame` that miss every obstacle. They may overlap one another. */
 export function clearPartsOf(frame: Rect, obstacles: readonly Rect[]): Rect[] {
   const obstacle = obstacles.find((each) => overlaps(frame, each));

@@ -1,49 +1,255 @@
-import { overlaps } from './geometry';
-import type { Spot, Spots } from './labelSpots';
-import { cutsThrough, tangles } from './leaderLine';
+import type { Point } from './geometry';
+import { areTangled, cutDepth, overlapDepth, shiftsOffBox, shiftsOffLine } from './labelClash';
+import type { LabelSpots, Spot } from './labelSpots';
 
-export function arrange(labels: readonly Spots[], rounds: number): Spot[] | null {
-  const n = labels.length;
-  const chosen: Spot[] = [];
-  const weights = labels.map(() => labels.map(() => 12));
-  let best: Spot[] | null = null;
-  let bestCost = Infinity;
-  for (let round = 0; round < rounds; round++) {
-    for (let i = 0; i < n; i++) {
-      let least = Infinity;
-      for (let k = 0, spot; (spot = labels[i]!(k)) && spot.floor < least; k++) {
-        let cost = spot.cost;
-        for (let j = 0; j < chosen.length && cost < least; j++) {
-          if (j !== i) cost += weights[i]![j]! * clash(spot, chosen[j]!);
-        }
-        if (cost < least) [least, chosen[i]] = [cost, spot];
-      }
-      if (least === Infinity) return null;
-    }
-    let total = 0;
-    let clashes = 0;
-    for (let i = 0; i < n; i++) {
-      total += chosen[i]!.cost;
-      for (let j = 0; j < i; j++) {
-        const amount = clash(chosen[i]!, chosen[j]!);
-        if (amount === 0) continue;
-        clashes++;
-        total += amount > 1 ? Infinity : 300;
-        weights[i]![j] = weights[j]![i] = weights[i]![j]! * 2;
-      }
-    }
-    if (total < bestCost) [best, bestCost] = [[...chosen], total];
-    if (clashes === 0) break;
+/** What a clash with one other label costs, in dp of line. */
+type Penalty = { overlap: number; line: number };
+/** `penalties` has an entry for each label, in order. */
+type Label = { spots: LabelSpots; spot: Spot; penalties: Penalty[] };
+
+const FIRST_PENALTY = 10;
+const OVERLAP_GROWTH = 1.9;
+const LINE_GROWTH = 2;
+/** Overlaps have no such limit, so in the end they outweigh any line. */
+const MAX_LINE_PENALTY = 1000;
+/** If boxes still overlap with this share of the moves left, tidy lines hardly matter. */
+const URGENT = { movesLeft: 0.3, maxLinePenalty: 30 };
+/** A line that crosses another, or passes under a label, is worth this much more line to avoid. */
+const LINE_CLASH_COST = 300;
+const MAX_SLIDES = 3;
+/** Small moves to try when a label's own line runs under another label. */
+const STEP = 8;
+const STEPS: readonly Point[] = [
+  { x: STEP, y: 0 },
+  { x: -STEP, y: 0 },
+  { x: 0, y: STEP },
+  { x: 0, y: -STEP },
+];
+
+/**
+ * Labels negotiate for room. Each takes its cheapest spot even if that clashes with another, and
+ * a clash that lasts grows dearer every round, until one of the two gives way. Placing each label
+ * once and for all would let the first wall in the dots of the last.
+ */
+export class LabelSearch {
+  private readonly labels: Label[] = [];
+
+  /** Every label, in order of importance, must have at least one spot. */
+  constructor(all: readonly LabelSpots[]) {
+    all.forEach((spots, index) => {
+      // The less important of two labels feels their clash more, so it gives way first.
+      const first = FIRST_PENALTY + index / 2;
+      const penalties = all.map(() => ({ overlap: first, line: first }));
+      this.labels.push({ spots, spot: spots.standard(0, Infinity)!, penalties });
+      this.move(this.labels[index]!);
+    });
   }
-  return best;
+
+  get spots(): Spot[] {
+    return this.labels.map(({ spot }) => spot);
+  }
+
+  replace(index: number, spots: LabelSpots): void {
+    const label = this.labels[index]!;
+    label.spots = spots;
+    label.spot = spots.standard(0, Infinity)!;
+    this.move(label);
+  }
+
+  dropLast(): void {
+    this.labels.pop();
+  }
+
+  /** After a successful run, replaces a label only if it fits with no other label moving. */
+  tryToGrow(index: number, spots: LabelSpots): boolean {
+    const before = { ...this.labels[index]! };
+    this.replace(index, spots);
+    const label = this.labels[index]!;
+    const fits = this.costOf(label, label.spot, Infinity) < Infinity;
+    if (!fits) this.labels[index] = before;
+    return fits;
+  }
+
+  /** Settles on the tidiest spots found with no boxes overlapping. False if it found none. */
+  run(moves: number): boolean {
+    let best: Spot[] | null = null;
+    let bestCost = Infinity;
+    for (let left = moves; ;) {
+      const isUrgent = !best && left < moves * URGENT.movesLeft;
+      const { cost, clashing } = this.review(isUrgent ? URGENT.maxLinePenalty : MAX_LINE_PENALTY);
+      if (cost < bestCost) {
+        best = this.spots;
+        bestCost = cost;
+      }
+      if (clashing.length === 0 || left <= 0) break;
+
+      this.untangle(clashing);
+      let moved = 0;
+      for (const label of clashing.reverse()) {
+        const isFreed = this.costOf(label, label.spot, Infinity) === label.spot.cost;
+        if (isFreed) continue;
+        this.move(label);
+        moved++;
+      }
+      left -= Math.max(moved, 1);
+    }
+    if (best) this.settle(best);
+    return best !== null;
+  }
+
+  /** Scores the arrangement, and raises the penalty of every clash in it. */
+  private review(maxLinePenalty: number): { cost: number; clashing: Label[] } {
+    let cost = 0;
+    const clashing: Label[] = [];
+    for (const label of this.labels) {
+      let clashes = false;
+      cost += label.spot.cost;
+      for (let i = 0; i < this.labels.length; i++) {
+        const other = this.labels[i]!;
+        if (other === label) continue;
+        const penalty = label.penalties[i]!;
+        penalty.line = Math.min(penalty.line, maxLinePenalty);
+        if (overlapDepth(label.spot.reach, other.spot.reach) <= 0) continue;
+        if (overlapDepth(label.spot, other.spot) > 0) {
+          penalty.overlap *= OVERLAP_GROWTH;
+          cost = Infinity;
+        } else if (lineClash(label.spot, other.spot) > 0) {
+          penalty.line = Math.min(penalty.line * LINE_GROWTH, maxLinePenalty);
+          cost += LINE_CLASH_COST / 2;
+        } else continue;
+        clashes = true;
+      }
+      if (clashes) clashing.push(label);
+    }
+    return { cost, clashing };
+  }
+
+  /** Two labels with crossed lines are best swapped, which neither can do by moving alone. */
+  private untangle(clashing: readonly Label[]): void {
+    clashing.forEach((a, index) => {
+      for (const b of clashing.slice(0, index)) {
+        const spotA = a.spot;
+        const spotB = b.spot;
+        if (overlapDepth(spotA, spotB) > 0 || lineClash(spotA, spotB) === 0) continue;
+
+        const before = this.costOf(a, spotA, Infinity) + this.costOf(b, spotB, Infinity);
+        const offset = Math.round((a.spots.size.width - b.spots.size.width) / 2);
+        const newA = a.spots.at(spotB.left - offset, spotB.top, before);
+        const newB = b.spots.at(spotA.left + offset, spotA.top, before);
+        if (!newA || !newB) continue;
+
+        a.spot = newA;
+        b.spot = newB;
+        if (this.costOf(a, newA, before) + this.costOf(b, newB, before) < before) continue;
+        a.spot = spotA;
+        b.spot = spotB;
+      }
+    });
+  }
+
+  /** Takes the better of a slide from where the label is and one from its best standard spot. */
+  private move(label: Label): void {
+    const stay = this.slide(label, label.spot);
+    // A standard spot that costs up to twice as much may yet win after its own slide.
+    let least = stay.cost * 2;
+    let best: Spot | null = null;
+    for (let i = 0, spot; (spot = label.spots.standard(i, least)); i++) {
+      const cost = this.costOf(label, spot, least);
+      if (cost < least) {
+        least = cost;
+        best = spot;
+      }
+    }
+    const jump = best && this.slide(label, best);
+    label.spot = jump && jump.cost < stay.cost ? jump.spot : stay.spot;
+  }
+
+  /** Edges a spot out of its clashes, which finds the gaps between the standard spots. */
+  private slide(label: Label, start: Spot): { spot: Spot; cost: number } {
+    let spot = start;
+    let cost = this.costOf(label, spot, Infinity);
+    for (let i = 0; i < MAX_SLIDES && cost > spot.cost; i++) {
+      const from = spot;
+      for (const other of this.labels) {
+        if (other === label) continue;
+        for (const { x, y } of waysOut(from, other.spot)) {
+          const next = label.spots.at(from.left + x, from.top + y, cost);
+          const nextCost = next ? this.costOf(label, next, cost) : Infinity;
+          if (next && nextCost < cost) {
+            spot = next;
+            cost = nextCost;
+          }
+        }
+      }
+      if (spot === from) break;
+    }
+    return { spot, cost };
+  }
+
+  /** Forbids overlaps from here on, and lets each label take any better spot that is left. */
+  private settle(spots: readonly Spot[]): void {
+    this.labels.forEach((label, i) => {
+      label.spot = spots[i]!;
+      label.penalties.fill({ overlap: Infinity, line: LINE_CLASH_COST });
+    });
+    for (const label of this.labels) {
+      this.move(label);
+      this.drawIn(label);
+    }
+  }
+
+  /** Shortens a line by however much the neighbours allow. */
+  private drawIn(label: Label): void {
+    let cost = this.costOf(label, label.spot, Infinity);
+    const shift = (x: number, y: number) => {
+      const next = label.spots.at(label.spot.left + x, label.spot.top + y, cost);
+      const nextCost = next ? this.costOf(label, next, cost) : Infinity;
+      if (next && nextCost < cost) {
+        label.spot = next;
+        cost = nextCost;
+      }
+    };
+    for (let step = 32; step >= 1; step /= 2) {
+      const { left, top, right, bottom } = label.spot;
+      shift(step * Math.sign(label.spots.dot.x - (left + right) / 2), 0);
+      shift(0, step * Math.sign(label.spots.dot.y - (top + bottom) / 2));
+    }
+  }
+
+  /** The spot's own cost plus its clashes. Counting stops at `limit`. */
+  private costOf(label: Label, spot: Spot, limit: number): number {
+    const { labels } = this;
+    const { left, top, right, bottom } = spot.reach;
+    let cost = spot.cost;
+    for (let i = 0; i < labels.length && cost < limit; i++) {
+      const other = labels[i]!;
+      const { reach } = other.spot;
+      const isApart =
+        left >= reach.right || reach.left >= right || top >= reach.bottom || reach.top >= bottom;
+      if (isApart || other === label) continue;
+
+      const penalty = label.penalties[i]!;
+      const depth = overlapDepth(spot, other.spot);
+      cost +=
+        depth > 0 ? penalty.overlap * severity(depth) : penalty.line * lineClash(spot, other.spot);
+    }
+    return cost;
+  }
 }
 
-function clash(a: Spot, b: Spot): number {
-  if (!overlaps(a.reach, b.reach)) return 0;
-  if (overlaps(a.box, b.box)) return 2;
-  return (overlaps(a.line, b.box) && cutsThrough(a.line, b.box)) ||
-    (overlaps(b.line, a.box) && cutsThrough(b.line, a.box)) ||
-    tangles(a.line, b.line)
-    ? 1
-    : 0;
+/** A shallow clash costs less than a deep one, so that labels can nudge each other aside. */
+function severity(depth: number): number {
+  return 0.5 + depth / 10;
+}
+
+function lineClash(a: Spot, b: Spot): number {
+  const depth = cutDepth(a, b) + cutDepth(b, a);
+  if (depth > 0) return severity(depth);
+  return areTangled(a, b) ? 2 : 0;
+}
+
+function waysOut(spot: Spot, other: Spot): readonly Point[] {
+  if (overlapDepth(spot, other) > 0) return shiftsOffBox(spot, other);
+  if (cutDepth(other, spot) > 0) return shiftsOffLine(spot, other);
+  return cutDepth(spot, other) > 0 ? STEPS : [];
 }

@@ -1,104 +1,172 @@
-import { clamp, overlaps, type Point, type Rect, type Size } from './geometry';
+import { clamp, type Point, type Size } from './geometry';
+import { cutDepth, overlapDepth, type Edges, type Line } from './labelClash';
 import { LABEL } from './labelSize';
-import { cutsThrough, leaderLine, type LeaderLine } from './leaderLine';
 
-/** What stays put while labels move. */
-export type Scene = { free: Rect; blocked: readonly Rect[] };
+export const DOT_RADIUS = 6;
 
-/** A place where one label fits, other labels aside. */
-export type Spot = {
-  box: Rect;
-  line: LeaderLine;
-  /** The bounds of box and line, to rule out most clashes with one test. */
-  reach: Rect;
-  /** How untidy it looks, in dp of line. */
-  cost: number;
-  /** No later spot of the same label costs less than this. */
-  floor: number;
-};
+/** What stays put while labels move: the free part of the map, and the controls and dots in it. */
+export type Scene = { free: Edges; blocked: readonly Edges[] };
 
-/** A label's spots, best first, and undefined past the last. */
-export type Spots = (index: number) => Spot | undefined;
+/** A place where one label fits, other labels aside: its box and the visible part of its line. */
+export type Spot = Edges &
+  Line & {
+    /** The bounds of box and line, to rule out most clashes with one test. */
+    reach: Edges;
+    /** How untidy it looks, in dp of line. */
+    cost: number;
+  };
+
+/** A pill is every point within its corner radius of a core this far inside the box. */
+const CORE_INSET = LABEL.inset + LABEL.cornerRadius;
+/** From dot to core: the best distance leaves 8 dp of line in view, and the least 5. */
+const BEST_DISTANCE = DOT_RADIUS + 8 + LABEL.cornerRadius;
+const LEAST_DISTANCE = DOT_RADIUS + 5 + LABEL.cornerRadius;
+
+const COST = { below: 3, beside: 4, offCentre: 5, slanted: 10, overDotOrControl: 200 };
+
+/** `dx` and `dy` lead from dot to core. `offCentre` is 0 mid-side and 1 at a corner. */
+function shapeCost(dx: number, dy: number, offCentre: number): number {
+  const excess = Math.abs(Math.sqrt(dx * dx + dy * dy) - BEST_DISTANCE);
+  const angle = dx !== 0 && dy !== 0 ? COST.slanted : offCentre * COST.offCentre;
+  const side = dy < 0 ? 0 : dy > 0 ? COST.below : COST.beside;
+  // The square makes two middling lines better than a short one and a long one.
+  return excess + (excess * excess) / 150 + angle + side;
+}
 
 /**
- * One axis of a position relative to the dot: `lean` slides the label along its own length, from
- * -1 (wholly before the dot) to 1 (wholly after), and `shift` then moves it further, in dp.
+ * One axis of a standard position. `side` puts the core before the dot (-1), around it (0) or
+ * after it (1), `gap` away. The edge of the map may push it back by up to `give`.
  */
-type Step = { lean: number; shift: number; slack: number };
+type Step = { side: number; gap: number; give: number };
 
-const CORE = LABEL.inset + LABEL.cornerRadius;
-/** The shift at which a line shows clearly between dot and pill. */
-const STEM = 24;
-const SHIFTS = [12, STEM, 35, 46, 57, 68, 90, 112, 134, 156, 190, 230];
-const COVERED_LINE_COST = 90;
-
-function stepsAlong(leans: number[]): Step[] {
-  const steps = [
-    ...leans.map((lean) => ({ lean, shift: 0, slack: 16 })),
-    ...SHIFTS.map((shift, i) => ({ lean: 1, shift, slack: shift - (SHIFTS[i - 1] ?? 0) })),
-  ];
+function stepsFor(gaps: readonly number[]): Step[] {
+  const outwards = gaps.map((gap, i) => ({ side: 1, gap, give: gap - (gaps[i - 1] ?? -30) }));
   return [
-    { lean: 0, shift: 0, slack: 16 },
-    ...steps.flatMap((step) => [{ ...step, lean: -step.lean, shift: -step.shift }, step]),
+    { side: 0, gap: 0, give: 30 },
+    ...outwards.flatMap((step) => [{ ...step, side: -1 }, step]),
   ];
 }
 
-function costOf(across: Step, down: Step): number {
-  const length = Math.hypot(across.shift, down.shift) - STEM;
-  const slant = across.shift !== 0 && down.shift !== 0 ? 8 : 0;
-  const offCentre = 4 * Math.min(Math.abs(across.lean), Math.abs(down.lean));
-  const side = down.shift < 0 ? 0 : down.shift > 0 ? 3 : 4;
-  // The square makes two middling lines better than a short one and a long one.
-  return length + length ** 2 / 100 + slant + offCentre + side;
+const STEPS_ACROSS = stepsFor([0, BEST_DISTANCE, 50, 80, 115, 160, 210, 270]);
+/** The nearer ones are half a label's height apart, so that neighbours stack in rows. */
+const STEPS_DOWN = stepsFor([0, BEST_DISTANCE, 46, 68, 90, 112, 140, 180, 230]);
+
+const STANDARD_POSITIONS = STEPS_ACROSS.flatMap((across) =>
+  STEPS_DOWN.filter((down) => across.gap + down.gap > 0).map((down) => {
+    const offCentre = Math.abs(across.side * down.side);
+    const cost = shapeCost(across.side * across.gap, down.side * down.gap, offCentre);
+    return { across, down, cost };
+  }),
+).sort((a, b) => a.cost - b.cost);
+
+/** Where the shortest line from the dot meets the pill, following its rounded corners. */
+export function lineEndOn(box: Edges, dot: Point): Point {
+  const dx = clamp(dot.x, box.left + CORE_INSET, box.right - CORE_INSET) - dot.x;
+  const dy = clamp(dot.y, box.top + CORE_INSET, box.bottom - CORE_INSET) - dot.y;
+  const share = 1 - LABEL.cornerRadius / Math.hypot(dx, dy);
+  return { x: dot.x + dx * share, y: dot.y + dy * share };
 }
 
-const POSITIONS = stepsAlong([0.5, 1])
-  .flatMap((across) => stepsAlong([1]).map((down) => ({ across, down })))
-  .filter(({ across, down }) => Math.hypot(across.shift, down.shift) >= STEM)
-  .map(({ across, down }) => ({ across, down, cost: costOf(across, down) }))
-  .sort((a, b) => a.cost - b.cost);
+/** The spots open to one label. */
+export class LabelSpots {
+  /** The standard spots worked out so far, and what each costs at least. */
+  private readonly known: { spot: Spot; leastCost: number }[] = [];
+  private positionsTried = 0;
+  /** What the line can keep off, which is not its own dot nor any that overlaps it. */
+  private readonly avoidable: readonly Edges[];
 
-/** Spots are worked out on demand, since most labels take one of their first few. */
-export function spotsAround(dot: Point, size: Size, { free, blocked }: Scene): Spots {
-  const { width, height } = size;
-  if (width > free.width || height > free.height) return () => undefined;
-
-  // A line cannot avoid a dot that its own dot overlaps.
-  const own = { x: dot.x - 2, y: dot.y - 2, width: 4, height: 4 };
-  const avoidable = blocked.filter((rect) => !overlaps(rect, own));
-  const spots: Spot[] = [];
-  let tried = 0;
-
-  function tryPosition({ across, down, cost: floor }: (typeof POSITIONS)[number]): void {
-    const wantedX = Math.round(dot.x - width / 2 + across.lean * (width / 2 - CORE) + across.shift);
-    const x = clamp(wantedX, free.x, free.x + free.width - width);
-    if (Math.abs(x - wantedX) > across.slack) return;
-    const wantedY = Math.round(dot.y - height / 2 + down.lean * (height / 2 - CORE) + down.shift);
-    const y = clamp(wantedY, free.y, free.y + free.height - height);
-    if (Math.abs(y - wantedY) > down.slack) return;
-
-    const box = { x, y, width, height };
-    for (let i = 0; i < blocked.length; i++) if (overlaps(box, blocked[i]!)) return;
-
-    const line = leaderLine(dot, box);
-    let cost = floor;
-    for (let i = 0; i < avoidable.length; i++) {
-      const rect = avoidable[i]!;
-      if (overlaps(line, rect) && cutsThrough(line, rect)) cost += COVERED_LINE_COST;
-    }
-    const left = Math.min(x, dot.x);
-    const top = Math.min(y, dot.y);
-    const reach = {
-      x: left,
-      y: top,
-      width: Math.max(x + width, dot.x) - left,
-      height: Math.max(y + height, dot.y) - top,
-    };
-    spots.push({ box, line, reach, cost, floor });
+  constructor(
+    readonly dot: Point,
+    readonly size: Size,
+    private readonly scene: Scene,
+  ) {
+    const centre = { left: dot.x, top: dot.y, right: dot.x, bottom: dot.y };
+    this.avoidable = scene.blocked.filter((each) => overlapDepth(each, centre) < -2);
   }
 
-  return (index) => {
-    while (index >= spots.length && tried < POSITIONS.length) tryPosition(POSITIONS[tried++]!);
-    return spots[index];
-  };
+  /** Whether the label would fit if it were the only one. */
+  get fitsAlone(): boolean {
+    return this.standard(0, Infinity) !== null;
+  }
+
+  /**
+   * The standard spots, best first, until none can cost less than `limit`. They are worked out on
+   * demand, since most labels take one of their first few.
+   */
+  standard(index: number, limit: number): Spot | null {
+    while (index >= this.known.length && this.positionsTried < STANDARD_POSITIONS.length) {
+      this.tryNextPosition();
+    }
+    const entry = this.known[index];
+    return entry && entry.leastCost < limit ? entry.spot : null;
+  }
+
+  /** The spot with this corner, pushed inside the map. Null if blocked or costing over `limit`. */
+  at(x: number, y: number, limit: number): Spot | null {
+    const { dot, avoidable } = this;
+    const { width, height } = this.size;
+    const { free, blocked } = this.scene;
+    const left = clamp(x, free.left, free.right - width);
+    const top = clamp(y, free.top, free.bottom - height);
+    const right = left + width;
+    const bottom = top + height;
+    if (width > free.right - free.left || height > free.bottom - free.top) return null;
+
+    const dx = clamp(dot.x, left + CORE_INSET, right - CORE_INSET) - dot.x;
+    const dy = clamp(dot.y, top + CORE_INSET, bottom - CORE_INSET) - dot.y;
+    const distance = Math.sqrt(dx * dx + dy * dy);
+    const offCentre =
+      dx === 0
+        ? Math.abs(left + right - 2 * dot.x) / (width - 2 * CORE_INSET)
+        : Math.abs(top + bottom - 2 * dot.y) / (height - 2 * CORE_INSET);
+    const cost = shapeCost(dx, dy, offCentre);
+    if (distance < LEAST_DISTANCE || cost >= limit) return null;
+
+    for (let i = 0; i < blocked.length; i++) {
+      const b = blocked[i]!;
+      if (left < b.right && b.left < right && top < b.bottom && b.top < bottom) return null;
+    }
+
+    const start = DOT_RADIUS / distance;
+    const end = 1 - LABEL.cornerRadius / distance;
+    const spot: Spot = {
+      left,
+      top,
+      right,
+      bottom,
+      x1: Math.round(dot.x + dx * start),
+      y1: Math.round(dot.y + dy * start),
+      x2: Math.round(dot.x + dx * end),
+      y2: Math.round(dot.y + dy * end),
+      length: Math.round(distance * (end - start)),
+      reach: {
+        left: Math.min(left, dot.x) - 1,
+        top: Math.min(top, dot.y) - 1,
+        right: Math.max(right, dot.x) + 1,
+        bottom: Math.max(bottom, dot.y) + 1,
+      },
+      cost,
+    };
+    for (let i = 0; i < avoidable.length; i++) {
+      if (cutDepth(spot, avoidable[i]!, 0) > 0) spot.cost += COST.overDotOrControl;
+    }
+    return spot;
+  }
+
+  private tryNextPosition(): void {
+    const { across, down, cost } = STANDARD_POSITIONS[this.positionsTried++]!;
+    const { width, height } = this.size;
+    const { free } = this.scene;
+    const x = startOf(across, this.dot.x, width);
+    if (x < free.left - across.give || x + width > free.right + across.give) return;
+    const y = startOf(down, this.dot.y, height);
+    if (y < free.top - down.give || y + height > free.bottom + down.give) return;
+
+    const spot = this.at(x, y, Infinity);
+    if (spot) this.known.push({ spot, leastCost: cost });
+  }
+}
+
+function startOf({ side, gap }: Step, dot: number, length: number): number {
+  return Math.round(dot - length / 2 + side * (length / 2 - CORE_INSET + gap));
 }

@@ -24,8 +24,7 @@ export type Placement = {
 };
 
 /** Work is counted in moves, not timed, so that every device finds the same layout. */
-const FIRST_MOVES = 200;
-const LATER_MOVES = 25;
+const MOVES = { allFull: 200, startingShrunk: 120, afterEachShrink: 25 };
 /** Labels that would cover more of the free space than this cannot be packed around their dots. */
 const MAX_COVER = 0.6;
 
@@ -65,11 +64,11 @@ function arrange(labels: readonly Label[], area: number): { spots: Spot[]; fullC
   while (fullCount > 0 && cover() > MAX_COVER) fullCount--;
 
   const search = new LabelSearch(wanted());
-  let moves = fullCount === labels.length ? FIRST_MOVES : LATER_MOVES;
+  let moves = fullCount === labels.length ? MOVES.allFull : MOVES.startingShrunk;
   while (!search.run(moves)) {
     if (fullCount > 0) search.replace(--fullCount, labels[fullCount]!.rankOnly);
     else search.dropLast();
-    moves = LATER_MOVES;
+    moves = MOVES.afterEachShrink;
   }
 
   // The search is not exhaustive, so it may have left room for a label that it gave up on.

@@ -8,6 +8,7 @@ import { androidBytecodeSize, bundledModules, BYTECODE_LIMIT } from './builds/ex
 import { type Phone, PHONES } from './builds/plan';
 import { prebuild } from './builds/prebuild';
 import {
+  completeSettings,
   inTemporaryFolder,
   PLACEHOLDER_KEYS,
   placeholderFirebase,
@@ -48,9 +49,7 @@ async function checkBundles(): Promise<void> {
   for (const [phone, modules] of await bundledModules({})) {
     report(`${phone} bundle with nothing set`, checkBundle(modules, false));
   }
-  const complete = await inTemporaryFolder((folder) =>
-    bundledModules({ ...PLACEHOLDER_KEYS, ...placeholderFirebase(folder, PHONES) }),
-  );
+  const complete = await inTemporaryFolder((folder) => bundledModules(completeSettings(folder)));
   for (const [phone, modules] of complete) {
     report(`${phone} bundle with keys and Firebase`, checkBundle(modules, true));
   }

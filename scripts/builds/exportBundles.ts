@@ -2,7 +2,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { type Phone, PHONES } from './plan';
-import { inTemporaryFolder, placeholderFirebase, ROOT, runExpo, type Settings } from './sandbox';
+import { completeSettings, inTemporaryFolder, ROOT, runExpo, type Settings } from './sandbox';
 
 /** 0.95 of the 5,692,124 bytes of Siphon, an open-source fuel price app on the same Expo SDK. */
 export const BYTECODE_LIMIT = Math.floor(0.95 * 5_692_124);
@@ -37,7 +37,7 @@ export async function androidBytecodeSize(): Promise<number | undefined> {
     const output = join(folder, 'export');
     // No source maps, as in the limit's measurement: they move debug data out of the bytecode.
     const args = ['export', '--platform', 'android', '--output-dir', output];
-    runExpo(args, ROOT, placeholderFirebase(folder, ['android']));
+    runExpo(args, ROOT, completeSettings(folder));
     return statSync(exportedFile(output, 'android', '.hbc')).size;
   });
 }

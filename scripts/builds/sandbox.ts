@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { parseEnv } from 'node:util';
 
-import { expoStep, type Phone } from './plan';
+import { expoStep, type Phone, PHONES } from './plan';
 
 export type Settings = Record<string, string>;
 
@@ -26,6 +26,11 @@ export function placeholderFirebase(folder: string, phones: readonly Phone[]): S
       return [`FIREBASE_${phone.toUpperCase()}_FILE`, path];
     }),
   );
+}
+
+/** Every key and both Firebase files. Exports with equal settings share Metro's cache. */
+export function completeSettings(folder: string): Settings {
+  return { ...PLACEHOLDER_KEYS, ...placeholderFirebase(folder, PHONES) };
 }
 
 /** The environment without any of the app's settings, so that a developer's own keys stay out. */

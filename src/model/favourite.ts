@@ -1,0 +1,58 @@
+import { supersedes } from './freshness';
+import type { FuelType } from './fuel';
+import { lacksADigit } from './price';
+import type { Instant, PriceQuote, Station } from './station';
+
+export const MOST_FAVOURITES = 50;
+
+export type Favourite = {
+  stationId: string;
+  station: Station;
+  /** The fuel that it was saved with. */
+  fuel: FuelType;
+  lastPriceKrw: number | null;
+  lastCheckedAt: Instant | null;
+  createdAt: Instant;
+  /** The source no longer returns this station. */
+  notFound: boolean;
+};
+
+/** A station's price as some reply gave it. */
+export type Sighting = { station: Station; quote: PriceQuote };
+
+export function favouriteFrom({ station, quote }: Sighting, now: number): Favourite {
+  return {
+    stationId: station.id,
+    station,
+    fuel: quote.fuel,
+    lastPriceKrw: quote.priceKrw,
+    lastCheckedAt: quote.fetchedAt,
+    createdAt: new Date(now).toISOString(),
+    notFound: false,
+  };
+}
+
+export function sightingOf(favourite: Favourite): Sighting {
+  const { station, stationId, fuel, lastPriceKrw, lastCheckedAt, createdAt } = favourite;
+  const fetchedAt = lastCheckedAt ?? createdAt;
+  return { station, quote: { stationId, fuel, priceKrw: lastPriceKrw, fetchedAt } };
+}
+
+/** The favourite with a newer price for its fuel, if one of the sightings has it; else itself. */
+export function withNewerPrice(
+  favourite: Favourite,
+  sightings: readonly Sighting[],
+  now: number,
+): Favourite {
+  const seen = sightings.find(
+    ({ quote }) => quote.stationId === favourite.stationId && quote.fuel === favourite.fuel,
+  );
+  if (
+    !seen ||
+    !supersedes(seen.quote.fetchedAt, favourite.lastCheckedAt, now) ||
+    lacksADigit(seen.quote.priceKrw, favourite.lastPriceKrw)
+  ) {
+    return favourite;
+  }
+  return { ...favouriteFrom(seen, now), createdAt: favourite.createdAt };
+}

@@ -1,0 +1,3 @@
+export const FUEL_TYPES = ['GASOLINE', 'DIESEL', 'PREMIUM'] as const;
+
+export type FuelType = (typeof FUEL_TYPES)[number];

@@ -1,0 +1,40 @@
+import type { Station } from './station';
+
+export const KOREAN_NAVIGATORS = ['tmap', 'naver', 'kakao'] as const;
+
+export type KoreanNavigator = (typeof KOREAN_NAVIGATORS)[number];
+
+type Destination = Pick<Station, 'name' | 'lat' | 'lng'>;
+
+/** encodeURIComponent leaves these five, and map apps read parentheses as a label. */
+function encodeFully(text: string): string {
+  return encodeURIComponent(text).replace(
+    /[!'()*]/g,
+    (mark) => `%${mark.charCodeAt(0).toString(16).toUpperCase()}`,
+  );
+}
+
+// Links name the destination only: the driver's position is never added.
+
+export function systemMapsLink({ lat, lng }: Destination, platform: string): string {
+  return platform === 'android'
+    ? `geo:${lat},${lng}?q=${lat},${lng}`
+    : `https://maps.apple.com/?daddr=${lat},${lng}&dirflg=d`;
+}
+
+/** Google Maps has no driving routes in Korea, so drivers use one of these. */
+export function navigatorLink(app: KoreanNavigator, to: Destination, appId: string): string {
+  const { lat, lng } = to;
+  const name = encodeFully(to.name);
+  return {
+    tmap: `tmap://route?goalname=${name}&goalx=${lng}&goaly=${lat}`,
+    naver: `nmap://route/car?dlat=${lat}&dlng=${lng}&dname=${name}&appname=${encodeFully(appId)}`,
+    kakao: `kakaomap://route?ep=${lat},${lng}&by=car`,
+  }[app];
+}
+
+/** Null where the text is not one plain number. */
+export function phoneLink(phone: string): string | null {
+  const digits = phone.replace(/[\s().-]/g, '');
+  return /^\+?\d{7,13}$/.test(digits) ? `tel:${digits}` : null;
+}

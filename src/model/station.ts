@@ -1,0 +1,49 @@
+import type { Brand } from './brand';
+import type { FuelType } from './fuel';
+
+/** An ISO 8601 date and time. */
+export type Instant = string;
+
+export type Station = {
+  id: string;
+  name: string;
+  brand: Brand;
+  /** Empty when the source has none. */
+  roadAddress: string;
+  lotAddress: string | null;
+  lat: number;
+  lng: number;
+};
+
+export type PricedStation = { station: Station; priceKrw: number };
+
+/** What one fuel cost at a station at a known time. A null price means that it was not reported. */
+export type PriceQuote = {
+  stationId: string;
+  fuel: FuelType;
+  priceKrw: number | null;
+  fetchedAt: Instant;
+};
+
+export const FACILITIES = ['carWash', 'shop', 'repairs', 'certified'] as const;
+
+export type Facility = (typeof FACILITIES)[number];
+
+export type ReportedPrice = { priceKrw: number; reportedAt: Instant | null };
+
+export type StationDetail = {
+  station: Station;
+  prices: Partial<Record<FuelType, ReportedPrice>>;
+  phone: string | null;
+  facilities: readonly Facility[];
+  fetchedAt: Instant;
+};
+
+export function addressOf(station: Station): string | null {
+  return station.roadAddress || station.lotAddress;
+}
+
+export function quoteFromDetail(detail: StationDetail, fuel: FuelType): PriceQuote {
+  const { station, prices, fetchedAt } = detail;
+  return { stationId: station.id, fuel, priceKrw: prices[fuel]?.priceKrw ?? null, fetchedAt };
+}

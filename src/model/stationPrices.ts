@@ -1,0 +1,30 @@
+import { FUEL_TYPES, type FuelType } from './fuel';
+import { lacksADigit } from './price';
+import { quoteFromDetail, type Instant, type PriceQuote, type StationDetail } from './station';
+
+export type StationPrices = {
+  /** Null is "not reported"; undefined is not known yet. */
+  byFuel: Record<FuelType, number | null | undefined>;
+  /** What a later look at the station said of the quoted fuel, where that differs. */
+  change: PriceQuote | null;
+  /** When the station reported the newest known price of the quoted fuel. */
+  reportedAt: Instant | null;
+};
+
+/** Joins the price that the driver tapped with the station's detail. The tapped price stays. */
+export function stationPrices(quote: PriceQuote, detail: StationDetail | null): StationPrices {
+  const byFuel = Object.fromEntries(
+    FUEL_TYPES.map((fuel) => [fuel, detail ? quoteFromDetail(detail, fuel).priceKrw : undefined]),
+  ) as StationPrices['byFuel'];
+  byFuel[quote.fuel] = quote.priceKrw;
+  if (!detail) return { byFuel, change: null, reportedAt: null };
+
+  const latest = quoteFromDetail(detail, quote.fuel);
+  const reportedAt = detail.prices[quote.fuel]?.reportedAt ?? null;
+  if (latest.priceKrw === quote.priceKrw) return { byFuel, change: null, reportedAt };
+
+  const isNewer = Date.parse(latest.fetchedAt) >= Date.parse(quote.fetchedAt);
+  return isNewer && !lacksADigit(latest.priceKrw, quote.priceKrw)
+    ? { byFuel, change: latest, reportedAt }
+    : { byFuel, change: null, reportedAt: null };
+}

@@ -1,0 +1,72 @@
+import pLimit from 'p-limit';
+
+import { SourceFailure } from './fuelSource';
+
+const CALLS_AT_ONCE = 3;
+
+type Batch<Question, Answer> = {
+  /** Resolves to null for an empty reply. */
+  ask: (question: Question) => Promise<Answer | null>;
+  /** Rejects unless the source is answering in earnest. */
+  confirmAnswering: () => Promise<void>;
+  onAnswer: (question: Question, answer: Answer | null) => void;
+  /** How many bad replies in a row end the batch. A refusal or no reply ends it at once. */
+  patience: number;
+};
+
+function isBadReply(error: unknown): boolean {
+  return error instanceof SourceFailure && ['failed', 'oversized'].includes(error.kind);
+}
+
+/**
+ * Asks three questions at a time, and rejects if any went unanswered.
+ *
+ * A refusal looks like an empty reply, so empties are held back until a control call made after
+ * them succeeds; an earlier one proves nothing, since the quota may have run out in between. That
+ * call closes the batch. The first run of three empties brings one forward, to stop at a refusal.
+ */
+export async function askInBatch<Question, Answer>(
+  questions: readonly Question[],
+  { ask, confirmAnswering, onAnswer, patience }: Batch<Question, Answer>,
+): Promise<void> {
+  const unconfirmed: Question[] = [];
+  const failures: unknown[] = [];
+  let emptiesInARow = 0;
+  let failuresInARow = 0;
+  let isStopped = false;
+  let earlyControl: Promise<void> | null = null;
+
+  async function confirmEmpties(): Promise<void> {
+    const empties = unconfirmed.splice(0);
+    try {
+      await confirmAnswering();
+      empties.forEach((question) => onAnswer(question, null));
+    } catch (error) {
+      failures.push(error);
+      isStopped = true;
+    }
+  }
+
+  async function askOne(question: Question): Promise<void> {
+    if (earlyControl) await earlyControl;
+    if (isStopped) return;
+    try {
+      const answer = await ask(question);
+      failuresInARow = 0;
+      if (answer !== null) {
+        emptiesInARow = 0;
+        onAnswer(question, answer);
+        return;
+      }
+      unconfirmed.push(question);
+      if (++emptiesInARow >= CALLS_AT_ONCE && !isStopped) await (earlyControl ??= confirmEmpties());
+    } catch (error) {
+      failures.push(error);
+      if (++failuresInARow >= patience || !isBadReply(error)) isStopped = true;
+    }
+  }
+
+  await pLimit(CALLS_AT_ONCE).map(questions, askOne);
+  if (!isStopped && unconfirmed.length > 0) await confirmEmpties();
+  if (failures.length > 0) throw failures.at(-1);
+}

@@ -1,0 +1,61 @@
+import { create, isAxiosError } from 'axios';
+
+import { SourceFailure, type FailureKind } from '../fuelSource';
+import { readEnvelope } from './replies';
+
+const TIMEOUT_MS = 10_000;
+/** A real reply is about 6 KB. */
+const LARGEST_REPLY_BYTES = 1_000_000;
+
+export type OpinetAccess = { key: string; baseUrl: string; timeoutMs?: number };
+
+/** Calls one endpoint and resolves to its unchecked rows. Rejects only with a SourceFailure. */
+export type OpinetClient = (
+  endpoint: 'lowTop10' | 'detailById' | 'areaCode',
+  params: Record<string, string | number>,
+  signal?: AbortSignal,
+) => Promise<unknown[]>;
+
+export function createOpinetClient(access: OpinetAccess): OpinetClient {
+  const { key, baseUrl, timeoutMs = TIMEOUT_MS } = access;
+  const http = create({
+    baseURL: baseUrl,
+    // Opinet has two kinds of key, and answers an empty list if one comes under the wrong name.
+    params: { out: 'json', code: key, certkey: key },
+    responseType: 'text',
+  });
+
+  return async (endpoint, params, signal) => {
+    if (signal?.aborted) throw new SourceFailure('unreachable');
+    const call = new AbortController();
+    let stoppedAs: FailureKind | undefined;
+    const stop = (kind: FailureKind): void => {
+      stoppedAs = kind;
+      call.abort();
+    };
+    const cancel = (): void => stop('unreachable');
+    signal?.addEventListener('abort', cancel);
+    // One deadline for the whole reply: axios's own lets a trickling body run on under Node.
+    const deadline = setTimeout(() => stop('timeout'), timeoutMs);
+
+    try {
+      const { data } = await http.get<string>(`${endpoint}.do`, {
+        params,
+        signal: call.signal,
+        // Phones and browsers ignore axios's maxContentLength.
+        onDownloadProgress: ({ loaded, total = 0 }) => {
+          if (Math.max(loaded, total) > LARGEST_REPLY_BYTES) stop('oversized');
+        },
+      });
+      if (data.length > LARGEST_REPLY_BYTES) throw new SourceFailure('oversized');
+      return readEnvelope(data);
+    } catch (error) {
+      if (error instanceof SourceFailure) throw error;
+      const wasAnswered = !isAxiosError(error) || error.response !== undefined;
+      throw new SourceFailure(stoppedAs ?? (wasAnswered ? 'failed' : 'unreachable'));
+    } finally {
+      clearTimeout(deadline);
+      signal?.removeEventListener('abort', cancel);
+    }
+  };
+}

@@ -1,0 +1,159 @@
+import * as v from 'valibot';
+
+import { FUEL_TYPES } from '@/model/fuel';
+import { isInKoreaBox } from '@/model/geo';
+import { katecToLatLng } from '@/model/katec';
+import { isValidPrice, lacksADigit } from '@/model/price';
+import {
+  FACILITIES,
+  type Facility,
+  type Instant,
+  type PricedStation,
+  type Station,
+  type StationDetail,
+} from '@/model/station';
+import { cleanText } from '@/utils/cleanText';
+import { readable } from '@/utils/readable';
+
+import { SourceFailure } from '../fuelSource';
+import { brandFromCode, PRODUCT_CODES } from './productCodes';
+
+// The longest real name has 24 characters. The limits keep 100 stored lists under Android's 2 MB.
+const LONGEST_NAME = 80;
+const LONGEST_ADDRESS = 120;
+const LONGEST_CODE = 30;
+
+const FACILITY_FLAGS = {
+  carWash: 'CAR_WASH_YN',
+  shop: 'CVS_YN',
+  repairs: 'MAINT_YN',
+  certified: 'KPETRO_YN',
+} as const satisfies Record<Facility, string>;
+
+/** Text that a row can do without: anything else in its place reads as blank. */
+const textUpTo = (longest: number): v.GenericSchema<unknown, string> =>
+  v.pipe(
+    v.fallback(v.union([v.string(), v.number()]), ''),
+    v.transform((value) => cleanText(String(value), longest)),
+  );
+const optionalText = (longest: number): v.GenericSchema<unknown, string> =>
+  v.optional(textUpTo(longest), '');
+const Code = optionalText(LONGEST_CODE);
+
+const Numeric = v.union([
+  v.number(),
+  v.pipe(
+    v.string(),
+    v.trim(),
+    v.regex(/^-?(\d+|\d{1,3}(,\d{3})+)(\.\d+)?$/),
+    v.transform((digits) => Number(digits.replaceAll(',', ''))),
+  ),
+]);
+
+const STATION_FIELDS = {
+  UNI_ID: v.pipe(Code, v.nonEmpty()),
+  OS_NM: optionalText(LONGEST_NAME),
+  NEW_ADR: optionalText(LONGEST_ADDRESS),
+  VAN_ADR: optionalText(LONGEST_ADDRESS),
+  GIS_X_COOR: Numeric,
+  GIS_Y_COOR: Numeric,
+};
+
+const Envelope = v.pipe(
+  v.string(),
+  // Opinet has sent raw line breaks inside strings, which JSON forbids.
+  v.transform((body) => body.replace(/[\u0000-\u001f]/g, ' ').trim()),
+  v.parseJson(),
+  v.object({ RESULT: v.object({ OIL: v.array(v.unknown()) }) }),
+);
+
+const ListRow = v.object({ ...STATION_FIELDS, POLL_DIV_CD: Code, PRICE: Numeric });
+
+const DetailPrice = v.object({ PRODCD: Code, PRICE: Numeric, TRADE_DT: Code, TRADE_TM: Code });
+
+const DetailRow = v.object({
+  ...STATION_FIELDS,
+  POLL_DIV_CO: Code,
+  TEL: Code,
+  CAR_WASH_YN: Code,
+  CVS_YN: Code,
+  MAINT_YN: Code,
+  KPETRO_YN: Code,
+  OIL_PRICE: v.nullish(v.array(v.unknown()), []),
+});
+
+type StationFields = v.InferOutput<v.ObjectSchema<typeof STATION_FIELDS, undefined>>;
+
+/** Seven decimals are a centimetre. */
+const roundDegrees = (degrees: number): number => Math.round(degrees * 1e7) / 1e7;
+
+function toStation(row: StationFields, brandCode: string): Station {
+  const { lat, lng } = katecToLatLng(row.GIS_X_COOR, row.GIS_Y_COOR);
+  return {
+    id: row.UNI_ID,
+    // A missing name is no reason to hide a cheap station.
+    name: row.OS_NM || row.UNI_ID,
+    brand: brandFromCode(brandCode),
+    roadAddress: row.NEW_ADR,
+    lotAddress: row.VAN_ADR || null,
+    lat: roundDegrees(lat),
+    lng: roundDegrees(lng),
+  };
+}
+
+/** Report times are in Korean time, whatever the device's zone. */
+function toInstant(date: string, time: string): Instant | null {
+  const digits = /^(\d{4})(\d\d)(\d\d) (\d\d)(\d\d)(\d\d)$/;
+  const stamp = `${date} ${time && time.padStart(6, '0')}`;
+  if (!digits.test(stamp)) return null;
+  const at = Date.parse(stamp.replace(digits, '$1-$2-$3T$4:$5:$6+09:00'));
+  return Number.isNaN(at) ? null : new Date(at).toISOString();
+}
+
+function toPrices(entries: readonly unknown[]): StationDetail['prices'] {
+  const valid = readable(DetailPrice, entries).filter(({ PRICE }) => isValidPrice(PRICE));
+  const highest = Math.max(...valid.map(({ PRICE }) => PRICE));
+  const prices: StationDetail['prices'] = {};
+  for (const fuel of FUEL_TYPES) {
+    const entry = valid.find(({ PRODCD }) => PRODCD === PRODUCT_CODES[fuel]);
+    if (entry && !lacksADigit(entry.PRICE, highest)) {
+      prices[fuel] = {
+        priceKrw: entry.PRICE,
+        reportedAt: toInstant(entry.TRADE_DT, entry.TRADE_TM),
+      };
+    }
+  }
+  return prices;
+}
+
+export function readEnvelope(body: string): unknown[] {
+  const parsed = v.safeParse(Envelope, body);
+  if (!parsed.success) throw new SourceFailure('failed');
+  return parsed.output.RESULT.OIL;
+}
+
+/** Skips unreadable rows. If none is left, the format has changed or the reply is damaged. */
+export function readListRows(rows: readonly unknown[]): PricedStation[] {
+  const priced = readable(ListRow, rows)
+    .map((row) => ({ station: toStation(row, row.POLL_DIV_CD), priceKrw: row.PRICE }))
+    .filter(({ station }) => isInKoreaBox(station));
+  if (priced.length === 0 && rows.length > 0) throw new SourceFailure('failed');
+  return priced;
+}
+
+export function readDetail(
+  rows: readonly unknown[],
+  stationId: string,
+  fetchedAt: Instant,
+): StationDetail {
+  const row = readable(DetailRow, rows).find(({ UNI_ID }) => UNI_ID === stationId);
+  const station = row && toStation(row, row.POLL_DIV_CO);
+  if (!station || !isInKoreaBox(station)) throw new SourceFailure('failed');
+  return {
+    station,
+    prices: toPrices(row.OIL_PRICE),
+    phone: row.TEL || null,
+    facilities: FACILITIES.filter((facility) => row[FACILITY_FLAGS[facility]] === 'Y'),
+    fetchedAt,
+  };
+}

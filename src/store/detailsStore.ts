@@ -1,0 +1,66 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { DetailListener, FuelSource } from '@/api/fuelSource';
+import { isFresh, supersedes } from '@/model/freshness';
+import type { Instant, StationDetail } from '@/model/station';
+
+import { troubleFrom, type Trouble } from './trouble';
+
+export type DetailLookup =
+  | { status: 'loading' }
+  | { status: 'failed'; trouble: Trouble }
+  /** A null detail is a station that the source no longer has. */
+  | { status: 'answered'; detail: StationDetail | null; fetchedAt: Instant };
+
+export type DetailsState = {
+  lookups: ReadonlyMap<string, DetailLookup>;
+  /** Reuses a fresh answer or a running call. */
+  lookUp: (stationId: string) => Promise<void>;
+  remember: DetailListener;
+  clear: () => void;
+};
+
+type Dependencies = { source: FuelSource; isOnline: () => boolean; onDetail: DetailListener };
+
+function isReusable(lookup: DetailLookup | undefined): boolean {
+  if (lookup?.status === 'answered') return isFresh(lookup.fetchedAt, Date.now());
+  return lookup?.status === 'loading';
+}
+
+export function createDetailsStore(dependencies: Dependencies): StoreApi<DetailsState> {
+  const { source, isOnline, onDetail } = dependencies;
+
+  return createStore<DetailsState>((set, get) => {
+    const put = (stationId: string, lookup: DetailLookup): void =>
+      set({ lookups: new Map(get().lookups).set(stationId, lookup) });
+
+    return {
+      lookups: new Map(),
+
+      async lookUp(stationId) {
+        if (isReusable(get().lookups.get(stationId))) return;
+        set({ lookups: new Map([...get().lookups].filter(([, lookup]) => isReusable(lookup))) });
+        if (!isOnline()) return put(stationId, { status: 'failed', trouble: 'offline' });
+        put(stationId, { status: 'loading' });
+        try {
+          get().remember(stationId, await source.detail(stationId));
+        } catch (error) {
+          // A favourites refresh may have answered meanwhile.
+          if (get().lookups.get(stationId)?.status === 'answered') return;
+          put(stationId, { status: 'failed', trouble: troubleFrom(error, isOnline()) });
+        }
+      },
+
+      remember(stationId, detail) {
+        const fetchedAt = detail?.fetchedAt ?? new Date().toISOString();
+        const held = get().lookups.get(stationId);
+        const heldAt = held?.status === 'answered' ? held.fetchedAt : null;
+        if (!supersedes(fetchedAt, heldAt, Date.now())) return;
+        put(stationId, { status: 'answered', detail, fetchedAt });
+        onDetail(stationId, detail);
+      },
+
+      clear: () => set({ lookups: new Map() }),
+    };
+  });
+}

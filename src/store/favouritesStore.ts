@@ -1,0 +1,146 @@
+import pLimit from 'p-limit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { DetailListener, FuelSource } from '@/api/fuelSource';
+import {
+  favouriteFrom,
+  MOST_FAVOURITES,
+  withNewerPrice,
+  type Favourite,
+  type Sighting,
+} from '@/model/favourite';
+
+import type { TextStorage } from './storage/deviceStorage';
+import { readFavourites } from './storage/favouritesShelf';
+import { troubleFrom, type Trouble } from './trouble';
+
+export type Removal = { kind: 'removed'; favourite: Favourite; place: number };
+
+export type Outcome = Removal | { kind: 'added' | 'full' | 'unchanged' | 'notSaved' };
+
+export type FavouritesState = {
+  /** Newest first. */
+  favourites: readonly Favourite[];
+  status: 'loading' | 'ready' | 'unreadable';
+  isRefreshing: boolean;
+  load: () => Promise<void>;
+  toggle: (sighting: Sighting) => Promise<Outcome>;
+  remove: (stationId: string) => Promise<Outcome>;
+  restore: (removal: Removal) => Promise<Outcome>;
+  takePrices: (sightings: readonly Sighting[]) => void;
+  markNotFound: (stationId: string) => void;
+  /** Resolves to what went wrong, if anything. Joins a running refresh. */
+  refresh: () => Promise<Trouble | null>;
+};
+
+type Dependencies = {
+  source: FuelSource;
+  storage: TextStorage;
+  isOnline: () => boolean;
+  onDetail: DetailListener;
+};
+
+type Edit = (favourites: readonly Favourite[]) => [readonly Favourite[], Outcome];
+
+const removing =
+  (id: string): Edit =>
+  (favourites) => {
+    const place = favourites.findIndex(({ stationId }) => stationId === id);
+    const favourite = favourites[place];
+    if (!favourite) return [favourites, { kind: 'unchanged' }];
+    const rest = favourites.filter((other) => other !== favourite);
+    return [rest, { kind: 'removed', favourite, place }];
+  };
+
+const inserting =
+  (favourite: Favourite, place: number): Edit =>
+  (favourites) => {
+    if (favourites.some(({ stationId }) => stationId === favourite.stationId)) {
+      return [favourites, { kind: 'unchanged' }];
+    }
+    if (favourites.length >= MOST_FAVOURITES) return [favourites, { kind: 'full' }];
+    const next = [...favourites.slice(0, place), favourite, ...favourites.slice(place)];
+    return [next, { kind: 'added' }];
+  };
+
+export function createFavouritesStore(dependencies: Dependencies): StoreApi<FavouritesState> {
+  const { source, storage, isOnline, onDetail } = dependencies;
+  const inTurn = pLimit(1);
+  let runningRefresh: Promise<Trouble | null> | null = null;
+
+  return createStore<FavouritesState>((set, get) => {
+    /** Reads, edits and saves. A station is shown as added or removed only once that is saved. */
+    const apply = (edit: Edit): Promise<Outcome> =>
+      inTurn(async () => {
+        try {
+          const stored = await readFavourites(storage);
+          const shown = get().favourites;
+          // What is shown may hold prices that a full disk did not take, and rows that need no redraw.
+          const current = stored.favourites.map(
+            (entry) => shown.find(({ stationId }) => stationId === entry.stationId) ?? entry,
+          );
+          const [next, outcome] = edit(current);
+          set({ favourites: next.length === current.length ? next : current, status: 'ready' });
+          await stored.save(next);
+          set({ favourites: next });
+          return outcome;
+        } catch {
+          if (get().status !== 'ready') set({ status: 'unreadable' });
+          return { kind: 'notSaved' };
+        }
+      });
+
+    const updateEach = (update: (favourite: Favourite) => Favourite): Promise<Outcome> =>
+      apply((favourites) => [favourites.map(update), { kind: 'unchanged' }]);
+
+    /** Most replies concern no favourite, and need not touch storage. */
+    function updateIfAffected(update: (favourite: Favourite) => Favourite): void {
+      const isSettled = inTurn.activeCount + inTurn.pendingCount === 0;
+      if (isSettled && get().favourites.every((entry) => update(entry) === entry)) return;
+      void updateEach(update);
+    }
+
+    async function checkAll(): Promise<Trouble | null> {
+      set({ isRefreshing: true });
+      const ids = get().favourites.map(({ stationId }) => stationId);
+      const trouble = await source.details(ids, onDetail).then(
+        () => null,
+        (error: unknown) => troubleFrom(error, isOnline()),
+      );
+      runningRefresh = null;
+      set({ isRefreshing: false });
+      return trouble;
+    }
+
+    return {
+      favourites: [],
+      status: 'loading',
+      isRefreshing: false,
+
+      async load() {
+        await updateEach((favourite) => favourite);
+      },
+
+      toggle: (sighting) =>
+        apply((favourites) => {
+          const removed = removing(sighting.station.id)(favourites);
+          if (removed[1].kind === 'removed') return removed;
+          return inserting(favouriteFrom(sighting, Date.now()), 0)(favourites);
+        }),
+
+      remove: (stationId) => apply(removing(stationId)),
+
+      restore: ({ favourite, place }) => apply(inserting(favourite, place)),
+
+      takePrices: (sightings) =>
+        updateIfAffected((favourite) => withNewerPrice(favourite, sightings, Date.now())),
+
+      markNotFound: (id) =>
+        updateIfAffected((entry) =>
+          entry.stationId === id ? { ...entry, notFound: true } : entry,
+        ),
+
+      refresh: () => (runningRefresh ??= checkAll()),
+    };
+  });
+}

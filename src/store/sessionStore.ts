@@ -1,0 +1,40 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Sighting } from '@/model/favourite';
+import type { FuelType } from '@/model/fuel';
+import type { LatLng } from '@/model/geo';
+import type { Instant } from '@/model/station';
+
+/** What belongs to this run alone. None of it is ever stored, the position least of all. */
+export type SessionState = {
+  /** Prefs and saved lists have been read. */
+  isReady: boolean;
+  isOnline: boolean;
+  /** True until the device says otherwise. */
+  isMotionReduced: boolean;
+  isMapInFront: boolean;
+  /** Chosen on the map; null follows the default fuel. */
+  fuel: FuelType | null;
+  isPickerOpen: boolean;
+  /** The station whose sheet is open, as it was when tapped. */
+  opened: Sighting | null;
+  driver: { position: LatLng; readAt: Instant } | null;
+  isLocating: boolean;
+  /** A new object for each choice, even of the same area. */
+  areaChoice: { by: 'picker' | 'locate' } | null;
+};
+
+export function createSessionStore(): StoreApi<SessionState> {
+  return createStore<SessionState>(() => ({
+    isReady: false,
+    isOnline: true,
+    isMotionReduced: true,
+    isMapInFront: false,
+    fuel: null,
+    isPickerOpen: false,
+    opened: null,
+    driver: null,
+    isLocating: false,
+    areaChoice: null,
+  }));
+}

@@ -13,7 +13,8 @@ export function chooseArea(
   area: Area,
   by: 'picker' | 'locate' = 'picker',
 ): Promise<boolean> {
-  session.setState({ isPickerOpen: false, opened: null, areaChoice: { by } });
+  const serial = session.getState().areaChoice.serial + 1;
+  session.setState({ isPickerOpen: false, opened: null, areaChoice: { serial, by } });
   const saving = prefs.getState().change({
     regionCode: area.region.code,
     districtCode: area.district?.code ?? null,

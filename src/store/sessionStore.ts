@@ -20,8 +20,8 @@ export type SessionState = {
   opened: Sighting | null;
   driver: { position: LatLng; readAt: Instant } | null;
   isLocating: boolean;
-  /** A new object for each choice, even of the same area. */
-  areaChoice: { by: 'picker' | 'locate' } | null;
+  /** The serial grows with each choice, even of the same area. */
+  areaChoice: { serial: number; by: 'picker' | 'locate' };
 };
 
 export function createSessionStore(): StoreApi<SessionState> {
@@ -35,6 +35,6 @@ export function createSessionStore(): StoreApi<SessionState> {
     opened: null,
     driver: null,
     isLocating: false,
-    areaChoice: null,
+    areaChoice: { serial: 0, by: 'picker' },
   }));
 }

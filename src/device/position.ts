@@ -1,0 +1,33 @@
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  hasServicesEnabledAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+
+import { FIX_TIMEOUT_MS, type PositionReading } from './positionReading';
+
+async function takeFix(): Promise<PositionReading> {
+  // Google's "improve accuracy" dialog would turn a refusal into a failed reading.
+  const options = { accuracy: Accuracy.High, mayShowUserSettingsDialog: false };
+  const { coords } = await getCurrentPositionAsync(options);
+  return { position: { lat: coords.latitude, lng: coords.longitude } };
+}
+
+/** Asks for permission, then takes one reading. Never rejects. */
+export async function readPosition(): Promise<PositionReading> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  try {
+    // First, because iOS reports the permission as denied while location is off.
+    if (!(await hasServicesEnabledAsync())) return { problem: 'off' };
+    if (!(await requestForegroundPermissionsAsync()).granted) return { problem: 'denied' };
+    const deadline = new Promise<PositionReading>((resolve) => {
+      timer = setTimeout(() => resolve({ problem: 'noFix' }), FIX_TIMEOUT_MS);
+    });
+    return await Promise.race([takeFix(), deadline]);
+  } catch {
+    return { problem: 'noFix' };
+  } finally {
+    clearTimeout(timer);
+  }
+}

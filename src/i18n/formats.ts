@@ -1,0 +1,43 @@
+import type { TFunction } from 'i18next';
+
+const THOUSANDS = new Intl.NumberFormat('en-US');
+const MINUTE_MS = 60_000;
+const KOREAN_OFFSET_MINUTES = 9 * 60;
+
+export function formatAmount(won: number): string {
+  return THOUSANDS.format(won);
+}
+
+export function formatMetres(metres: number): string {
+  if (metres < 995) return `${Math.round(metres / 10) * 10} m`;
+  return `${(metres / 1000).toFixed(metres < 99_950 ? 1 : 0)} km`;
+}
+
+/** A Date whose UTC fields show the wall clock at that offset. */
+const wallClock = (at: number, offsetMinutes: number): Date =>
+  new Date(at + offsetMinutes * MINUTE_MS);
+
+const deviceOffset = (at: number): number => -new Date(at).getTimezoneOffset();
+
+function describe(t: TFunction, time: Date, today: Date): string {
+  const stamp = time.toISOString();
+  const clock = stamp.slice(11, 16);
+  if (stamp.slice(0, 10) === today.toISOString().slice(0, 10)) return clock;
+  const year = time.getUTCFullYear();
+  const month = t('time.months').split(' ')[time.getUTCMonth()];
+  const parts = { year, month, day: time.getUTCDate(), clock };
+  return year === today.getUTCFullYear() ? t('time.thisYear', parts) : t('time.otherYear', parts);
+}
+
+/** By the device's clock: "14:05" today, "4 Jan 14:05" on another day. */
+export function formatDeviceTime(t: TFunction, instant: string, now: number): string {
+  const at = Date.parse(instant);
+  return describe(t, wallClock(at, deviceOffset(at)), wallClock(now, deviceOffset(now)));
+}
+
+/** By the station's clock, which is named if the device keeps another. */
+export function formatKoreanTime(t: TFunction, instant: string, now: number): string {
+  const inKorea = (at: number): Date => wallClock(at, KOREAN_OFFSET_MINUTES);
+  const time = describe(t, inKorea(Date.parse(instant)), inKorea(now));
+  return deviceOffset(now) === KOREAN_OFFSET_MINUTES ? time : t('time.korean', { time });
+}

@@ -1,0 +1,31 @@
+/** Font size and line height. */
+export const TYPE_SCALE = {
+  title: [22, 28],
+  heading: [17, 22],
+  body: [15, 20],
+  small: [13, 18],
+  tiny: [11, 14],
+} as const;
+
+export type TypeSize = keyof typeof TYPE_SCALE;
+
+export const FONT_FAMILY = { regular: 'Pretendard-Regular', strong: 'Pretendard-SemiBold' };
+
+/** How far text may grow where it lies on the map or in a bar of fixed height. */
+export const TIGHT_TEXT_SCALE = 1.3;
+
+export const TOUCH_SIZE = 44;
+export const GUTTER = 16;
+/** Sheets, lists and the tab bar grow no wider on a tablet. */
+export const WIDEST_COLUMN = 560;
+
+export const TAB_PILL = { height: 60, side: 14, lift: 8 };
+export const SAMPLE_STRIP_HEIGHT = 24;
+export const GRIP_HEIGHT = 12;
+
+export const FLOATING_SHADOW = { boxShadow: '0 1px 6px rgba(0, 0, 0, 0.18)' };
+
+/** The margin that centres a column of at most WIDEST_COLUMN. */
+export function columnMargin(width: number): number {
+  return Math.max(0, (width - WIDEST_COLUMN) / 2);
+}

@@ -12,6 +12,7 @@ export function isInKoreaBox({ lat, lng }: LatLng): boolean {
 export function metresBetween(a: LatLng, b: LatLng): number {
   const northing = Math.sin(((b.lat - a.lat) * RADIANS) / 2);
   const easting = Math.sin(((b.lng - a.lng) * RADIANS) / 2);
-  const chord = northing ** 2 + Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * easting ** 2;
+  const chord =
+    northing ** 2 + Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * easting ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(chord));
 }

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTextScale } from '@/device/textScale';
+import { useChosenArea, useControls } from '@/hooks/useControls';
+import { useWords } from '@/hooks/useWords';
+import { districtsOf, findArea, REGIONS, type Region } from '@/model/areas/areas';
+import { isStacked } from '@/model/map/screenLayout';
+
+import { AreaOption } from './AreaOption';
+
+// Two columns put all 17 regions, and most regions' districts, on one screen.
+const GRID = 'flex-row flex-wrap justify-between';
+
+type RegionGridProps = { onOpen: (region: Region) => void };
+
+export function RegionGrid({ onOpen }: RegionGridProps): ReactElement {
+  const { placeName } = useWords();
+  const current = useChosenArea();
+  const isHalf = !isStacked(useTextScale());
+  return (
+    <View className={GRID}>
+      {REGIONS.map((region) => (
+        <AreaOption
+          key={region.code}
+          testID={`region-${region.code}`}
+          name={placeName(region)}
+          isCurrent={region === current?.region}
+          isHalf={isHalf}
+          onPress={() => onOpen(region)}
+        />
+      ))}
+    </View>
+  );
+}
+
+type DistrictGridProps = { region: Region };
+
+export function DistrictGrid({ region }: DistrictGridProps): ReactElement {
+  const { t, placeName } = useWords();
+  const { chooseArea } = useControls();
+  const current = useChosenArea();
+  const isHalf = !isStacked(useTextScale());
+  const districts = [...districtsOf(region.code)].sort((a, b) =>
+    placeName(a) < placeName(b) ? -1 : 1,
+  );
+  const areas = [region, ...districts].flatMap(({ code }) => findArea(code) ?? []);
+
+  return (
+    <View className={GRID}>
+      {areas.map((area) => (
+        <AreaOption
+          key={area.code}
+          testID={area.district ? `district-${area.code}` : 'entire-region'}
+          name={area.district ? placeName(area.district) : t('area.entire')}
+          isCurrent={area === current}
+          isHalf={isHalf && area.district !== null}
+          onPress={() => chooseArea(area)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useMemo, useState, type ReactElement, type RefObject } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { takeBackButton } from '@/device/backButton';
+import { focusOn } from '@/device/screenReader';
+import { useControls } from '@/hooks/useControls';
+import { useScreenEdges } from '@/hooks/useScreenEdges';
+import { useWords } from '@/hooks/useWords';
+import type { Region } from '@/model/areas/areas';
+import { searchAreas } from '@/model/areas/search';
+import { GUTTER } from '@/theme/metrics';
+
+import { IconButton } from '../ui/IconButton';
+import { SheetHeading } from '../ui/SheetHeading';
+import { DistrictGrid, RegionGrid } from './AreaGrids';
+import { SearchField } from './SearchField';
+import { SearchResults } from './SearchResults';
+
+type PickerStepsProps = { heading: RefObject<View | null>; isOpen: boolean };
+
+/** Nothing is saved until a district or an entire region is chosen. */
+export function PickerSteps({ heading, isOpen }: PickerStepsProps): ReactElement {
+  const { t, placeName } = useWords();
+  const { closePicker, chooseArea } = useControls();
+  const { bottom } = useScreenEdges();
+  const [region, setRegion] = useState<Region | null>(null);
+  const [query, setQuery] = useState('');
+
+  const matches = useMemo(() => {
+    if (query.trim() === '') return null;
+    const found = searchAreas(query);
+    // At step 2, that region's own matches lead.
+    const nearby = found.filter((area) => area.region === region);
+    return [...nearby, ...found.filter((area) => area.region !== region)];
+  }, [query, region]);
+
+  function goTo(step: Region | null): void {
+    setRegion(step);
+    if (heading.current) focusOn(heading.current);
+  }
+
+  useEffect(() => {
+    if (!isOpen) Keyboard.dismiss();
+    else if (region) return takeBackButton(() => setRegion(null));
+  }, [isOpen, region]);
+
+  const title = region ? placeName(region) : t('action.chooseRegion');
+  return (
+    <View testID="area-picker" role="dialog" aria-modal aria-label={title} className="flex-1">
+      <View className={`flex-row items-center pr-2 ${region ? 'pl-1' : 'pl-4'}`}>
+        {region && (
+          <IconButton
+            testID="picker-back"
+            icon={ChevronLeft}
+            label={t('area.back')}
+            onPress={() => goTo(null)}
+          />
+        )}
+        <View className="flex-1">
+          <SheetHeading ref={heading} text={title} />
+        </View>
+        <IconButton
+          testID="picker-close"
+          icon={X}
+          label={t('action.close')}
+          onPress={closePicker}
+        />
+      </View>
+      <SearchField
+        onChange={setQuery}
+        onSubmit={() => matches?.length === 1 && matches[0] && chooseArea(matches[0])}
+      />
+      <BottomSheetScrollView
+        // Each step starts at its top.
+        key={matches ? 'matches' : (region?.code ?? 'regions')}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + GUTTER }}
+      >
+        {matches ? (
+          <SearchResults matches={matches} />
+        ) : region ? (
+          <DistrictGrid region={region} />
+        ) : (
+          <RegionGrid onOpen={goTo} />
+        )}
+      </BottomSheetScrollView>
+    </View>
+  );
+}

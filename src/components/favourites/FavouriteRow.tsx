@@ -1,0 +1,116 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { memo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { useTextScale } from '@/device/textScale';
+import { useFavouriteActions } from '@/hooks/useFavouriteActions';
+import { useTimeText } from '@/hooks/useTimeText';
+import { useWords } from '@/hooks/useWords';
+import type { Favourite } from '@/model/favourite';
+import { isStacked } from '@/model/map/screenLayout';
+
+import { BrandLine } from '../station/BrandLine';
+import { IconButton } from '../ui/IconButton';
+import { Tap } from '../ui/Tap';
+import { Type } from '../ui/Type';
+
+const SWIPE_TO_DELETE = 80;
+
+function DeleteStrip(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden className="flex-1 items-end justify-center rounded-card bg-danger pr-4">
+      <Type tone="onAccent" isStrong>
+        {t('starred.delete')}
+      </Type>
+    </View>
+  );
+}
+
+type FavouriteRowProps = { favourite: Favourite };
+
+export const FavouriteRow = memo(function FavouriteRow({
+  favourite,
+}: FavouriteRowProps): ReactElement {
+  const { stationId, station, fuel, lastPriceKrw, lastCheckedAt, notFound } = favourite;
+  const { t, price, spokenPrice } = useWords();
+  const timeText = useTimeText();
+  const { remove, showOnMap } = useFavouriteActions();
+  const isTall = isStacked(useTextScale());
+  const swipe = useRef<SwipeableMethods>(null);
+  // In a browser the press that began a swipe still ends as a click.
+  const isSwiping = useRef(false);
+
+  const noPrice = t(lastCheckedAt ? 'station.notReported' : 'station.unknown');
+  const updated = lastCheckedAt && t('time.updated', { time: timeText(lastCheckedAt) });
+  const spoken = [
+    station.name,
+    notFound && t('starred.notFound'),
+    t(`brand.${station.brand}`),
+    t(`fuel.${fuel}`),
+    lastPriceKrw ? spokenPrice(lastPriceKrw) : noPrice,
+    updated,
+  ];
+
+  return (
+    <View className="mx-4 mb-1.5">
+      <Swipeable
+        // The list reuses rows, and a swiped one must not pass its offset on.
+        key={stationId}
+        ref={swipe}
+        rightThreshold={SWIPE_TO_DELETE}
+        renderRightActions={() => <DeleteStrip />}
+        onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+        // A row that could not be removed slides back.
+        onSwipeableWillOpen={() => void remove(stationId).then(() => swipe.current?.close())}
+      >
+        <View className="flex-row items-center rounded-card bg-card">
+          <Tap
+            testID={`favourite-${stationId}`}
+            aria-label={spoken.filter(Boolean).join(', ')}
+            onPressIn={() => (isSwiping.current = false)}
+            onPress={() => isSwiping.current || showOnMap(favourite)}
+            className={`flex-1 gap-x-2 py-2 pl-3 ${isTall ? '' : 'flex-row items-center'}`}
+          >
+            <View className={isTall ? '' : 'flex-1 gap-0.5'}>
+              <Type isStrong numberOfLines={2}>
+                {station.name}
+              </Type>
+              <BrandLine brand={station.brand} />
+              <Type size="small" tone="muted">
+                {updated}
+              </Type>
+            </View>
+            <View className={isTall ? '' : 'items-end'}>
+              <Type
+                size={lastPriceKrw ? 'heading' : 'small'}
+                tone={notFound ? 'muted' : 'ink'}
+                isStrong
+                isFigure
+              >
+                {lastPriceKrw ? price(lastPriceKrw) : noPrice}
+              </Type>
+              <Type size="small" tone="muted">
+                {t(`fuel.${fuel}`)}
+              </Type>
+              {notFound && (
+                <Type size="small" tone="danger" isStrong>
+                  {t('starred.notFound')}
+                </Type>
+              )}
+            </View>
+          </Tap>
+          <IconButton
+            testID={`delete-${stationId}`}
+            icon={Trash}
+            colour="muted"
+            label={`${t('starred.delete')} ${station.name}`}
+            onPress={() => remove(stationId)}
+          />
+        </View>
+      </Swipeable>
+    </View>
+  );
+});

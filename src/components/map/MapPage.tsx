@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useMapLayout } from '@/hooks/useMapLayout';
+import { useLiveTopTen } from '@/hooks/useTopTen';
+
+import { RankedSheet } from '../ranking/RankedSheet';
+import { PriceMap } from './PriceMap';
+
+/** On its own, so that a new list does not render the whole page again. */
+function LiveTopTen(): null {
+  useLiveTopTen();
+  return null;
+}
+
+export function MapPage(): ReactElement {
+  const layout = useMapLayout();
+  return (
+    <View className="flex-1 bg-card">
+      <LiveTopTen />
+      <PriceMap layout={layout} />
+      <RankedSheet {...layout.ranked} />
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTextScale } from '@/device/textScale';
+import { useDistanceText } from '@/hooks/useDistanceText';
+import { useReturnPoint } from '@/hooks/useSheetFocus';
+import { useWords } from '@/hooks/useWords';
+import { formatAmount } from '@/i18n/formats';
+import { isStacked, ROW_GAP, rowPitch } from '@/model/map/screenLayout';
+import type { RankedStation } from '@/model/ranking';
+
+import { BrandLine } from '../station/BrandLine';
+import { Tap } from '../ui/Tap';
+import { Type } from '../ui/Type';
+
+type RankRowProps = {
+  row: RankedStation;
+  lowestKrw: number;
+  onOpen: (row: RankedStation) => void;
+  onFocus: (row: RankedStation) => void;
+};
+
+export const RankRow = memo(function RankRow(props: RankRowProps): ReactElement {
+  const { row, lowestKrw, onOpen, onFocus } = props;
+  const { rank, station, priceKrw } = row;
+  const { t, price, spokenRow } = useWords();
+  const textScale = useTextScale();
+  const isTall = isStacked(textScale);
+  const distance = useDistanceText(station);
+  const isLowest = priceKrw === lowestKrw;
+  const amount = formatAmount(priceKrw - lowestKrw);
+  const comparison = isLowest ? t('ranking.lowest') : t('ranking.dearer', { amount });
+
+  return (
+    <Tap
+      ref={useReturnPoint(station.id)}
+      testID={`rank-row-${rank}`}
+      aria-label={spokenRow(row)}
+      accessibilityHint={distance ? `${comparison}, ${distance}` : comparison}
+      onPress={() => onOpen(row)}
+      onFocus={() => onFocus(row)}
+      className="mx-4 flex-row items-center gap-2 rounded-card bg-card py-1 pl-2 pr-3"
+      style={{ minHeight: rowPitch(textScale) - ROW_GAP, marginBottom: ROW_GAP }}
+    >
+      <View
+        className={`h-7 w-7 items-center justify-center rounded-full ${rank === 1 ? 'bg-accent' : ''}`}
+      >
+        <Type tone={rank === 1 ? 'onAccent' : 'ink'} isStrong isTight isFigure>
+          {rank}
+        </Type>
+      </View>
+      <View className={isTall ? 'flex-1' : 'flex-1 flex-row items-center gap-2'}>
+        <View className={isTall ? '' : 'flex-1 gap-0.5'}>
+          <Type isStrong numberOfLines={1}>
+            {station.name}
+          </Type>
+          <BrandLine brand={station.brand} facts={[distance]} lines={isTall ? undefined : 2} />
+        </View>
+        <View className={isTall ? 'flex-row flex-wrap items-baseline gap-x-2' : 'items-end'}>
+          <Type size="heading" isStrong isFigure>
+            {price(priceKrw)}
+          </Type>
+          <Type size="small" tone={isLowest ? 'cheapest' : 'muted'} isStrong={isLowest} isFigure>
+            {isLowest ? comparison : `+${amount}`}
+          </Type>
+        </View>
+      </View>
+    </Tap>
+  );
+});

@@ -1,0 +1,86 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSlice } from '@/hooks/storesContext';
+import { useNow } from '@/hooks/useNow';
+import { useTimeText } from '@/hooks/useTimeText';
+import { useShownResult } from '@/hooks/useTopTen';
+import { isFresh } from '@/model/freshness';
+
+import { BusyButton } from '../shell/BusyButton';
+import { Glyph } from '../ui/Glyph';
+import { Tap } from '../ui/Tap';
+import { Type } from '../ui/Type';
+
+function Age(): ReactElement {
+  const { t } = useTranslation();
+  const timeText = useTimeText();
+  const now = useNow();
+  const fetchedAt = useShownResult()?.fetchedAt;
+  const request = useSlice('topTen', (topTen) => topTen.request);
+  const isOld = fetchedAt !== undefined && !isFresh(fetchedAt, now);
+
+  return (
+    <View className="shrink items-end">
+      {fetchedAt && (
+        <View className="flex-row items-center gap-1">
+          {isOld && (
+            <View accessible role="img" aria-label={t('ranking.old')}>
+              <Glyph icon={ClockAlert} size={14} colour="danger" />
+            </View>
+          )}
+          <Type size="small" tone={isOld ? 'danger' : 'muted'} className="shrink">
+            {t('time.updated', { time: timeText(fetchedAt) })}
+          </Type>
+        </View>
+      )}
+      {request && (request.progress || !fetchedAt) && (
+        <Type size="small" tone="muted" isFigure aria-live="polite">
+          {request.progress ? t('ranking.progress', request.progress) : t('ranking.loading')}
+        </Type>
+      )}
+    </View>
+  );
+}
+
+type RankedHeaderProps = { isExpanded: boolean; onToggle: () => void };
+
+export function RankedHeader({ isExpanded, onToggle }: RankedHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const n = useShownResult()?.items.length;
+  const isBusy = useSlice('topTen', ({ request }) => request !== null);
+  const refresh = useSlice('topTen', (topTen) => topTen.refresh);
+  const title = n ? t('ranking.title', { n }) : t('ranking.untitled');
+
+  return (
+    <View className="flex-row items-center pl-4 pr-2">
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <Tap
+          testID="list-toggle"
+          aria-label={t(isExpanded ? 'ranking.collapse' : 'ranking.expand', { title })}
+          aria-expanded={isExpanded}
+          onPress={onToggle}
+          className="max-w-full flex-row items-center gap-1"
+        >
+          <Type size="heading" isStrong className="shrink">
+            {title}
+          </Type>
+          <Glyph icon={isExpanded ? ChevronDown : ChevronUp} size={18} colour="muted" />
+        </Tap>
+        <Age />
+      </View>
+      <BusyButton
+        testID="refresh"
+        icon={RefreshCw}
+        label={t('action.refresh')}
+        isBusy={isBusy}
+        onPress={refresh}
+      />
+    </View>
+  );
+}

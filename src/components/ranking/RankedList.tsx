@@ -1,0 +1,56 @@
+import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+
+import { useControls } from '@/hooks/useControls';
+import { useShownResult } from '@/hooks/useTopTen';
+import { quoteFromRow, type RankedStation } from '@/model/ranking';
+
+import { NoRows } from './NoRows';
+import { RankRow } from './RankRow';
+
+const NO_ROWS: readonly RankedStation[] = [];
+/** Far enough for all ten at any text size, so that a screen reader finds them in order. */
+const DRAW_DISTANCE = 3000;
+const NO_ANCHORING = { disabled: true };
+
+type RankedListProps = {
+  hasRoom: boolean;
+  isExpanded: boolean;
+  onRowFocus: (row: RankedStation) => void;
+};
+
+export function RankedList({ hasRoom, isExpanded, onRowFocus }: RankedListProps): ReactElement {
+  const result = useShownResult();
+  const { openStation } = useControls();
+  const scrollable = useBottomSheetScrollableCreator();
+  const list = useRef<FlashListRef<RankedStation>>(null);
+
+  // The resting sheet must show the cheapest, wherever the open list was scrolled to.
+  useEffect(() => {
+    if (!isExpanded) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [isExpanded]);
+
+  const open = useCallback(
+    (row: RankedStation) =>
+      result && openStation({ station: row.station, quote: quoteFromRow(result, row) }),
+    [result, openStation],
+  );
+  const lowestKrw = result?.items[0]?.priceKrw ?? 0;
+
+  return (
+    <FlashList
+      ref={list}
+      data={result?.items ?? NO_ROWS}
+      keyExtractor={({ rank }) => `${rank}`}
+      renderItem={({ item }) => (
+        <RankRow row={item} lowestKrw={lowestKrw} onOpen={open} onFocus={onRowFocus} />
+      )}
+      ListEmptyComponent={<NoRows hasRoom={hasRoom} />}
+      renderScrollComponent={scrollable}
+      drawDistance={DRAW_DISTANCE}
+      maintainVisibleContentPosition={NO_ANCHORING}
+      showsVerticalScrollIndicator={false}
+    />
+  );
+}

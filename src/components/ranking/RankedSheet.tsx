@@ -1,0 +1,72 @@
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSlice } from '@/hooks/storesContext';
+import { useChosenArea } from '@/hooks/useControls';
+import { useScreenEdges } from '@/hooks/useScreenEdges';
+import type { MapScreenLayout } from '@/model/map/screenLayout';
+import type { RankedStation } from '@/model/ranking';
+
+import { Covered } from '../ui/Covered';
+import { SheetFrame } from '../ui/SheetFrame';
+import { RankedHeader } from './RankedHeader';
+import { RankedList } from './RankedList';
+import { StaleBanner } from './StaleBanner';
+import { Welcome } from './Welcome';
+
+type RankedSheetProps = MapScreenLayout['ranked'];
+
+export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): ReactElement {
+  const { rest, full, welcome, rowsAtRest } = props;
+  const { aboveTabs } = useScreenEdges();
+  const hasArea = useChosenArea() !== null;
+  const isStill = useSlice('session', ({ isMotionReduced }) => isMotionReduced);
+  const isStationOpen = useSlice('session', ({ opened }) => opened !== null);
+  const choice = useSlice('session', ({ areaChoice }) => areaChoice);
+
+  // A new area brings the map back. An open station does so only until it is closed.
+  const [expandedFor, setExpandedFor] = useState<typeof choice | null>(null);
+  const isExpanded = expandedFor === choice;
+  const setExpanded = (expanded: boolean): void => setExpandedFor(expanded ? choice : null);
+  const revealRow = useCallback(
+    ({ rank }: RankedStation) => rank > rowsAtRest && setExpandedFor(choice),
+    [rowsAtRest, choice],
+  );
+  const snapPoints = useMemo(
+    () => (hasArea ? [rest, full] : [welcome]),
+    [hasArea, rest, full, welcome],
+  );
+
+  return (
+    <Covered isCovered={isStationOpen} pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      <SheetFrame
+        isStill={isStill}
+        snapPoints={snapPoints}
+        index={isExpanded && !isStationOpen ? 1 : 0}
+        animateOnMount={false}
+        onChange={(index) => isStationOpen || setExpanded(index === 1)}
+      >
+        <View className="flex-1" style={{ paddingBottom: aboveTabs }}>
+          {hasArea ? (
+            <>
+              <RankedHeader isExpanded={isExpanded} onToggle={() => setExpanded(!isExpanded)} />
+              <StaleBanner />
+              <RankedList
+                hasRoom={isExpanded || rowsAtRest > 2}
+                isExpanded={isExpanded}
+                onRowFocus={revealRow}
+              />
+            </>
+          ) : (
+            <Welcome />
+          )}
+        </View>
+      </SheetFrame>
+      {/* Rows below the fold would otherwise show around the tab bar. */}
+      <View
+        className="absolute bottom-0 w-full max-w-column self-center bg-screen"
+        style={{ height: aboveTabs }}
+      />
+    </Covered>
+  );
+});

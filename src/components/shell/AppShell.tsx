@@ -1,0 +1,66 @@
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { RuntimeContext, useRuntime, useSlice } from '@/hooks/storesContext';
+import { useStartUp } from '@/hooks/useStartUp';
+
+import { AreaPicker } from '../area/AreaPicker';
+import { StationSheet } from '../station/StationSheet';
+import { Covered } from '../ui/Covered';
+import { Notice } from '../ui/Notice';
+import { SampleStrip } from './SampleStrip';
+import { ThemedRoot } from './ThemedRoot';
+import { Toasts } from './Toasts';
+
+void preventAutoHideAsync();
+
+type AppShellProps = { children: ReactNode };
+
+/** Waits for storage, so that a returning driver never sees the first-run prompt flash by. */
+function Screens({ children }: AppShellProps): ReactElement | null {
+  const { isSample } = useRuntime();
+  const isReady = useSlice('session', (session) => session.isReady);
+  const isPickerOpen = useSlice('session', (session) => session.isPickerOpen);
+
+  useEffect(() => {
+    if (isReady) hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <Covered isCovered={isPickerOpen} className="flex-1">
+        {children}
+      </Covered>
+      <StationSheet />
+      <AreaPicker />
+      {isSample && <SampleStrip />}
+      <Toasts />
+    </GestureHandlerRootView>
+  );
+}
+
+function Unconfigured(): ReactElement {
+  const { t } = useTranslation();
+  useEffect(() => hide(), []);
+  return (
+    <View className="flex-1 justify-center">
+      <Notice icon={KeyRound} text={t('unconfigured')} />
+    </View>
+  );
+}
+
+export function AppShell({ children }: AppShellProps): ReactElement {
+  const runtime = useStartUp();
+  return (
+    <ThemedRoot>
+      <RuntimeContext value={runtime}>
+        {runtime ? <Screens>{children}</Screens> : <Unconfigured />}
+      </RuntimeContext>
+    </ThemedRoot>
+  );
+}

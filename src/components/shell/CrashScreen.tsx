@@ -1,0 +1,37 @@
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import { hide } from 'expo-splash-screen';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { reportError } from '@/device/crashReports';
+
+import { Notice } from '../ui/Notice';
+import { ThemedRoot } from './ThemedRoot';
+
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+
+  useEffect(() => {
+    hide();
+    reportError(error);
+  }, [error]);
+
+  const goBack = (): void => {
+    router.replace('/');
+    void retry();
+  };
+
+  return (
+    <ThemedRoot>
+      <View className="flex-1 justify-center">
+        <Notice
+          icon={TriangleAlert}
+          text={t('crash.message')}
+          action={{ text: t('crash.back'), onPress: goBack }}
+        />
+      </View>
+    </ThemedRoot>
+  );
+}

@@ -1,0 +1,106 @@
+import {
+  TabList,
+  Tabs,
+  TabSlot,
+  TabTrigger,
+  useTabTrigger,
+  type TabsDescriptor,
+  type TabsSlotRenderOptions,
+} from 'expo-router/ui';
+import MapIcon from 'lucide-react-native/icons/map';
+import Cog from 'lucide-react-native/icons/settings';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useSlice } from '@/hooks/storesContext';
+import { useScreenEdges } from '@/hooks/useScreenEdges';
+import { FLOATING_SHADOW, TAB_PILL } from '@/theme/metrics';
+
+import { Covered } from '../ui/Covered';
+import { Glyph } from '../ui/Glyph';
+import { Tap } from '../ui/Tap';
+import { Type } from '../ui/Type';
+
+const DESTINATIONS = [
+  { name: 'map', href: '/', icon: MapIcon },
+  { name: 'favourites', href: '/favourites', icon: Star },
+  { name: 'settings', href: '/settings', icon: Cog },
+] as const;
+
+type TabButtonProps = (typeof DESTINATIONS)[number];
+
+function TabButton({ name, icon }: TabButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { isFocused, onPress } = useTabTrigger({ name }).triggerProps;
+  const tone = isFocused ? 'onAccent' : 'muted';
+  return (
+    <Tap
+      role="tab"
+      aria-selected={isFocused}
+      testID={`tab-${name}`}
+      onPress={onPress}
+      className={`flex-1 items-center justify-center gap-0.5 rounded-full ${isFocused ? 'bg-accent' : ''}`}
+    >
+      <Glyph icon={icon} colour={tone} />
+      <Type size="tiny" tone={tone} isStrong={isFocused} isTight>
+        {t(`tab.${name}`)}
+      </Type>
+    </Tap>
+  );
+}
+
+function TabPill(): ReactElement {
+  const { bottom } = useScreenEdges();
+  const isStationOpen = useSlice('session', ({ opened }) => opened !== null);
+  return (
+    <Covered
+      isCovered={isStationOpen}
+      pointerEvents="box-none"
+      className="absolute bottom-0 w-full max-w-column self-center"
+      style={{ paddingBottom: bottom + TAB_PILL.lift, paddingHorizontal: TAB_PILL.side }}
+    >
+      <View
+        role="tablist"
+        className="flex-row rounded-full bg-raised p-1"
+        style={[FLOATING_SHADOW, { height: TAB_PILL.height }]}
+      >
+        {DESTINATIONS.map((destination) => (
+          <TabButton key={destination.name} {...destination} />
+        ))}
+      </View>
+    </Covered>
+  );
+}
+
+/** A tab that was left keeps its size and its native views, so the map is not rebuilt. */
+function renderTab(tab: TabsDescriptor, state: TabsSlotRenderOptions): ReactElement | null {
+  const { isFocused, loaded } = state;
+  if (!isFocused && !loaded) return null;
+  return (
+    <Covered
+      isCovered={!isFocused}
+      pointerEvents={isFocused ? 'auto' : 'none'}
+      className={isFocused ? 'opacity-100' : 'opacity-0 web:invisible'}
+      style={StyleSheet.absoluteFill}
+    >
+      {tab.render()}
+    </Covered>
+  );
+}
+
+export function TabFrame(): ReactElement {
+  return (
+    <Tabs>
+      <TabSlot detachInactiveScreens={false} renderFn={renderTab} />
+      <TabPill />
+      {/* This list only declares the routes; TabPill draws them. */}
+      <TabList style={{ display: 'none' }}>
+        {DESTINATIONS.map(({ name, href }) => (
+          <TabTrigger key={name} name={name} href={href} />
+        ))}
+      </TabList>
+    </Tabs>
+  );
+}

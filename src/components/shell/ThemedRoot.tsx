@@ -1,0 +1,29 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { vars } from 'nativewind';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useColours } from '@/theme/useColours';
+
+type ThemedRootProps = { children: ReactNode };
+
+/** Gives the class names below it their colours. */
+export function ThemedRoot({ children }: ThemedRootProps): ReactElement {
+  const colours = useColours();
+  const variables = useMemo(() => vars(colours), [colours]);
+  // Only the browser has `lang`; it chooses the screen reader's voice.
+  const browserProps = { lang: useTranslation().i18n.language };
+
+  useEffect(() => {
+    void setBackgroundColorAsync(colours.screen);
+  }, [colours]);
+
+  return (
+    <View role="main" className="flex-1" style={variables} {...browserProps}>
+      <StatusBar style="auto" />
+      <View className="flex-1 overflow-hidden bg-screen">{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { useSlice } from '@/hooks/storesContext';
+import type { ToastAction } from '@/hooks/toasts';
+import { useScreenEdges, useSheetHeights } from '@/hooks/useScreenEdges';
+import { FLOATING_SHADOW } from '@/theme/metrics';
+
+import { Tap } from '../ui/Tap';
+import { Type } from '../ui/Type';
+
+type ToastCardProps = ToastConfigParams<{ action?: ToastAction }>;
+
+function ToastCard({
+  text1,
+  props: { action },
+  isVisible,
+  hide,
+}: ToastCardProps): ReactElement | null {
+  // The library only fades a hidden toast, which would leave its button to be pressed.
+  if (!isVisible) return null;
+  return (
+    <View pointerEvents="box-none" className="w-full max-w-column items-center px-4">
+      <View
+        pointerEvents={action ? 'auto' : 'none'}
+        className="min-h-touch max-w-full flex-row items-center rounded-card border border-accent bg-screen"
+        style={FLOATING_SHADOW}
+      >
+        <Type role="alert" className="shrink px-4 py-2">
+          {text1}
+        </Type>
+        {action && (
+          <Tap
+            className="max-w-[45%] justify-center self-stretch pl-1 pr-4"
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          >
+            <Type isStrong tone="accent">
+              {action.label}
+            </Type>
+          </Tap>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const CARDS = { card: (props: ToastCardProps) => <ToastCard {...props} /> };
+const GAP = 8;
+
+/** Toasts float above the sheets and the tab bar, so that they cover no button. */
+export function Toasts(): ReactElement {
+  const { aboveTabs } = useScreenEdges();
+  const overMap = useSheetHeights((heights) => heights.overMap);
+  const isOverMap = useSlice('session', (now) => now.isMapInFront && !now.isPickerOpen);
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute left-0 right-0 top-0"
+      style={{ bottom: isOverMap ? overMap : aboveTabs }}
+    >
+      <Toast
+        config={CARDS}
+        type="card"
+        position="bottom"
+        bottomOffset={GAP}
+        swipeable={false}
+        animationConfig={{ type: 'timing', duration: 0 }}
+      />
+    </View>
+  );
+}

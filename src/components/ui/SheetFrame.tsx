@@ -1,0 +1,55 @@
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  type BottomSheetProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
+import { ReduceMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { columnMargin, GRIP_HEIGHT } from '@/theme/metrics';
+
+const SLIDE = { duration: 220 };
+const SHADOW = { boxShadow: '0 -1px 8px rgba(0, 0, 0, 0.14)' };
+
+// The library's own grip and background announce themselves, in English, as sliders.
+
+function Grip(): ReactElement {
+  return (
+    <View className="items-center justify-end" style={{ height: GRIP_HEIGHT }}>
+      <View className="h-1 w-8 rounded-full bg-grip" />
+    </View>
+  );
+}
+
+function Paper({ style }: BottomSheetBackgroundProps): ReactElement {
+  return (
+    <View pointerEvents="none" style={style}>
+      <View className="flex-1 rounded-t-sheet bg-screen" style={SHADOW} />
+    </View>
+  );
+}
+
+export type SheetFrameProps = BottomSheetProps & { ref?: Ref<BottomSheet>; isStill: boolean };
+
+export function SheetFrame({ isStill, ...rest }: SheetFrameProps): ReactElement {
+  const { width } = useSafeAreaFrame();
+  return (
+    <BottomSheet
+      // Otherwise the whole sheet is one element to a screen reader.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animationConfigs={SLIDE}
+      overrideReduceMotion={isStill ? ReduceMotion.Always : ReduceMotion.Never}
+      enableDynamicSizing={false}
+      enableOverDrag={false}
+      // Its spare padding lets a browser scroll the whole sheet to a focused field.
+      overDragResistanceFactor={0}
+      handleComponent={Grip}
+      backgroundComponent={Paper}
+      style={{ marginHorizontal: columnMargin(width) }}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import Toast from 'react-native-toast-message';
+
+import { announceAlert } from '@/device/screenReader';
+
+export type ToastAction = { label: string; onPress: () => void };
+
+const READING_MS = 4000;
+const DECIDING_MS = 8000;
+
+export function showToast(text: string, action?: ToastAction): void {
+  Toast.show({ text1: text, props: { action }, visibilityTime: action ? DECIDING_MS : READING_MS });
+  // The toast library announces nothing itself.
+  announceAlert(action ? `${text}. ${action.label}` : text);
+}

@@ -1,0 +1,80 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { feel } from '@/device/haptics';
+import { readPosition } from '@/device/position';
+import { findArea, type Area } from '@/model/areas/areas';
+import type { Sighting } from '@/model/favourite';
+import type { FuelType } from '@/model/fuel';
+import { areaCodeOf, type PriceUnit } from '@/model/prefs';
+import * as choices from '@/store/choices';
+
+import { useSlice, useStores } from './storesContext';
+import { showToast } from './toasts';
+
+export type Controls = {
+  openPicker: () => void;
+  closePicker: () => void;
+  chooseArea: (area: Area) => void;
+  chooseFuel: (fuel: FuelType) => void;
+  chooseDefaultFuel: (fuel: FuelType) => void;
+  choosePriceUnit: (unit: PriceUnit) => void;
+  clearCache: () => Promise<void>;
+  locate: () => Promise<void>;
+  openStation: (sighting: Sighting) => void;
+  closeStation: () => void;
+};
+
+export function useChosenArea(): Area | null {
+  return useSlice('prefs', ({ prefs }) => findArea(areaCodeOf(prefs)));
+}
+
+export function useChosenFuel(): FuelType {
+  const defaultFuel = useSlice('prefs', ({ prefs }) => prefs.fuel);
+  return useSlice('session', ({ fuel }) => fuel) ?? defaultFuel;
+}
+
+/** The driver's choices, each with its haptic and its message. */
+export function useControls(): Controls {
+  const stores = useStores();
+  const { t } = useTranslation();
+
+  return useMemo((): Controls => {
+    const openPicker = (): void => stores.session.setState({ isPickerOpen: true, opened: null });
+    const tick = (saving: Promise<boolean>): void => {
+      feel('tick');
+      void saving.then((isSaved) => isSaved || showToast(t('options.notSaved')));
+    };
+
+    return {
+      openPicker,
+      closePicker: () => stores.session.setState({ isPickerOpen: false }),
+      chooseArea: (area) => tick(choices.chooseArea(stores, area)),
+      chooseDefaultFuel: (fuel) => tick(choices.chooseDefaultFuel(stores, fuel)),
+      choosePriceUnit: (priceUnit) => tick(stores.prefs.getState().change({ priceUnit })),
+      chooseFuel(fuel) {
+        choices.chooseFuel(stores, fuel);
+        feel('tick');
+      },
+      async clearCache() {
+        const isCleared = await choices.clearSavedPrices(stores);
+        showToast(t(isCleared ? 'options.cleared' : 'options.notCleared'));
+      },
+      async locate() {
+        const problem = await choices.locate(stores, readPosition);
+        if (problem === 'notSaved') showToast(t('options.notSaved'));
+        else if (problem) {
+          showToast(t(`locate.${problem}`), {
+            label: t('action.chooseRegion'),
+            onPress: openPicker,
+          });
+        }
+      },
+      openStation(sighting) {
+        choices.openStation(stores, sighting);
+        feel('tap');
+      },
+      closeStation: () => stores.session.setState({ opened: null }),
+    };
+  }, [stores, t]);
+}

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { feel } from '@/device/haptics';
+import { announce } from '@/device/screenReader';
+import { sightingOf, type Favourite, type Sighting } from '@/model/favourite';
+import type { Outcome } from '@/store/favouritesStore';
+
+import { useStores } from './storesContext';
+import { showToast } from './toasts';
+import { useControls } from './useControls';
+
+export type FavouriteActions = {
+  toggle: (sighting: Sighting) => void;
+  remove: (stationId: string) => Promise<void>;
+  showOnMap: (favourite: Favourite) => void;
+  refresh: () => Promise<void>;
+  reload: () => Promise<void>;
+};
+
+export function useFavouriteActions(): FavouriteActions {
+  const store = useStores().favourites;
+  const { openStation } = useControls();
+  const { t } = useTranslation();
+
+  return useMemo((): FavouriteActions => {
+    const { toggle, remove, restore, refresh, load } = store.getState();
+
+    function tell(outcome: Outcome): void {
+      if (outcome.kind === 'added') announce(t('starred.added'));
+      if (outcome.kind === 'removed') {
+        const undo = (): void => void restore(outcome).then(tell);
+        showToast(t('starred.removed'), { label: t('action.undo'), onPress: undo });
+      }
+      if (outcome.kind === 'full' || outcome.kind === 'notSaved') {
+        feel('warning');
+        showToast(t(`starred.${outcome.kind}`));
+      }
+    }
+
+    return {
+      toggle(sighting) {
+        feel('tap');
+        void toggle(sighting).then(tell);
+      },
+      remove: (stationId) => remove(stationId).then(tell),
+      showOnMap(favourite) {
+        router.navigate('/');
+        openStation(sightingOf(favourite));
+      },
+      async refresh() {
+        const trouble = await refresh();
+        if (trouble) showToast(t(`trouble.${trouble}`));
+        else announce(t('starred.refreshed'));
+      },
+      reload: load,
+    };
+  }, [store, openStation, t]);
+}

@@ -1,0 +1,75 @@
+import { useMemo, useState } from 'react';
+
+import { boundsOf, COUNTRY_BOUNDS } from '@/model/areas/places';
+import type { LatLng } from '@/model/geo';
+import { fitCamera, revealCamera, zoomCamera, type Camera } from '@/model/map/camera';
+import type { MapSpace } from '@/model/map/geometry';
+
+import { useSlice } from './storesContext';
+import { useChosenArea } from './useControls';
+import { useOpenedStation } from './useOpenedStation';
+import { useShownResult } from './useTopTen';
+
+/** What the camera should show. A new `name` takes the camera back from the driver. */
+type Subject = { name: string; points: readonly LatLng[] };
+
+function useSubject(): Subject {
+  const area = useChosenArea();
+  const result = useShownResult();
+  const opened = useOpenedStation();
+  const lone = opened?.rank === null ? opened.station : null;
+  const choice = useSlice('session', ({ areaChoice }) => areaChoice);
+  const driver = useSlice('session', (session) => session.driver);
+  const located = choice.by === 'locate' ? driver?.position : undefined;
+
+  const subject = useMemo((): Subject | null => {
+    if (lone) return { name: lone.id, points: [lone] };
+    if (!area) return { name: 'country', points: COUNTRY_BOUNDS };
+    if (!result?.items.length) return null;
+    const stations = result.items.map(({ station }) => station);
+    return {
+      name: `${choice.serial} ${result.key}`,
+      points: located ? [...stations, located] : stations,
+    };
+  }, [lone, area, result, choice, located]);
+
+  const waiting = useMemo(
+    (): Subject => ({
+      name: `${choice.serial}`,
+      points: located ? [located] : area ? boundsOf(area.code) : COUNTRY_BOUNDS,
+    }),
+    [choice, located, area],
+  );
+
+  // While another fuel loads, the camera stays on the area's last list.
+  const [last, setLast] = useState<{ subject: Subject; waiting: Subject } | null>(null);
+  if (subject && !lone && last?.subject !== subject) setLast({ subject, waiting });
+  return subject ?? (last?.waiting === waiting ? last.subject : waiting);
+}
+
+export type MapCamera = {
+  camera: Camera;
+  onDriverMove: (camera: Camera) => void;
+  zoomBy: (steps: number) => void;
+};
+
+type Held = { camera: Camera; subjectName: string; openId: string | undefined; space: MapSpace };
+
+/** Fits the subject into the free space until the driver moves the map, then leaves it there. */
+export function useMapCamera(space: MapSpace): MapCamera {
+  const subject = useSubject();
+  const open = useSlice('session', ({ opened }) => opened?.station);
+  const fitted = useMemo(() => fitCamera(subject.points, space), [subject, space]);
+  const [held, setHeld] = useState<Held | null>(null);
+  const hold = (camera: Camera): void =>
+    setHeld({ camera, subjectName: subject.name, openId: open?.id, space });
+
+  if (held && held.subjectName !== subject.name) setHeld(null);
+  else if (held && (held.openId !== open?.id || held.space !== space)) {
+    hold(open ? revealCamera(held.camera, open, space) : held.camera);
+  }
+
+  const camera = held?.camera ?? fitted;
+  if (!camera) throw new Error('Every subject has a point.');
+  return { camera, onDriverMove: hold, zoomBy: (steps) => hold(zoomCamera(camera, steps, space)) };
+}

@@ -1,0 +1,33 @@
+import { useEffect, useMemo } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { useTextScale } from '@/device/textScale';
+import { mapScreenLayout, type MapScreenLayout } from '@/model/map/screenLayout';
+
+import { useSlice } from './storesContext';
+import { useChosenArea } from './useControls';
+import { useScreenEdges, useSheetHeights } from './useScreenEdges';
+
+export function useMapLayout(): MapScreenLayout {
+  const { width, height } = useSafeAreaFrame();
+  const { top, aboveTabs } = useScreenEdges();
+  const textScale = useTextScale();
+  const hasArea = useChosenArea() !== null;
+  const isStationOpen = useSlice('session', ({ opened }) => opened !== null);
+  const stationSheet = useSheetHeights(({ station }) => (isStationOpen ? station : 0));
+
+  const layout = useMemo(
+    () =>
+      mapScreenLayout({
+        view: { width, height },
+        top,
+        aboveTabs,
+        textScale,
+        hasArea,
+        stationSheet,
+      }),
+    [width, height, top, aboveTabs, textScale, hasArea, stationSheet],
+  );
+  useEffect(() => useSheetHeights.setState({ overMap: layout.covered }), [layout.covered]);
+  return layout;
+}

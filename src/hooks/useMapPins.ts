@@ -1,0 +1,99 @@
+import { useMemo } from 'react';
+
+import { useTextScale } from '@/device/textScale';
+import { formatAmount } from '@/i18n/formats';
+import type { Sighting } from '@/model/favourite';
+import type { LatLng } from '@/model/geo';
+import { toLatLng, toScreen, type Camera } from '@/model/map/camera';
+import { middleOf, type MapSpace, type Size } from '@/model/map/geometry';
+import { layOutLabels } from '@/model/map/labelLayout';
+import { labelSize, rankOnlySize, type LabelText } from '@/model/map/labelSize';
+import { quoteFromRow } from '@/model/ranking';
+import { shortName } from '@/model/shortName';
+import { stationPrices } from '@/model/stationPrices';
+import { TIGHT_TEXT_SCALE } from '@/theme/metrics';
+
+import { useSlice } from './storesContext';
+import { useChosenFuel } from './useControls';
+import { useOpenedStation } from './useOpenedStation';
+import { useShownResult } from './useTopTen';
+import { useWords } from './useWords';
+
+type Unplaced = { sighting: Sighting; text: LabelText; spoken: string };
+
+export type PinLabel = {
+  position: LatLng;
+  size: Size;
+  textScale: number;
+  isRankOnly: boolean;
+  lineEnd: LatLng;
+};
+
+/** A station on the map. It has no label while its dot is out of view. */
+export type Pin = Unplaced & { label: PinLabel | null };
+
+function labelText(name: string, priceKrw: number | null, rank: number | null): LabelText {
+  return { name: shortName(name), price: priceKrw ? `₩${formatAmount(priceKrw)}` : '', rank };
+}
+
+function useRankedPins(): Unplaced[] {
+  const result = useShownResult();
+  const { spokenRow } = useWords();
+  return useMemo(
+    () =>
+      result?.items.map((row) => ({
+        sighting: { station: row.station, quote: quoteFromRow(result, row) },
+        text: labelText(row.station.name, row.priceKrw, row.rank),
+        spoken: spokenRow(row),
+      })) ?? [],
+    [result, spokenRow],
+  );
+}
+
+/** An open favourite from outside the ten. Like every label, it shows the map's fuel or no price. */
+function useUnrankedPin(): Unplaced | null {
+  const opened = useOpenedStation();
+  const unranked = opened?.rank === null ? opened : null;
+  const fuel = useChosenFuel();
+  const { spokenPrice } = useWords();
+  return useMemo(() => {
+    if (!unranked) return null;
+    const { station, quote, detail } = unranked;
+    const priceKrw = stationPrices(quote, detail).byFuel[fuel] ?? null;
+    return {
+      sighting: { station, quote },
+      text: labelText(station.name, priceKrw, null),
+      spoken: priceKrw ? `${spokenPrice(priceKrw)}. ${station.name}` : station.name,
+    };
+  }, [unranked, fuel, spokenPrice]);
+}
+
+export function useMapPins(camera: Camera, space: MapSpace): Pin[] {
+  const ranked = useRankedPins();
+  const unranked = useUnrankedPin();
+  const driver = useSlice('session', (session) => session.driver);
+  const textScale = Math.min(Math.max(useTextScale(), 1), TIGHT_TEXT_SCALE);
+
+  return useMemo(() => {
+    const pins = unranked ? [unranked, ...ranked] : ranked;
+    const { view } = space;
+    const placements = layOutLabels(
+      pins.map(({ sighting, text }) => ({
+        dot: toScreen(camera, view, sighting.station),
+        size: labelSize(text, textScale),
+        rankOnlySize: rankOnlySize(textScale),
+      })),
+      space,
+      driver ? [toScreen(camera, view, driver.position)] : [],
+    );
+    return pins.map((pin, index) => {
+      const placed = placements[index];
+      if (!placed) return { ...pin, label: null };
+      const { box, isRankOnly } = placed;
+      const size = { width: box.width, height: box.height };
+      const position = toLatLng(camera, view, middleOf(box));
+      const lineEnd = toLatLng(camera, view, placed.lineEnd);
+      return { ...pin, label: { position, size, textScale, isRankOnly, lineEnd } };
+    });
+  }, [ranked, unranked, camera, space, driver, textScale]);
+}

@@ -1,0 +1,88 @@
+import { GRIP_HEIGHT, GUTTER, TIGHT_TEXT_SCALE, TOUCH_SIZE } from '@/theme/metrics';
+
+import { RANKING_LENGTH } from '../ranking';
+import { clamp, type MapSpace, type Rect, type Size } from './geometry';
+
+export const CONTROL_GAP = 8;
+export const ROW_GAP = 6;
+
+/** Ten full labels fit in this height on a 360 dp phone. */
+const LABEL_ROOM = 270;
+const WELCOME_HEIGHT = 164;
+const EDGE = 4;
+/** Google's terms keep its logo uncovered. */
+const LOGO: Size = { width: 76, height: 30 };
+
+type Screen = {
+  view: Size;
+  top: number;
+  aboveTabs: number;
+  textScale: number;
+  hasArea: boolean;
+  /** The open station sheet's height, or 0. */
+  stationSheet: number;
+};
+
+export type MapScreenLayout = {
+  space: MapSpace;
+  controlsTop: number;
+  /** How much of the map's bottom lies under a sheet. */
+  covered: number;
+  /** The ranked sheet's heights: at rest, opened, and with the first-run prompt. */
+  ranked: { rest: number; full: number; welcome: number; rowsAtRest: number };
+};
+
+/** Large text leaves no room for the price beside the name. */
+export function isStacked(textScale: number): boolean {
+  return textScale > TIGHT_TEXT_SCALE;
+}
+
+/** With its gap. */
+export function rowPitch(textScale: number): number {
+  const textHeight = isStacked(textScale) ? 60 : 40;
+  return Math.ceil(textHeight * Math.max(textScale, 1)) + 14 + ROW_GAP;
+}
+
+/** Shares the screen's height between the controls, the labels and the sheet. */
+export function mapScreenLayout(screen: Screen): MapScreenLayout {
+  const { view, top, aboveTabs, textScale, hasArea, stationSheet } = screen;
+  const step = TOUCH_SIZE + CONTROL_GAP;
+  const controlsTop = top + CONTROL_GAP;
+  const freeTop = controlsTop + 2 * step - EDGE;
+
+  const pitch = rowPitch(textScale);
+  const header = isStacked(textScale) ? Math.ceil(TOUCH_SIZE * textScale) : TOUCH_SIZE;
+  const frame = GRIP_HEIGHT + header + aboveTabs;
+  const spare = view.height - freeTop - EDGE - LABEL_ROOM - frame;
+  const rowsAtRest = clamp(Math.floor(spare / pitch), isStacked(textScale) ? 1 : 2, 3);
+  const tallest = view.height - freeTop;
+  const rest = Math.min(frame + rowsAtRest * pitch, tallest - 1);
+
+  const welcome = Math.min(
+    GRIP_HEIGHT + WELCOME_HEIGHT * Math.max(textScale, 1) + aboveTabs,
+    tallest,
+  );
+
+  const covered = Math.max(hasArea ? rest : welcome, stationSheet);
+  const freeBottom = Math.max(view.height - covered - EDGE, freeTop);
+  const free: Rect = {
+    x: EDGE,
+    y: freeTop,
+    width: view.width - 2 * EDGE,
+    height: freeBottom - freeTop,
+  };
+  const zoomOut = { x: 0, y: freeTop, width: GUTTER + TOUCH_SIZE + EDGE, height: step };
+  const logo = { x: 0, y: freeBottom + EDGE - LOGO.height, ...LOGO };
+
+  return {
+    space: { view, free, obstacles: [zoomOut, logo] },
+    controlsTop,
+    covered,
+    ranked: {
+      rest,
+      full: clamp(frame + RANKING_LENGTH * pitch, rest + 1, tallest),
+      welcome,
+      rowsAtRest,
+    },
+  };
+}

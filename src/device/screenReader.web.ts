@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 // A live region must be in the page before its text changes.
 const liveRegion = document.createElement('div');
 liveRegion.role = 'status';
-liveRegion.className = 'sr-only';
+liveRegion.style.cssText = 'position:fixed;top:0;width:1px;height:1px;clip-path:inset(50%)';
 document.body.append(liveRegion);
 
 export function announce(text: string): void {

@@ -12,3 +12,8 @@ export function showToast(text: string, action?: ToastAction): void {
   // The toast library announces nothing itself.
   announceAlert(action ? `${text}. ${action.label}` : text);
 }
+
+/** For when the driver has moved on, and a toast would speak of something no longer shown. */
+export function dropToast(): void {
+  Toast.hide();
+}

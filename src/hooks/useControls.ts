@@ -10,7 +10,7 @@ import { areaCodeOf, type PriceUnit } from '@/model/prefs';
 import * as choices from '@/store/choices';
 
 import { useSlice, useStores } from './storesContext';
-import { showToast } from './toasts';
+import { dropToast, showToast } from './toasts';
 
 export type Controls = {
   openPicker: () => void;
@@ -40,7 +40,10 @@ export function useControls(): Controls {
   const { t } = useTranslation();
 
   return useMemo((): Controls => {
-    const openPicker = (): void => stores.session.setState({ isPickerOpen: true, opened: null });
+    const openPicker = (): void => {
+      dropToast();
+      stores.session.setState({ isPickerOpen: true, opened: null });
+    };
     const tick = (saving: Promise<boolean>): void => {
       feel('tick');
       void saving.then((isSaved) => isSaved || showToast(t('options.notSaved')));
@@ -53,6 +56,7 @@ export function useControls(): Controls {
       chooseDefaultFuel: (fuel) => tick(choices.chooseDefaultFuel(stores, fuel)),
       choosePriceUnit: (priceUnit) => tick(stores.prefs.getState().change({ priceUnit })),
       chooseFuel(fuel) {
+        dropToast();
         choices.chooseFuel(stores, fuel);
         feel('tick');
       },
@@ -61,6 +65,7 @@ export function useControls(): Controls {
         showToast(t(isCleared ? 'options.cleared' : 'options.notCleared'));
       },
       async locate() {
+        dropToast();
         const problem = await choices.locate(stores, readPosition);
         if (problem === 'notSaved') showToast(t('options.notSaved'));
         else if (problem) {

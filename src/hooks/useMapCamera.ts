@@ -4,6 +4,7 @@ import { boundsOf, COUNTRY_BOUNDS } from '@/model/areas/places';
 import type { LatLng } from '@/model/geo';
 import { fitCamera, revealCamera, zoomCamera, type Camera } from '@/model/map/camera';
 import type { MapSpace } from '@/model/map/geometry';
+import type { MapScreenLayout } from '@/model/map/screenLayout';
 
 import { useSlice } from './storesContext';
 import { useChosenArea } from './useControls';
@@ -56,10 +57,14 @@ export type MapCamera = {
 type Held = { camera: Camera; subjectName: string; openId: string | undefined; space: MapSpace };
 
 /** Fits the subject into the free space until the driver moves the map, then leaves it there. */
-export function useMapCamera(space: MapSpace): MapCamera {
+export function useMapCamera({ space, fitSpace }: MapScreenLayout): MapCamera {
   const subject = useSubject();
   const open = useSlice('session', ({ opened }) => opened?.station);
-  const fitted = useMemo(() => fitCamera(subject.points, space), [subject, space]);
+  const fitted = useMemo(() => {
+    const fit = fitCamera(subject.points, fitSpace);
+    if (!fit) throw new Error('Every subject has a point.');
+    return open ? revealCamera(fit, open, space) : fit;
+  }, [subject, fitSpace, open, space]);
   const [held, setHeld] = useState<Held | null>(null);
   const hold = (camera: Camera): void =>
     setHeld({ camera, subjectName: subject.name, openId: open?.id, space });
@@ -70,6 +75,5 @@ export function useMapCamera(space: MapSpace): MapCamera {
   }
 
   const camera = held?.camera ?? fitted;
-  if (!camera) throw new Error('Every subject has a point.');
   return { camera, onDriverMove: hold, zoomBy: (steps) => hold(zoomCamera(camera, steps, space)) };
 }

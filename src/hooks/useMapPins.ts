@@ -68,32 +68,51 @@ function useUnrankedPin(): Unplaced | null {
   }, [unranked, fuel, spokenPrice]);
 }
 
+type Scene = { camera: Camera; space: MapSpace; driver: LatLng | undefined; textScale: number };
+
+/** Earlier pins keep their full label longer when room runs out. */
+function place(pins: readonly Unplaced[], { camera, space, driver, textScale }: Scene): Pin[] {
+  const { view } = space;
+  const placements = layOutLabels(
+    pins.map(({ sighting, text }) => ({
+      dot: toScreen(camera, view, sighting.station),
+      size: labelSize(text, textScale),
+      rankOnlySize: rankOnlySize(textScale),
+    })),
+    space,
+    driver ? [toScreen(camera, view, driver)] : [],
+  );
+  return pins.map((pin, index) => {
+    const placed = placements[index];
+    if (!placed) return { ...pin, label: null };
+    const { box, isRankOnly } = placed;
+    const size = { width: box.width, height: box.height };
+    const position = toLatLng(camera, view, middleOf(box));
+    const lineEnd = toLatLng(camera, view, placed.lineEnd);
+    return { ...pin, label: { position, size, textScale, isRankOnly, lineEnd } };
+  });
+}
+
 export function useMapPins(camera: Camera, space: MapSpace): Pin[] {
   const ranked = useRankedPins();
   const unranked = useUnrankedPin();
-  const driver = useSlice('session', (session) => session.driver);
+  const openId = useSlice('session', ({ opened }) => opened?.station.id);
+  const driver = useSlice('session', (session) => session.driver?.position);
   const textScale = Math.min(Math.max(useTextScale(), 1), TIGHT_TEXT_SCALE);
 
+  const scene = useMemo(
+    () => ({ camera, space, driver, textScale }),
+    [camera, space, driver, textScale],
+  );
+  const pins = useMemo(
+    () => place(unranked ? [unranked, ...ranked] : ranked, scene),
+    [ranked, unranked, scene],
+  );
+
+  // Opening a station moves no label, unless its own needs the room.
   return useMemo(() => {
-    const pins = unranked ? [unranked, ...ranked] : ranked;
-    const { view } = space;
-    const placements = layOutLabels(
-      pins.map(({ sighting, text }) => ({
-        dot: toScreen(camera, view, sighting.station),
-        size: labelSize(text, textScale),
-        rankOnlySize: rankOnlySize(textScale),
-      })),
-      space,
-      driver ? [toScreen(camera, view, driver.position)] : [],
-    );
-    return pins.map((pin, index) => {
-      const placed = placements[index];
-      if (!placed) return { ...pin, label: null };
-      const { box, isRankOnly } = placed;
-      const size = { width: box.width, height: box.height };
-      const position = toLatLng(camera, view, middleOf(box));
-      const lineEnd = toLatLng(camera, view, placed.lineEnd);
-      return { ...pin, label: { position, size, textScale, isRankOnly, lineEnd } };
-    });
-  }, [ranked, unranked, camera, space, driver, textScale]);
+    const open = pins.find(({ sighting }) => sighting.station.id === openId);
+    if (!open || open.label?.isRankOnly === false) return pins;
+    return place([open, ...pins.filter((pin) => pin !== open)], scene);
+  }, [pins, openId, scene]);
 }

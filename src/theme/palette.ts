@@ -43,9 +43,9 @@ const dark: Colours = {
   starEdge: '#FFD60A',
   caution: '#3D3412',
   sea: '#091114',
-  land: '#172020',
-  chosenLand: '#212E2E',
-  border: '#334141',
+  land: '#1C2727',
+  chosenLand: '#283838',
+  border: '#3A4A4A',
 };
 
 /** Tailwind reads this too. Several pairs sit right on 4.5:1, so use them opaque. */

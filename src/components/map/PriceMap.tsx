@@ -25,7 +25,7 @@ export function PriceMap({ layout }: PriceMapProps): ReactElement {
   const openId = useSlice('session', ({ opened }) => opened?.station.id);
   const driver = useSlice('session', (session) => session.driver);
   const isStill = useSlice('session', ({ isMotionReduced }) => isMotionReduced);
-  const { camera, onDriverMove, zoomBy } = useMapCamera(space);
+  const { camera, onDriverMove, zoomBy } = useMapCamera(layout);
   const pins = useMapPins(camera, space);
 
   const padding = useMemo(() => ({ top: controlsTop, bottom: covered }), [controlsTop, covered]);

@@ -24,21 +24,21 @@ function ToastCard({
     <View pointerEvents="box-none" className="w-full max-w-column items-center px-4">
       <View
         pointerEvents={action ? 'auto' : 'none'}
-        className="min-h-touch max-w-full flex-row items-center rounded-card border border-accent bg-screen"
+        className="min-h-touch max-w-full flex-row flex-wrap content-center items-center justify-end rounded-card border border-accent bg-screen"
         style={FLOATING_SHADOW}
       >
-        <Type role="alert" className="shrink px-4 py-2">
+        <Type role="alert" size="small" className="shrink grow px-4 py-2">
           {text1}
         </Type>
         {action && (
           <Tap
-            className="max-w-[45%] justify-center self-stretch pl-1 pr-4"
+            className="justify-center px-4"
             onPress={() => {
               hide();
               action.onPress();
             }}
           >
-            <Type isStrong tone="accent">
+            <Type size="small" isStrong tone="accent">
               {action.label}
             </Type>
           </Tap>

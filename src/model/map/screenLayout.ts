@@ -1,13 +1,15 @@
 import { GRIP_HEIGHT, GUTTER, TIGHT_TEXT_SCALE, TOUCH_SIZE } from '@/theme/metrics';
 
 import { RANKING_LENGTH } from '../ranking';
-import { clamp, type MapSpace, type Rect, type Size } from './geometry';
+import { clamp, type MapSpace, type Size } from './geometry';
 
 export const CONTROL_GAP = 8;
 export const ROW_GAP = 6;
 
 /** Ten full labels fit in this height on a 360 dp phone. */
 const LABEL_ROOM = 270;
+/** With less than this above the station sheet, fitting all ten would leave none readable. */
+const LEAST_LABEL_ROOM = 240;
 const WELCOME_HEIGHT = 164;
 const EDGE = 4;
 /** Google's terms keep its logo uncovered. */
@@ -25,6 +27,8 @@ type Screen = {
 
 export type MapScreenLayout = {
   space: MapSpace;
+  /** Where the camera fits the ten. It may reach under a tall station sheet. */
+  fitSpace: MapSpace;
   controlsTop: number;
   /** How much of the map's bottom lies under a sheet. */
   covered: number;
@@ -63,19 +67,20 @@ export function mapScreenLayout(screen: Screen): MapScreenLayout {
     tallest,
   );
 
-  const covered = Math.max(hasArea ? rest : welcome, stationSheet);
-  const freeBottom = Math.max(view.height - covered - EDGE, freeTop);
-  const free: Rect = {
-    x: EDGE,
-    y: freeTop,
-    width: view.width - 2 * EDGE,
-    height: freeBottom - freeTop,
+  const spaceAbove = (sheet: number): MapSpace => {
+    const bottom = Math.max(view.height - sheet - EDGE, freeTop);
+    const free = { x: EDGE, y: freeTop, width: view.width - 2 * EDGE, height: bottom - freeTop };
+    const zoomOut = { x: 0, y: freeTop, width: GUTTER + TOUCH_SIZE + EDGE, height: step };
+    const logo = { x: 0, y: bottom + EDGE - LOGO.height, ...LOGO };
+    return { view, free, obstacles: [zoomOut, logo] };
   };
-  const zoomOut = { x: 0, y: freeTop, width: GUTTER + TOUCH_SIZE + EDGE, height: step };
-  const logo = { x: 0, y: freeBottom + EDGE - LOGO.height, ...LOGO };
+  const resting = hasArea ? rest : welcome;
+  const covered = Math.max(resting, stationSheet);
+  const space = spaceAbove(covered);
 
   return {
-    space: { view, free, obstacles: [zoomOut, logo] },
+    space,
+    fitSpace: space.free.height >= LEAST_LABEL_ROOM ? space : spaceAbove(resting),
     controlsTop,
     covered,
     ranked: {

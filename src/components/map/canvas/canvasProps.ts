@@ -37,10 +37,10 @@ export type MapCanvasProps = {
   onDriverMove: (camera: Camera) => void;
 };
 
-/** A dark line in a light casing reads on any map. */
+/** A line in a casing of the opposite shade reads on any map. */
 export const LINE_STROKES = [
-  { colour: 'onMarker', width: 3.5 },
-  { colour: 'marker', width: 1.5 },
+  { colour: 'screen', width: 3.5 },
+  { colour: 'ink', width: 1.5 },
 ] as const;
 
 export const OUTLINE_WIDTH = 1.5;

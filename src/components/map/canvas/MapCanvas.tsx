@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, {
@@ -17,10 +17,12 @@ import { useColours } from '@/theme/useColours';
 
 import { Notice } from '../../ui/Notice';
 import { LINE_STROKES, OUTLINE_WIDTH, type MapCanvasProps } from './canvasProps';
-import { cameraOfRegion, paddedCorners, regionBetween, toCoordinate } from './phoneCamera';
+import { cameraOfRegion, isNear, paddedCorners, regionBetween, toCoordinate } from './phoneCamera';
 
 const CENTRED = { x: 0.5, y: 0.5 };
 const NO_EDGE = { top: 0, right: 0, bottom: 0, left: 0 };
+/** How often a move that Android dropped is asked for again. */
+const MOST_REPEATS = 3;
 
 const usesGoogle = (): boolean => Platform.OS === 'android' || settings.iosMapProvider === 'google';
 
@@ -50,6 +52,16 @@ function PhoneMap(props: MapCanvasProps): ReactElement {
   const [readyCount, setReadyCount] = useState(0);
   const [hasSize, setHasSize] = useState(false);
   const shown = useRef<{ camera: Camera; padding: typeof padding; readyCount: number }>(null);
+  const repeatsLeft = useRef(0);
+
+  const move = useCallback(
+    (animated: boolean) =>
+      map.current?.fitToCoordinates(paddedCorners(camera, { view, padding }), {
+        edgePadding: NO_EDGE,
+        animated,
+      }),
+    [camera, view, padding],
+  );
 
   useEffect(() => {
     if (readyCount === 0 || !hasSize) return;
@@ -57,19 +69,30 @@ function PhoneMap(props: MapCanvasProps): ReactElement {
     // A change of padding shifts the map, so it needs the camera again too.
     if (before?.padding === padding && isSameCamera(before.camera, camera, view)) return;
     shown.current = { camera, padding, readyCount };
-    map.current?.fitToCoordinates(paddedCorners(camera, { view, padding }), {
-      edgePadding: NO_EDGE,
-      animated: before !== null && !isStill,
-    });
-  }, [camera, view, padding, isStill, readyCount, hasSize]);
+    // Android runs a command before the props of the same frame, and new padding stops a move.
+    repeatsLeft.current = Platform.OS === 'android' ? MOST_REPEATS : 0;
+    move(before !== null && !isStill);
+  }, [camera, view, padding, isStill, readyCount, hasSize, move]);
 
   function onSettle(region: Region, { isGesture }: Details): void {
-    // Only Google tells a gesture from an animation.
-    if (!shown.current || (usesGoogle() && !isGesture)) return;
+    if (!shown.current) return;
     const settled = cameraOfRegion(region, props);
-    if (isSameCamera(settled, camera, view)) return;
+    // Only Google tells a gesture from an animation.
+    const isOurs = usesGoogle() && !isGesture;
+    if (isOurs && repeatsLeft.current > 0 && !isNear(settled, camera, view)) {
+      repeatsLeft.current -= 1;
+      move(!isStill);
+      return;
+    }
+    repeatsLeft.current = 0;
+    if (isOurs || isSameCamera(settled, camera, view)) return;
     shown.current.camera = settled;
     onDriverMove(settled);
+  }
+
+  /** Google on iOS centres a tapped marker whatever `moveOnMarkerPress` says. */
+  function stayPut(): void {
+    if (Platform.OS === 'ios' && usesGoogle()) move(!isStill);
   }
 
   return (
@@ -92,12 +115,14 @@ function PhoneMap(props: MapCanvasProps): ReactElement {
       onMapReady={() => setReadyCount((count) => count + 1)}
       onLayout={({ nativeEvent: { layout } }) => setHasSize(layout.width * layout.height > 0)}
       onRegionChangeComplete={onSettle}
+      onMarkerPress={stayPut}
     >
       {outlinedArea && <AreaOutline areaCode={outlinedArea} />}
       {LINE_STROKES.flatMap(({ colour, width }, layer) =>
         lines.map(({ id, ends }) => (
+          // Android redraws a reordered line as it first was, so a changed line is a new one.
           <Polyline
-            key={`${id} ${colour}`}
+            key={`${id} ${colours[colour]} ${ends.map(({ lat, lng }) => `${lat} ${lng}`).join()}`}
             coordinates={ends.map(toCoordinate)}
             strokeColor={colours[colour]}
             strokeWidth={width}

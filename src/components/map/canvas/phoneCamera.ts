@@ -1,7 +1,8 @@
 import type { LatLng as Coordinate, Region } from 'react-native-maps';
 
 import type { LatLng } from '@/model/geo';
-import { toLatLng, type Camera } from '@/model/map/camera';
+import { toLatLng, toScreen, type Camera } from '@/model/map/camera';
+import type { Size } from '@/model/map/geometry';
 
 import type { MapCanvasProps } from './canvasProps';
 
@@ -9,6 +10,9 @@ import type { MapCanvasProps } from './canvasProps';
 // for Google and Apple, which has no zoom level.
 
 type Frame = Pick<MapCanvasProps, 'view' | 'padding'>;
+
+/** Google centres a region on its mean latitude, a few dp off its middle when it spans Korea. */
+const SLACK = { dp: 16, zoom: 0.05 };
 
 export function toCoordinate({ lat, lng }: LatLng): Coordinate {
   return { latitude: lat, longitude: lng };
@@ -35,4 +39,11 @@ export function cameraOfRegion(region: Region, { view, padding }: Frame): Camera
   const onRegion = { centre: { lat: region.latitude, lng: region.longitude }, zoom };
   const viewMiddle = { x: view.width / 2, y: (view.height + padding.bottom - padding.top) / 2 };
   return { centre: toLatLng(onRegion, view, viewMiddle), zoom };
+}
+
+/** Whether a map that reports `settled` has reached `wanted`. */
+export function isNear(settled: Camera, wanted: Camera, view: Size): boolean {
+  const { x, y } = toScreen(wanted, view, settled.centre);
+  const offset = Math.hypot(x - view.width / 2, y - view.height / 2);
+  return offset <= SLACK.dp && Math.abs(settled.zoom - wanted.zoom) <= SLACK.zoom;
 }

@@ -4,12 +4,16 @@ import {
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
+import { Platform } from 'react-native';
 
 import { FIX_TIMEOUT_MS, type PositionReading } from './positionReading';
 
 async function takeFix(): Promise<PositionReading> {
+  // iOS holds back a coarse fix for about 10 s while it tries for High, which outlasts our deadline.
+  // Android uses GPS only at High.
+  const accuracy = Platform.OS === 'ios' ? Accuracy.Balanced : Accuracy.High;
   // Google's "improve accuracy" dialog would turn a refusal into a failed reading.
-  const options = { accuracy: Accuracy.High, mayShowUserSettingsDialog: false };
+  const options = { accuracy, mayShowUserSettingsDialog: false };
   const { coords } = await getCurrentPositionAsync(options);
   return { position: { lat: coords.latitude, lng: coords.longitude } };
 }

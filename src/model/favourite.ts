@@ -1,7 +1,13 @@
 import { supersedes } from './freshness';
 import type { FuelType } from './fuel';
 import { lacksADigit } from './price';
-import type { Instant, PriceQuote, Station } from './station';
+import {
+  quoteFromDetail,
+  type DetailAnswer,
+  type Instant,
+  type PriceQuote,
+  type Station,
+} from './station';
 
 export const MOST_FAVOURITES = 50;
 
@@ -55,4 +61,15 @@ export function withNewerPrice(
     return favourite;
   }
   return { ...favouriteFrom(seen, now), createdAt: favourite.createdAt };
+}
+
+/** The favourite as the answer about its station leaves it, unless it knows something newer. */
+export function withAnswer(favourite: Favourite, answer: DetailAnswer, now: number): Favourite {
+  const { detail, fetchedAt } = answer;
+  if (detail) {
+    const quote = quoteFromDetail(detail, favourite.fuel);
+    return withNewerPrice(favourite, [{ station: detail.station, quote }], now);
+  }
+  const isGone = supersedes(fetchedAt, favourite.lastCheckedAt, now);
+  return isGone ? { ...favourite, notFound: true } : favourite;
 }

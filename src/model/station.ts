@@ -39,6 +39,9 @@ export type StationDetail = {
   fetchedAt: Instant;
 };
 
+/** A null detail is a station that the source no longer has. */
+export type DetailAnswer = { detail: StationDetail | null; fetchedAt: Instant };
+
 export function addressOf(station: Station): string | null {
   return station.roadAddress || station.lotAddress;
 }

@@ -1,3 +1,4 @@
+import { supersedes } from './freshness';
 import { FUEL_TYPES, type FuelType } from './fuel';
 import { lacksADigit } from './price';
 import { quoteFromDetail, type Instant, type PriceQuote, type StationDetail } from './station';
@@ -23,7 +24,7 @@ export function stationPrices(quote: PriceQuote, detail: StationDetail | null): 
   const reportedAt = detail.prices[quote.fuel]?.reportedAt ?? null;
   if (latest.priceKrw === quote.priceKrw) return { byFuel, change: null, reportedAt };
 
-  const isNewer = Date.parse(latest.fetchedAt) >= Date.parse(quote.fetchedAt);
+  const isNewer = supersedes(latest.fetchedAt, quote.fetchedAt, Date.now());
   return isNewer && !lacksADigit(latest.priceKrw, quote.priceKrw)
     ? { byFuel, change: latest, reportedAt }
     : { byFuel, change: null, reportedAt: null };

@@ -6,5 +6,6 @@ const INVISIBLE = /[\p{Cf}\p{Cs}]/gu;
 /** Outside text as one trimmed line of at most `longest` characters. */
 export function cleanText(text: string, longest: number): string {
   const line = text.replace(INVISIBLE, '').replace(SPACING, ' ').trim().normalize('NFC');
-  return line.length <= longest ? line : `${[...line].slice(0, longest - 1).join('')}…`;
+  const characters = [...line];
+  return characters.length <= longest ? line : `${characters.slice(0, longest - 1).join('')}…`;
 }

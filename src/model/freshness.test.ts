@@ -1,0 +1,25 @@
+import { minute, NOON } from '../../tests/faults/builders';
+import { isFresh, supersedes } from './freshness';
+
+test.each([
+  [0, true],
+  [1_799_999, true],
+  [1_800_000, false],
+  [-1, false],
+])('at an age of %d ms, fresh is %s', (age, verdict) => {
+  expect(isFresh(minute(0), NOON + age)).toBe(verdict);
+});
+
+test('an unreadable time is never fresh', () => {
+  expect(isFresh('yesterday', NOON)).toBe(false);
+});
+
+test.each([
+  ['nothing', null, true],
+  ['an older reply', minute(-20), true],
+  ['a reply of the same instant', minute(-10), true],
+  ['a newer reply', minute(-5), false],
+  ['a reply from before the clock was put back', minute(60), true],
+])('a reply of ten minutes ago replaces %s: %s → %s', (_, held, verdict) => {
+  expect(supersedes(minute(-10), held, NOON)).toBe(verdict);
+});

@@ -30,11 +30,18 @@ export async function askInBatch<Question, Answer>(
   { ask, confirmAnswering, onAnswer, patience }: Batch<Question, Answer>,
 ): Promise<void> {
   const unconfirmed: Question[] = [];
-  const failures: unknown[] = [];
+  let failure: unknown = null;
   let emptiesInARow = 0;
   let failuresInARow = 0;
   let isStopped = false;
   let earlyControl: Promise<void> | null = null;
+
+  /** The failure that ends the batch is the one told, whatever befalls the calls still open. */
+  function fail(error: unknown, isFinal: boolean): void {
+    if (isStopped) return;
+    failure = error;
+    isStopped = isFinal;
+  }
 
   async function confirmEmpties(): Promise<void> {
     const empties = unconfirmed.splice(0);
@@ -42,8 +49,7 @@ export async function askInBatch<Question, Answer>(
       await confirmAnswering();
       empties.forEach((question) => onAnswer(question, null));
     } catch (error) {
-      failures.push(error);
-      isStopped = true;
+      fail(error, true);
     }
   }
 
@@ -61,12 +67,11 @@ export async function askInBatch<Question, Answer>(
       unconfirmed.push(question);
       if (++emptiesInARow >= CALLS_AT_ONCE && !isStopped) await (earlyControl ??= confirmEmpties());
     } catch (error) {
-      failures.push(error);
-      if (++failuresInARow >= patience || !isBadReply(error)) isStopped = true;
+      fail(error, ++failuresInARow >= patience || !isBadReply(error));
     }
   }
 
   await pLimit(CALLS_AT_ONCE).map(questions, askOne);
   if (!isStopped && unconfirmed.length > 0) await confirmEmpties();
-  if (failures.length > 0) throw failures.at(-1);
+  if (failure !== null) throw failure;
 }

@@ -1,7 +1,7 @@
 import { districtsOf } from '@/model/areas/areas';
 import { isFresh } from '@/model/freshness';
 import type { FuelType } from '@/model/fuel';
-import { resultKey } from '@/model/ranking';
+import { rankStations, resultKey } from '@/model/ranking';
 import type { StationDetail } from '@/model/station';
 
 import { askInBatch } from '../batch';
@@ -27,22 +27,25 @@ type Part = Listing & { isCutOff: boolean };
 
 const timestamp = (): string => new Date().toISOString();
 
+/** A bad key and a used-up quota both answer with an empty list; this list is never empty. */
+export async function confirmAnswering(call: OpinetClient, signal?: AbortSignal): Promise<void> {
+  const rows = await call('lowTop10', { prodcd: PRODUCT_CODES.GASOLINE, cnt: 1 }, signal);
+  if (rows.length === 0) throw new SourceFailure('refused');
+}
+
 export function createOpinetSource(call: OpinetClient): FuelSource {
   /** The parts of lists that did not finish, so that a retry asks only for the rest. */
   const unfinished = new Map<string, Map<string, Part>>();
-
-  /** A bad key and a used-up quota both answer with an empty list; this list is never empty. */
-  async function confirmAnswering(signal?: AbortSignal): Promise<void> {
-    const rows = await call('lowTop10', { prodcd: PRODUCT_CODES.GASOLINE, cnt: 1 }, signal);
-    if (rows.length === 0) throw new SourceFailure('refused');
-  }
 
   async function askPart(code: string, fuel: FuelType, signal?: AbortSignal): Promise<Part | null> {
     const fetchedAt = timestamp();
     const query = { prodcd: PRODUCT_CODES[fuel], area: opinetAreaCode(code), cnt: ROWS_ASKED };
     const rows = await call('lowTop10', query, signal);
     if (rows.length === 0) return null;
-    return { rows: readListRows(rows), fetchedAt, isCutOff: rows.length >= ROWS_ASKED };
+    const part = { rows: readListRows(rows), fetchedAt, isCutOff: rows.length >= ROWS_ASKED };
+    // Invalid prices have crowded out the real ones, so "no stations" would be untrue.
+    if (part.isCutOff && rankStations(part.rows).length === 0) throw new SourceFailure('failed');
+    return part;
   }
 
   /** Fails if any part does: a ranking with a district missing would be wrong. */
@@ -62,7 +65,7 @@ export function createOpinetSource(call: OpinetClient): FuelSource {
       codes.filter((code) => !parts.has(code)),
       {
         ask: (code) => askPart(code, fuel, signal),
-        confirmAnswering: () => confirmAnswering(signal),
+        confirmAnswering: () => confirmAnswering(call, signal),
         onAnswer: (code, part) => {
           parts.set(code, part ?? { rows: [], fetchedAt: startedAt, isCutOff: false });
           report();
@@ -96,8 +99,12 @@ export function createOpinetSource(call: OpinetClient): FuelSource {
   }
 
   function details(stationIds: readonly string[], onAnswer: DetailListener): Promise<void> {
-    const patience = BAD_DETAILS_TOLERATED;
-    return askInBatch(stationIds, { ask: askDetail, confirmAnswering, onAnswer, patience });
+    return askInBatch(stationIds, {
+      ask: askDetail,
+      confirmAnswering: () => confirmAnswering(call),
+      onAnswer,
+      patience: BAD_DETAILS_TOLERATED,
+    });
   }
 
   return {

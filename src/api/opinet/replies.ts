@@ -71,6 +71,12 @@ const ListRow = v.object({ ...STATION_FIELDS, POLL_DIV_CD: Code, PRICE: Numeric 
 
 const DetailPrice = v.object({ PRODCD: Code, PRICE: Numeric, TRADE_DT: Code, TRADE_TM: Code });
 
+/** Blank prices are unreported. With no PRICE field anywhere, the format has changed. */
+const PriceEntries = v.pipe(
+  v.array(v.unknown()),
+  v.check((all) => all.length === 0 || readable(v.object({ PRICE: v.unknown() }), all).length > 0),
+);
+
 const DetailRow = v.object({
   ...STATION_FIELDS,
   POLL_DIV_CO: Code,
@@ -79,7 +85,7 @@ const DetailRow = v.object({
   CVS_YN: Code,
   MAINT_YN: Code,
   KPETRO_YN: Code,
-  OIL_PRICE: v.nullish(v.array(v.unknown()), []),
+  OIL_PRICE: v.nullish(PriceEntries, []),
 });
 
 type StationFields = v.InferOutput<v.ObjectSchema<typeof STATION_FIELDS, undefined>>;
@@ -106,8 +112,10 @@ function toInstant(date: string, time: string): Instant | null {
   const digits = /^(\d{4})(\d\d)(\d\d) (\d\d)(\d\d)(\d\d)$/;
   const stamp = `${date} ${time && time.padStart(6, '0')}`;
   if (!digits.test(stamp)) return null;
-  const at = Date.parse(stamp.replace(digits, '$1-$2-$3T$4:$5:$6+09:00'));
-  return Number.isNaN(at) ? null : new Date(at).toISOString();
+  const wallClock = stamp.replace(digits, '$1-$2-$3T$4:$5:$6');
+  // Date would take 30 February for a day in March.
+  const exists = new Date(`${wallClock}Z`).toJSON()?.startsWith(wallClock);
+  return exists ? new Date(`${wallClock}+09:00`).toISOString() : null;
 }
 
 function toPrices(entries: readonly unknown[]): StationDetail['prices'] {

@@ -2,15 +2,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DetailListener, FuelSource } from '@/api/fuelSource';
 import { isFresh, supersedes } from '@/model/freshness';
-import type { Instant, StationDetail } from '@/model/station';
+import type { DetailAnswer } from '@/model/station';
 
 import { troubleFrom, type Trouble } from './trouble';
 
 export type DetailLookup =
   | { status: 'loading' }
   | { status: 'failed'; trouble: Trouble }
-  /** A null detail is a station that the source no longer has. */
-  | { status: 'answered'; detail: StationDetail | null; fetchedAt: Instant };
+  | ({ status: 'answered' } & DetailAnswer);
 
 export type DetailsState = {
   lookups: ReadonlyMap<string, DetailLookup>;
@@ -20,15 +19,22 @@ export type DetailsState = {
   clear: () => void;
 };
 
-type Dependencies = { source: FuelSource; isOnline: () => boolean; onDetail: DetailListener };
+type Dependencies = {
+  source: FuelSource;
+  isOnline: () => boolean;
+  onAnswer: (stationId: string, answer: DetailAnswer) => void;
+};
+
+export function freshAnswerIn(lookup: DetailLookup | undefined): DetailAnswer | null {
+  return lookup?.status === 'answered' && isFresh(lookup.fetchedAt, Date.now()) ? lookup : null;
+}
 
 function isReusable(lookup: DetailLookup | undefined): boolean {
-  if (lookup?.status === 'answered') return isFresh(lookup.fetchedAt, Date.now());
-  return lookup?.status === 'loading';
+  return lookup?.status === 'loading' || freshAnswerIn(lookup) !== null;
 }
 
 export function createDetailsStore(dependencies: Dependencies): StoreApi<DetailsState> {
-  const { source, isOnline, onDetail } = dependencies;
+  const { source, isOnline, onAnswer } = dependencies;
 
   return createStore<DetailsState>((set, get) => {
     const put = (stationId: string, lookup: DetailLookup): void =>
@@ -57,7 +63,7 @@ export function createDetailsStore(dependencies: Dependencies): StoreApi<Details
         const heldAt = held?.status === 'answered' ? held.fetchedAt : null;
         if (!supersedes(fetchedAt, heldAt, Date.now())) return;
         put(stationId, { status: 'answered', detail, fetchedAt });
-        onDetail(stationId, detail);
+        onAnswer(stationId, { detail, fetchedAt });
       },
 
       clear: () => set({ lookups: new Map() }),

@@ -5,10 +5,12 @@ import type { DetailListener, FuelSource } from '@/api/fuelSource';
 import {
   favouriteFrom,
   MOST_FAVOURITES,
+  withAnswer,
   withNewerPrice,
   type Favourite,
   type Sighting,
 } from '@/model/favourite';
+import type { DetailAnswer } from '@/model/station';
 
 import type { TextStorage } from './storage/deviceStorage';
 import { readFavourites } from './storage/favouritesShelf';
@@ -28,7 +30,7 @@ export type FavouritesState = {
   remove: (stationId: string) => Promise<Outcome>;
   restore: (removal: Removal) => Promise<Outcome>;
   takePrices: (sightings: readonly Sighting[]) => void;
-  markNotFound: (stationId: string) => void;
+  takeAnswer: (stationId: string, answer: DetailAnswer) => void;
   /** Resolves to what went wrong, if anything. Joins a running refresh. */
   refresh: () => Promise<Trouble | null>;
 };
@@ -38,6 +40,7 @@ type Dependencies = {
   storage: TextStorage;
   isOnline: () => boolean;
   onDetail: DetailListener;
+  freshAnswer: (stationId: string) => DetailAnswer | null;
 };
 
 type Edit = (favourites: readonly Favourite[]) => [readonly Favourite[], Outcome];
@@ -64,9 +67,15 @@ const inserting =
   };
 
 export function createFavouritesStore(dependencies: Dependencies): StoreApi<FavouritesState> {
-  const { source, storage, isOnline, onDetail } = dependencies;
+  const { source, storage, isOnline, onDetail, freshAnswer } = dependencies;
   const inTurn = pLimit(1);
   let runningRefresh: Promise<Trouble | null> | null = null;
+
+  /** A sheet's detail usually arrives before its star is tapped. */
+  function caughtUp(favourite: Favourite): Favourite {
+    const answer = freshAnswer(favourite.stationId);
+    return answer ? withAnswer(favourite, answer, Date.now()) : favourite;
+  }
 
   return createStore<FavouritesState>((set, get) => {
     /** Reads, edits and saves. A station is shown as added or removed only once that is saved. */
@@ -74,9 +83,11 @@ export function createFavouritesStore(dependencies: Dependencies): StoreApi<Favo
       inTurn(async () => {
         try {
           const stored = await readFavourites(storage);
-          const shown = get().favourites;
+          const { favourites: shown, status } = get();
+          // Storage that is damaged or erased while the app runs is mended from what is shown.
+          const entries = status === 'ready' && !stored.isIntact ? shown : stored.favourites;
           // What is shown may hold prices that a full disk did not take, and rows that need no redraw.
-          const current = stored.favourites.map(
+          const current = entries.map(
             (entry) => shown.find(({ stationId }) => stationId === entry.stationId) ?? entry,
           );
           const [next, outcome] = edit(current);
@@ -125,19 +136,20 @@ export function createFavouritesStore(dependencies: Dependencies): StoreApi<Favo
         apply((favourites) => {
           const removed = removing(sighting.station.id)(favourites);
           if (removed[1].kind === 'removed') return removed;
-          return inserting(favouriteFrom(sighting, Date.now()), 0)(favourites);
+          return inserting(caughtUp(favouriteFrom(sighting, Date.now())), 0)(favourites);
         }),
 
       remove: (stationId) => apply(removing(stationId)),
 
-      restore: ({ favourite, place }) => apply(inserting(favourite, place)),
+      restore: ({ favourite, place }) =>
+        apply((favourites) => inserting(caughtUp(favourite), place)(favourites)),
 
       takePrices: (sightings) =>
         updateIfAffected((favourite) => withNewerPrice(favourite, sightings, Date.now())),
 
-      markNotFound: (id) =>
+      takeAnswer: (id, answer) =>
         updateIfAffected((entry) =>
-          entry.stationId === id ? { ...entry, notFound: true } : entry,
+          entry.stationId === id ? withAnswer(entry, answer, Date.now()) : entry,
         ),
 
       refresh: () => (runningRefresh ??= checkAll()),

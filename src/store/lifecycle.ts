@@ -34,4 +34,7 @@ export function changeNetwork(stores: Stores, isOnline: boolean): void {
   if (isOnline === stores.session.getState().isOnline) return;
   stores.session.setState({ isOnline });
   renewIfStale(stores);
+  // Left in place while the map is away, it would say "Offline" over a fresh list on return.
+  const wasOffline = stores.topTen.getState().failure?.trouble === 'offline';
+  if (wasOffline) stores.topTen.setState({ failure: null });
 }

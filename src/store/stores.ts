@@ -2,12 +2,10 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { FuelSource } from '@/api/fuelSource';
 import { findArea } from '@/model/areas/areas';
-import { FUEL_TYPES } from '@/model/fuel';
 import { areaCodeOf } from '@/model/prefs';
 import { quoteFromRow } from '@/model/ranking';
-import { quoteFromDetail } from '@/model/station';
 
-import { createDetailsStore, type DetailsState } from './detailsStore';
+import { createDetailsStore, freshAnswerIn, type DetailsState } from './detailsStore';
 import { createFavouritesStore, type FavouritesState } from './favouritesStore';
 import { createPrefsStore, type PrefsState } from './prefsStore';
 import { createSavedListsStore, type SavedListsState } from './savedListsStore';
@@ -53,17 +51,13 @@ export function createStores(source: FuelSource, storage: TextStorage): Stores {
     storage,
     isOnline,
     onDetail: (stationId, detail) => details.getState().remember(stationId, detail),
+    freshAnswer: (stationId) => freshAnswerIn(details.getState().lookups.get(stationId)),
   });
 
   const details: Stores['details'] = createDetailsStore({
     source,
     isOnline,
-    onDetail(stationId, detail) {
-      const { markNotFound, takePrices } = favourites.getState();
-      if (!detail) return markNotFound(stationId);
-      const { station } = detail;
-      takePrices(FUEL_TYPES.map((fuel) => ({ station, quote: quoteFromDetail(detail, fuel) })));
-    },
+    onAnswer: (stationId, answer) => favourites.getState().takeAnswer(stationId, answer),
   });
 
   const topTen = createTopTenStore({

@@ -1,9 +1,14 @@
-/** Escape is the keyboard's back button. */
+const takers: (() => void)[] = [];
+
+// Escape is the keyboard's back button. Capturing, because a text field stops its key events.
+window.addEventListener(
+  'keydown',
+  ({ key, isComposing }) => key === 'Escape' && !isComposing && takers.at(-1)?.(),
+  true,
+);
+
+/** As on Android, only the latest taker hears it. */
 export function takeBackButton(onBack: () => void): () => void {
-  const onKey = (event: KeyboardEvent): void => {
-    if (event.key === 'Escape' && !event.isComposing) onBack();
-  };
-  // Capturing, because a text field stops its key events.
-  window.addEventListener('keydown', onKey, true);
-  return () => window.removeEventListener('keydown', onKey, true);
+  takers.push(onBack);
+  return () => void takers.splice(takers.lastIndexOf(onBack), 1);
 }

@@ -5,6 +5,7 @@ import { useEffect, useMemo, useState, type ReactElement, type RefObject } from 
 import { Keyboard, View } from 'react-native';
 
 import { takeBackButton } from '@/device/backButton';
+import { useKeyboardHeight } from '@/device/keyboard';
 import { focusOn } from '@/device/screenReader';
 import { useControls } from '@/hooks/useControls';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
@@ -26,6 +27,7 @@ export function PickerSteps({ heading, isOpen }: PickerStepsProps): ReactElement
   const { t, placeName } = useWords();
   const { closePicker, chooseArea } = useControls();
   const { bottom } = useScreenEdges();
+  const keyboardHeight = useKeyboardHeight();
   const [region, setRegion] = useState<Region | null>(null);
   const [query, setQuery] = useState('');
 
@@ -78,7 +80,10 @@ export function PickerSteps({ heading, isOpen }: PickerStepsProps): ReactElement
         key={matches ? 'matches' : (region?.code ?? 'regions')}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + GUTTER }}
+        contentContainerStyle={{
+          paddingHorizontal: GUTTER,
+          paddingBottom: bottom + keyboardHeight + GUTTER,
+        }}
       >
         {matches ? (
           <SearchResults matches={matches} />

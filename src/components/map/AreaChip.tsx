@@ -24,7 +24,7 @@ export function AreaChip(): ReactElement {
       testID="area-chip"
       aria-label={t('area.change', { area: name })}
       onPress={openPicker}
-      className="h-touch max-w-full flex-row items-center gap-1 rounded-full bg-raised pl-4 pr-3"
+      className="max-w-full flex-row items-center gap-1 rounded-full bg-raised pl-4 pr-3"
       style={FLOATING_SHADOW}
     >
       <Type
@@ -32,7 +32,7 @@ export function AreaChip(): ReactElement {
         isStrong
         isTight
         numberOfLines={2}
-        adjustsFontSizeToFit
+
         className="shrink text-center"
       >
         {name}

@@ -33,13 +33,7 @@ export function FuelSwitch(): ReactElement {
             className={`grow items-center justify-center rounded-full ${fuel === chosen ? 'bg-accent' : ''}`}
           >
             {/* One weight for all three, so that the segments keep their widths. */}
-            <Type
-              tone={fuel === chosen ? 'onAccent' : 'ink'}
-              isStrong
-              isTight
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
+            <Type tone={fuel === chosen ? 'onAccent' : 'ink'} isStrong isTight numberOfLines={1}>
               {t(`fuel.${fuel}`)}
             </Type>
           </View>

@@ -40,7 +40,7 @@ function Age(): ReactElement {
         </View>
       )}
       {request && (request.progress || !fetchedAt) && (
-        <Type size="small" tone="muted" isFigure aria-live="polite">
+        <Type size="small" tone="muted" isFigure accessibilityLiveRegion="polite">
           {request.progress ? t('ranking.progress', request.progress) : t('ranking.loading')}
         </Type>
       )}

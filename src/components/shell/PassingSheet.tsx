@@ -59,7 +59,6 @@ export function PassingSheet(props: PassingSheetProps): ReactElement | null {
         key={visit.serial}
         ref={sheet}
         isStill={isStill}
-        animateOnMount={!isStill}
         enablePanDownToClose
         onAnimate={(_, toIndex) => toIndex === -1 && dismissIfCurrent()}
         onChange={(index) => (index === -1 ? dismissIfCurrent() : onArrive())}

@@ -15,7 +15,7 @@ export function SampleStrip(): ReactElement {
       className="absolute left-0 right-0 top-0 items-center justify-center bg-caution"
       style={{ height: top, paddingTop: top - SAMPLE_STRIP_HEIGHT }}
     >
-      <Type size="small" isStrong isTight numberOfLines={1} adjustsFontSizeToFit>
+      <Type size="small" isStrong isTight numberOfLines={1}>
         {t('sampleStrip')}
       </Type>
     </View>

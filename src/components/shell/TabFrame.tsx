@@ -12,7 +12,7 @@ import Cog from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useSlice } from '@/hooks/storesContext';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
@@ -33,14 +33,16 @@ type TabButtonProps = (typeof DESTINATIONS)[number];
 
 function TabButton({ name, icon }: TabButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { isFocused, onPress } = useTabTrigger({ name }).triggerProps;
+  const { triggerProps, switchTab } = useTabTrigger({ name });
+  const { isFocused } = triggerProps;
   const tone = isFocused ? 'onAccent' : 'muted';
   return (
     <Tap
-      role="tab"
+      // VoiceOver has no trait for a tab, and would read it as plain text.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={isFocused}
       testID={`tab-${name}`}
-      onPress={onPress}
+      onPress={() => switchTab(name, {})}
       className={`flex-1 items-center justify-center gap-0.5 rounded-full ${isFocused ? 'bg-accent' : ''}`}
     >
       <Glyph icon={icon} colour={tone} />

@@ -4,8 +4,9 @@ import { join } from 'node:path';
 import { type Phone, PHONES } from './plan';
 import { completeSettings, inTemporaryFolder, ROOT, runExpo, type Settings } from './sandbox';
 
-/** 0.95 of the 5,692,124 bytes of Siphon, an open-source fuel price app on the same Expo SDK. */
-export const BYTECODE_LIMIT = Math.floor(0.95 * 5_692_124);
+/** The Android bytecode of Siphon, an open-source fuel price app on the same Expo SDK. */
+export const MODEL_BYTECODE = 5_692_124;
+export const BYTECODE_LIMIT = Math.floor(0.95 * MODEL_BYTECODE);
 
 function exportedFile(folder: string, phone: Phone, extension: string): string {
   const bundles = join(folder, '_expo/static/js', phone);

@@ -50,10 +50,15 @@ export async function inTemporaryFolder<T>(work: (folder: string) => T | Promise
   }
 }
 
-/** Runs Node offline with only the given settings. Returns its output, or throws with it. */
-export function runNode(args: string[], cwd: string, settings: Settings): string {
+/** An environment in which Expo works offline, with only the given settings. */
+export function offlineEnv(settings: Settings): NodeJS.ProcessEnv {
   const offline = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', CI: '1' };
-  const env = { ...envWithoutSettings(), ...offline, ...settings };
+  return { ...envWithoutSettings(), ...offline, ...settings };
+}
+
+/** Returns Node's output, or throws with it. */
+export function runNode(args: string[], cwd: string, settings: Settings): string {
+  const env = offlineEnv(settings);
   return execFileSync(process.execPath, args, { cwd, env, encoding: 'utf8', stdio: 'pipe' });
 }
 

@@ -1,15 +1,18 @@
 import { map as createMap, type Map as LeafletMap } from 'leaflet';
 
 import { isSameCamera, MAX_ZOOM, MIN_ZOOM, type Camera } from '@/model/map/camera';
+import type { Size } from '@/model/map/geometry';
 
 const FLIGHT_SECONDS = 0.35;
 
 export type PreviewMap = {
   leaflet: LeafletMap;
-  moveTo: (camera: Camera, isAnimated: boolean) => void;
+  /** Where the map is this instant, even in mid-move. */
+  cameraNow: () => Camera;
+  moveTo: (camera: Camera, view: Size, isAnimated: boolean) => void;
 };
 
-/** A Leaflet map that tells the driver's moves from ours. It asks no host for anything. */
+/** Leaflet's gestures and flights, with the driver's moves told from ours. It asks no host. */
 export function createPreviewMap(
   element: HTMLElement,
   initial: Camera,
@@ -27,37 +30,31 @@ export function createPreviewMap(
     zoomAnimation: false,
     inertia: false,
     trackResize: false,
-    preferCanvas: true,
   });
+  const { x: width, y: height } = leaflet.getSize();
+  let size: Size = { width, height };
   let target = initial;
   let isOurMove = false;
 
-  // A flight only stretches the drawing; this redraws it for each frame.
-  leaflet.on('zoom', ({ flyTo }: { type: string; flyTo?: boolean }) => {
-    if (flyTo) leaflet.fire('viewreset');
-  });
+  const cameraNow = (): Camera => ({ centre: leaflet.getCenter(), zoom: leaflet.getZoom() });
 
   leaflet.on('moveend', () => {
-    const { lat, lng } = leaflet.getCenter();
-    const settled = { centre: { lat, lng }, zoom: leaflet.getZoom() };
-    const { x: width, y: height } = leaflet.getSize();
-    if (isOurMove || isSameCamera(settled, target, { width, height })) return;
-    target = settled;
-    onDriverMove(settled);
+    if (isOurMove || isSameCamera(cameraNow(), target, size)) return;
+    target = cameraNow();
+    onDriverMove(target);
   });
 
-  function moveTo(camera: Camera, isAnimated: boolean): void {
+  function moveTo(camera: Camera, view: Size, isAnimated: boolean): void {
+    const isResized = view.width !== size.width || view.height !== size.height;
+    if (!isResized && isSameCamera(camera, target, view)) return;
+    size = view;
+    target = camera;
     isOurMove = true;
-    const before = leaflet.getSize();
-    const { x: width, y: height } = leaflet.invalidateSize({ pan: false }).getSize();
-    const isResized = !before.equals([width, height]);
-    if (isResized || !isSameCamera(camera, target, { width, height })) {
-      target = camera;
-      const options = { animate: isAnimated && !isResized, duration: FLIGHT_SECONDS };
-      leaflet.flyTo(camera.centre, camera.zoom, options);
-    }
+    if (isResized) leaflet.invalidateSize({ pan: false });
+    const options = { animate: isAnimated && !isResized, duration: FLIGHT_SECONDS };
+    leaflet.flyTo(camera.centre, camera.zoom, options);
     isOurMove = false;
   }
 
-  return { leaflet, moveTo };
+  return { leaflet, cameraNow, moveTo };
 }

@@ -1,0 +1,162 @@
+// Stands in for react-native-maps. It records what it is told, and keeps a camera with arithmetic of
+// its own, so that tests can ask where on the screen a place is.
+import { Component } from 'react';
+import { Platform, View } from 'react-native';
+
+import { SCREEN } from './phone';
+
+export const PROVIDER_GOOGLE = 'google';
+const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
+const DEGREES = 180 / Math.PI;
+
+const project = ({ latitude, longitude }) => ({
+  x: longitude,
+  y: -Math.asinh(Math.tan(latitude / DEGREES)) * DEGREES,
+});
+const latitudeOf = (y) => Math.atan(Math.sinh(-y / DEGREES)) * DEGREES;
+
+const untouched = () => ({
+  /** False leaves `becomeReady` and `takeSize` to the test. */
+  startsByItself: true,
+  /** Thrown while drawing. */
+  fault: null,
+  /** How many of the next moves stop where they began, as new padding makes them on Android. */
+  movesToDrop: 0,
+  current: null,
+  /** Each camera call: `{ corners, animated }`. */
+  moves: [],
+  /** Each marker ever mounted, with every zIndex that it has had. */
+  markerLives: [],
+});
+
+export const nativeMap = untouched();
+export const resetNativeMap = () => Object.assign(nativeMap, untouched());
+
+export default class MapView extends Component {
+  /** The projected point at the screen's top left corner, and dp per projected degree. */
+  camera = null;
+
+  componentDidMount() {
+    nativeMap.current = this;
+    if (!nativeMap.startsByItself) return;
+    this.later(() => {
+      this.takeSize();
+      this.becomeReady();
+    });
+  }
+
+  componentWillUnmount() {
+    clearTimeout(this.timer);
+    nativeMap.current = null;
+  }
+
+  later(report) {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(report, 0);
+  }
+
+  takeSize(size = SCREEN) {
+    this.props.onLayout?.({ nativeEvent: { layout: { x: 0, y: 0, ...size } } });
+  }
+
+  becomeReady() {
+    this.camera = null;
+    this.props.onMapReady?.();
+  }
+
+  /** The part of the screen inside the map's padding. */
+  window(edge = NO_PADDING) {
+    const padding = this.props.mapPadding ?? NO_PADDING;
+    const inset = (side) => padding[side] + edge[side];
+    return {
+      left: inset('left'),
+      top: inset('top'),
+      right: SCREEN.width - inset('right'),
+      bottom: SCREEN.height - inset('bottom'),
+    };
+  }
+
+  fitToCoordinates(corners, { edgePadding, animated }) {
+    nativeMap.moves.push({ corners, animated });
+    this.later(() => this.reportRegion(false));
+    if (nativeMap.movesToDrop-- > 0) return;
+    const { left, top, right, bottom } = this.window(edgePadding);
+    const [[west, east], [north, south]] = ['x', 'y'].map((axis) => {
+      const values = corners.map((corner) => project(corner)[axis]);
+      return [Math.min(...values), Math.max(...values)];
+    });
+    const scale = Math.min((right - left) / (east - west), (bottom - top) / (south - north));
+    this.camera = {
+      x: (west + east - (left + right) / scale) / 2,
+      y: (north + south - (top + bottom) / scale) / 2,
+      scale,
+    };
+  }
+
+  /** Google centres a tapped marker, and only Android can be told not to. */
+  tapMarker({ coordinate, onPress }) {
+    const { provider, moveOnMarkerPress = true, onMarkerPress } = this.props;
+    if (Platform.OS === 'ios' ? provider === PROVIDER_GOOGLE : moveOnMarkerPress) {
+      const { left, top, right, bottom } = this.window();
+      const { x, y } = this.pointOf(coordinate);
+      this.camera.x += (x - (left + right) / 2) / this.camera.scale;
+      this.camera.y += (y - (top + bottom) / 2) / this.camera.scale;
+    }
+    onPress?.();
+    onMarkerPress?.();
+  }
+
+  /** A finger drags the map by so many dp, and pinches it about the middle of the screen. */
+  gesture({ dx = 0, dy = 0, pinch = 1 }) {
+    const { x, y, scale } = this.camera;
+    const shift = (length, drag) => ((length / 2) * (1 - 1 / pinch) - drag / pinch) / scale;
+    this.camera = {
+      x: x + shift(SCREEN.width, dx),
+      y: y + shift(SCREEN.height, dy),
+      scale: scale * pinch,
+    };
+    this.reportRegion(true);
+  }
+
+  reportRegion(isGesture) {
+    if (!this.camera) return;
+    const { x, y, scale } = this.camera;
+    const { left, top, right, bottom } = this.window();
+    const region = {
+      latitude: latitudeOf(y + (top + bottom) / 2 / scale),
+      longitude: x + (left + right) / 2 / scale,
+      latitudeDelta: latitudeOf(y + top / scale) - latitudeOf(y + bottom / scale),
+      longitudeDelta: (right - left) / scale,
+    };
+    // Apple's map does not say what moved it.
+    const details = this.props.provider === PROVIDER_GOOGLE ? { isGesture } : {};
+    this.props.onRegionChangeComplete?.(region, details);
+  }
+
+  pointOf(coordinate) {
+    const { x, y } = project(coordinate);
+    const { camera } = this;
+    return { x: (x - camera.x) * camera.scale, y: (y - camera.y) * camera.scale };
+  }
+
+  render() {
+    if (nativeMap.fault) throw nativeMap.fault;
+    return <View testID={this.props.testID}>{this.props.children}</View>;
+  }
+}
+
+export class Marker extends Component {
+  life = { zIndexes: new Set() };
+
+  componentDidMount() {
+    nativeMap.markerLives.push(this.life);
+  }
+
+  render() {
+    this.life.zIndexes.add(this.props.zIndex);
+    return <View {...this.props} onPress={() => nativeMap.current.tapMarker(this.props)} />;
+  }
+}
+
+export const Polygon = () => null;
+export const Polyline = () => null;

@@ -1,0 +1,141 @@
+import { screen } from 'expo-router/testing-library';
+import { Linking, Platform } from 'react-native';
+
+import {
+  changeStation,
+  fake,
+  launchIn,
+  leaveFor,
+  MINUTE,
+  SECOND,
+  source,
+  tap,
+  tapButton,
+  wait,
+} from '../support/app';
+import { stationNamed } from '../support/fixedStations';
+import { reported, serveDetail } from '../support/opinetRows';
+import { clipboard } from '../support/phone';
+import { priceTiles, stationSheet } from '../support/seen';
+
+const third = stationNamed('다온');
+const FROM_THE_ROW = ['Gasoline, 1,689 won', 'Diesel, Not known yet', 'Premium, Not known yet'];
+const IN_FULL = ['Gasoline, 1,689 won', 'Diesel, 1,599 won', 'Premium, 1,949 won'];
+
+describe('the detail', () => {
+  test('adds the other fuels, the report time, the facilities and the phone', async () => {
+    serveDetail(third, {
+      TEL: '02-000-0123',
+      CAR_WASH_YN: 'Y',
+      CVS_YN: 'N',
+      MAINT_YN: 'Y',
+      KPETRO_YN: 'Y',
+      OIL_PRICE: [reported('B034', 1949), reported('B027', 1689), reported('D047', 1599)],
+    });
+    await launchIn();
+    await tap('rank-row-1');
+
+    expect(priceTiles()).toEqual(IN_FULL);
+    expect(
+      screen.getByText(
+        'Updated 14:05 · Reported 09:30 Car wash · Repairs · Quality certified · 02-000-0123',
+      ),
+    ).toBeOnTheScreen();
+    await tapButton('Call 02-000-0123');
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:020000123');
+  });
+
+  test('does not hold up what the row knew', async () => {
+    await launchIn();
+    fake.delayMs = 5 * SECOND;
+    await tap('rank-row-3');
+    expect(priceTiles()).toEqual(FROM_THE_ROW);
+    expect(stationSheet()).toHaveTextContent(/서울 구로구 예시로 2.*Loading details…/s);
+    await wait(5 * SECOND);
+    expect(priceTiles()).toEqual(IN_FULL);
+  });
+
+  test('is asked for once in 30 minutes, however often the station is opened', async () => {
+    await launchIn();
+    for (const step of ['rank-row-3', 'station-close', 'rank-marker-3']) await tap(step);
+    expect(priceTiles()).toEqual(IN_FULL);
+    expect(source.detail.mock.calls).toEqual([[third.id]]);
+
+    await tap('station-close');
+    await leaveFor(31 * MINUTE);
+    await tap('rank-row-3');
+    expect(source.detail).toHaveBeenCalledTimes(2);
+  });
+
+  test.each([
+    ['timeout', /took too long/],
+    ['refused', /refused the request/],
+    ['failed', /Couldn't get prices/],
+  ])('keeps what the row knew after "%s", and can be tried again', async (failure, words) => {
+    await launchIn();
+    fake.failure = failure;
+    await tap('rank-row-3');
+    expect(screen.getByRole('alert', { name: words })).toBeOnTheScreen();
+    expect(stationSheet()).toHaveTextContent(/다온주유소.*S-OIL.*서울 구로구 예시로 2/s);
+    expect(priceTiles()).toEqual(FROM_THE_ROW);
+
+    fake.failure = null;
+    await tapButton('Retry');
+    expect(priceTiles()).toEqual(IN_FULL);
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+});
+
+describe('Copy address', () => {
+  test.each([
+    ['the road address', {}, '서울 구로구 예시로 2'],
+    ['the lot address if there is no other', { roadAddress: '' }, '서울 구로구 예시동 102'],
+  ])('copies %s', async (_, change, address) => {
+    changeStation(third, change);
+    await launchIn();
+    await tap('rank-row-3');
+    await tapButton('Copy address');
+    expect(screen.getByText(address)).toBeOnTheScreen();
+    expect(clipboard.setStringAsync.mock.calls).toEqual([[address]]);
+    expect(screen.getByText('Address copied')).toBeOnTheScreen();
+  });
+
+  test('says when it failed', async () => {
+    await launchIn();
+    await tap('rank-row-3');
+    clipboard.setStringAsync.mockRejectedValueOnce(new Error('No clipboard'));
+    await tapButton('Copy address');
+    expect(screen.getByText("Couldn't copy the address")).toBeOnTheScreen();
+  });
+});
+
+describe('Navigate', () => {
+  const name = 'A%26B%20%23%28%ED%95%98%29';
+  const systemLink = Platform.select({
+    android: 'geo:37.4994,126.8641?q=37.4994,126.8641',
+    ios: 'https://maps.apple.com/?daddr=37.4994,126.8641&dirflg=d',
+  });
+
+  test.each([
+    ['Navigate', 'the maps app', systemLink],
+    ['Navigate with TMAP', 'TMAP', `tmap://route?goalname=${name}&goalx=126.8641&goaly=37.4994`],
+    [
+      'Navigate with Naver Map',
+      'Naver Map',
+      `nmap://route/car?dlat=37.4994&dlng=126.8641&dname=${name}&appname=test.fuel.app`,
+    ],
+    ['Navigate with KakaoMap', 'KakaoMap', 'kakaomap://route?ep=37.4994,126.8641&by=car'],
+  ])('"%s" opens %s, or says that it could not', async (button, app, link) => {
+    changeStation(third, { name: 'A&B #(하)' });
+    await launchIn();
+    await tap('rank-row-3');
+    await tapButton(button);
+    expect(Linking.openURL.mock.calls).toEqual([[link]]);
+    expect(screen.queryByRole('alert')).toBeNull();
+
+    Linking.openURL.mockRejectedValueOnce(new Error('No app took the link'));
+    await tapButton(button);
+    expect(screen.getByText(`Couldn't open ${app}. Is it installed?`)).toBeOnTheScreen();
+    expect(Linking.canOpenURL).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,104 @@
+import * as fc from 'fast-check';
+
+import { TOUCH_SIZE } from '@/theme/metrics';
+
+import { isStacked, mapScreenLayout, rowPitch } from './screenLayout';
+
+const PHONE = {
+  view: { width: 390, height: 844 },
+  top: 47,
+  aboveTabs: 110,
+  textScale: 1,
+  hasArea: true,
+  stationSheet: 0,
+};
+const SMALL_PHONE = { ...PHONE, view: { width: 360, height: 640 }, top: 24, aboveTabs: 76 };
+
+const anyScreen = fc.record({
+  view: fc.record({
+    width: fc.integer({ min: 320, max: 1024 }),
+    height: fc.integer({ min: 568, max: 1366 }),
+  }),
+  top: fc.integer({ min: 0, max: 86 }),
+  aboveTabs: fc.integer({ min: 76, max: 124 }),
+  textScale: fc.constantFrom(0.82, 1, 1.15, 1.3, 1.5, 2, 3.1),
+  hasArea: fc.boolean(),
+  stationSheet: fc.constantFrom(0, 280, 360),
+});
+
+test.each([
+  ['a usual phone', PHONE, 3],
+  ['a small phone', SMALL_PHONE, 2],
+  ['a small phone at 200% text', { ...SMALL_PHONE, textScale: 2 }, 1],
+])('the resting sheet of %s shows whole rows', (_, screen, count) => {
+  const { rest, full, rowsAtRest } = mapScreenLayout(screen).ranked;
+  expect(rowsAtRest).toBe(count);
+  expect(rest - screen.aboveTabs).toBeGreaterThanOrEqual(
+    TOUCH_SIZE + count * rowPitch(screen.textScale),
+  );
+  expect(full).toBeGreaterThan(rest);
+});
+
+test.each([
+  [390, 844],
+  [360, 740],
+])('%i×%i leaves 270 dp for the labels', (width, height) => {
+  const { space } = mapScreenLayout({ ...SMALL_PHONE, view: { width, height } });
+  expect(space.free.height).toBeGreaterThanOrEqual(270);
+});
+
+test('on a tablet the full sheet is no taller than its ten rows', () => {
+  const { ranked } = mapScreenLayout({ ...PHONE, view: { width: 820, height: 1180 } });
+  expect(ranked.full - ranked.rest).toBe((10 - ranked.rowsAtRest) * rowPitch(1));
+});
+
+test('the map is covered by the prompt, the list or a taller station sheet', () => {
+  const { ranked } = mapScreenLayout(PHONE);
+  const changes = [{ hasArea: false }, {}, { stationSheet: 100 }, { stationSheet: 400 }];
+  expect(changes.map((change) => mapScreenLayout({ ...PHONE, ...change }).covered)).toEqual([
+    ranked.welcome,
+    ranked.rest,
+    ranked.rest,
+    400,
+  ]);
+});
+
+test('the ten are fitted above a station sheet, unless it leaves too little room', () => {
+  const low = mapScreenLayout({ ...PHONE, stationSheet: 400 });
+  const tall = mapScreenLayout({ ...PHONE, stationSheet: 560 });
+  expect(low.fitSpace).toEqual(low.space);
+  expect(tall.fitSpace).toEqual(mapScreenLayout(PHONE).space);
+  expect(tall.space.free.height).toBeLessThan(low.space.free.height);
+});
+
+test("labels are kept off the zoom button and Google's logo", () => {
+  const { space, covered } = mapScreenLayout(PHONE);
+  const [button, logo] = space.obstacles;
+  expect(button).toMatchObject({ x: 0, y: space.free.y });
+  expect([logo.x, logo.y + logo.height]).toEqual([0, PHONE.view.height - covered]);
+});
+
+test('rows are stacked only above 130% text, and are never too low to tap', () => {
+  expect([1, 1.3, 1.31, 2].map(isStacked)).toEqual([false, false, true, true]);
+  expect(rowPitch(0.82)).toBe(rowPitch(1));
+  expect(rowPitch(1)).toBeGreaterThan(TOUCH_SIZE);
+});
+
+test('on any screen, the sheets stay below the controls and the labels between the two', () => {
+  fc.assert(
+    fc.property(anyScreen, (screen) => {
+      const { space, controlsTop, covered, ranked } = mapScreenLayout(screen);
+      const { view } = screen;
+      const { x, y, width, height } = space.free;
+      const controlsBottom = controlsTop + 2 * TOUCH_SIZE;
+
+      expect(controlsTop).toBeGreaterThan(screen.top);
+      // The sheet library needs snap points that differ.
+      expect(ranked.full).toBeGreaterThan(ranked.rest);
+      expect(view.height - Math.max(ranked.full, ranked.welcome)).toBeGreaterThan(controlsBottom);
+      expect(y).toBeGreaterThan(controlsBottom);
+      expect(Math.min(x, height, view.width - x - width)).toBeGreaterThanOrEqual(0);
+      if (height > 0) expect(y + height).toBeLessThanOrEqual(view.height - covered);
+    }),
+  );
+});

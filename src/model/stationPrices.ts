@@ -24,8 +24,8 @@ export function stationPrices(quote: PriceQuote, detail: StationDetail | null): 
   const reportedAt = detail.prices[quote.fuel]?.reportedAt ?? null;
   if (latest.priceKrw === quote.priceKrw) return { byFuel, change: null, reportedAt };
 
-  const isNewer = supersedes(latest.fetchedAt, quote.fetchedAt, Date.now());
-  return isNewer && !lacksADigit(latest.priceKrw, quote.priceKrw)
+  const isLater = supersedes(latest.fetchedAt, quote.fetchedAt, Date.now());
+  return isLater && !lacksADigit(latest.priceKrw, quote.priceKrw)
     ? { byFuel, change: latest, reportedAt }
     : { byFuel, change: null, reportedAt: null };
 }

@@ -34,6 +34,13 @@ test('the 51st is refused, whether starred or restored', async () => {
   expect(phone.starredIds()).toHaveLength(50);
 });
 
+test('"full" is still the answer while a full disk holds back newer prices', async () => {
+  await starAll(numbered(50));
+  phone.disk.isFull = () => true;
+  await lookUp('S00');
+  expect(await toggle('A')).toEqual({ kind: 'full' });
+});
+
 test('undo restores a favourite to its place, once', async () => {
   await starAll(['A', 'B', 'C']);
   const before = phone.stars().favourites;

@@ -91,8 +91,12 @@ export function createFavouritesStore(dependencies: Dependencies): StoreApi<Favo
             (entry) => shown.find(({ stationId }) => stationId === entry.stationId) ?? entry,
           );
           const [next, outcome] = edit(current);
-          set({ favourites: next.length === current.length ? next : current, status: 'ready' });
-          await stored.save(next);
+          const hasSameStations = next.length === current.length;
+          set({ favourites: hasSameStations ? next : current, status: 'ready' });
+          // Unsaved prices can wait, and must not turn "Favourites full" into another message.
+          await stored.save(next).catch((error: unknown) => {
+            if (!hasSameStations) throw error;
+          });
           set({ favourites: next });
           return outcome;
         } catch {

@@ -10,7 +10,7 @@ import * as choices from '@/store/choices';
 import { changeNetwork, returnToForeground } from '@/store/lifecycle';
 import { decodeFavourites, encodeFavourites } from '@/store/storage/favouritesFormat';
 
-import { holdClock, NOON, numbered, settle, sighting } from './builders';
+import { holdClock, NOON, numbered, passMinutes, settle, sighting } from './builders';
 import { heldOpinet } from './heldOpinet';
 import { launch, memoryDisk } from './phone';
 
@@ -137,12 +137,32 @@ const STEPS = {
       for (let left = 30; left > 0 && opinet.reply(index + left, 'rows'); left--) await settle();
     },
   ],
-  quota: [2, seldom, ({ opinet }, isSpent) => (opinet.isSpent = isSpent)],
+  overtake: [
+    2,
+    nothing,
+    async ({ phone, opinet }) => {
+      // The list is asked for after the favourites, and answered before them.
+      void phone.stars().refresh();
+      await settle();
+      passMinutes(1);
+      void phone.list().refresh();
+      await settle();
+      opinet.reply(opinet.open.length - 1, 'rows');
+    },
+  ],
+  quota: [
+    2,
+    seldom,
+    ({ opinet }, isSpent) => {
+      // A refusal that ends between an empty reply and its control call cannot be told from the truth.
+      if (isSpent || opinet.open.length === 0) opinet.isSpent = isSpent;
+    },
+  ],
   clock: [
     3,
     fc.constantFrom(1, 29, 31, 540, -1, -45, -540),
     (drive, minutes) => {
-      jest.setSystemTime(Date.now() + minutes * 60_000);
+      passMinutes(minutes);
       // Once the clock is put back, the order of times says nothing.
       if (minutes < 0) drive.wasPutBack = true;
     },

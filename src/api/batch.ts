@@ -1,5 +1,3 @@
-import pLimit from 'p-limit';
-
 import { SourceFailure } from './fuelSource';
 
 const CALLS_AT_ONCE = 3;
@@ -71,7 +69,12 @@ export async function askInBatch<Question, Answer>(
     }
   }
 
-  await pLimit(CALLS_AT_ONCE).map(questions, askOne);
+  // Each lane starts within this call, so the first requests leave before React draws the wait.
+  const waiting = questions.values();
+  async function lane(): Promise<void> {
+    for (const question of waiting) await askOne(question);
+  }
+  await Promise.all(Array.from({ length: CALLS_AT_ONCE }, lane));
   if (!isStopped && unconfirmed.length > 0) await confirmEmpties();
   if (failure !== null) throw failure;
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import { boundsOf, COUNTRY_BOUNDS } from '@/model/areas/places';
 import type { LatLng } from '@/model/geo';
@@ -75,5 +75,11 @@ export function useMapCamera({ space, fitSpace }: MapScreenLayout): MapCamera {
   }
 
   const camera = held?.camera ?? fitted;
-  return { camera, onDriverMove: hold, zoomBy: (steps) => hold(zoomCamera(camera, steps, space)) };
+  // Through a ref, so that the controls do not render again for each move of the camera.
+  const zoom = useRef<MapCamera['zoomBy']>(null);
+  useEffect(() => {
+    zoom.current = (steps) => hold(zoomCamera(camera, steps, space));
+  });
+  const zoomBy = useCallback((steps: number) => zoom.current?.(steps), []);
+  return { camera, onDriverMove: hold, zoomBy };
 }

@@ -87,16 +87,13 @@ describe('focus', () => {
   });
 
   if (Platform.OS === 'android') {
-    test.failing(
-      "moves to the heading when the back button leaves a region's districts",
-      async () => {
-        await launchIn();
-        await tap('area-chip');
-        await tap('region-10');
-        jest.clearAllMocks();
-        await happen(() => DeviceEventEmitter.emit('hardwareBackPress'));
-        expect(focused()).toHaveTextContent('Choose region');
-      },
-    );
+    test("moves to the heading when the back button leaves a region's districts", async () => {
+      await launchIn();
+      await tap('area-chip');
+      await tap('region-10');
+      jest.clearAllMocks();
+      await happen(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      expect(focused()).toHaveTextContent('Choose region');
+    });
   }
 });

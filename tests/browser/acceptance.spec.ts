@@ -156,7 +156,7 @@ for (const [reducedMotion, outcome] of [
       new MutationObserver(() => {
         const marker = document.querySelector('[data-testid="rank-marker-1"]');
         window.places.add(JSON.stringify(marker.getBoundingClientRect()));
-      }).observe(document.querySelector('.leaflet-marker-pane'), {
+      }).observe(document.querySelector('[data-testid="marker-layer"]'), {
         subtree: true,
         attributes: true,
       });

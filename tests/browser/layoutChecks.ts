@@ -15,7 +15,7 @@ export function hiddenLabels(page: Page) {
         const box = boxOf(other);
         const across = Math.min(right, box.right) - Math.max(left, box.left);
         const down = Math.min(bottom, box.bottom) - Math.max(top, box.top);
-        // Leaflet rounds each position to a whole pixel.
+        // Each position is rounded to a whole pixel.
         return other !== label && across > 2 && down > 2;
       });
       return isOnTop && !overlaps && label.textContent.includes('₩') ? [] : [label.ariaLabel];

@@ -103,3 +103,15 @@ test('a start from saved prices, and a visit to another tab, make no call', asyn
   expect(await hiddenLabels(page)).toEqual([]);
   expect(app.opinet.calls).toHaveLength(1);
 });
+
+test('dragging the map by a label does not open its station', async ({ app }) => {
+  await app.openOn(GURO);
+  await app.settle();
+  const before = await app.get('rank-marker-1').boundingBox();
+  await app.drag({ x: before.x + 30, y: before.y + 20 }, { x: 0, y: 30 });
+  await app.settle();
+  expect(await app.get('rank-marker-1').boundingBox()).not.toEqual(before);
+  await expect(app.sheet()).toHaveCount(0);
+  await app.tap('rank-marker-1');
+  await expect(app.sheet()).toBeVisible();
+});

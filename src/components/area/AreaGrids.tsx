@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTextScale } from '@/device/textScale';
-import { useChosenArea, useControls } from '@/hooks/useControls';
+import { useChosenArea } from '@/hooks/useControls';
 import { useWords } from '@/hooks/useWords';
 import { districtsOf, findArea, REGIONS, type Region } from '@/model/areas/areas';
 import { isStacked } from '@/model/map/screenLayout';
 
+import { AreaChoice } from './AreaChoice';
 import { AreaOption } from './AreaOption';
 
 // Two columns put all 17 regions, and most regions' districts, on one screen.
@@ -37,9 +38,7 @@ export function RegionGrid({ onOpen }: RegionGridProps): ReactElement {
 type DistrictGridProps = { region: Region };
 
 export function DistrictGrid({ region }: DistrictGridProps): ReactElement {
-  const { t, placeName } = useWords();
-  const { chooseArea } = useControls();
-  const current = useChosenArea();
+  const { placeName } = useWords();
   const isHalf = !isStacked(useTextScale());
   const districts = [...districtsOf(region.code)].sort((a, b) =>
     placeName(a) < placeName(b) ? -1 : 1,
@@ -49,14 +48,7 @@ export function DistrictGrid({ region }: DistrictGridProps): ReactElement {
   return (
     <View className={GRID}>
       {areas.map((area) => (
-        <AreaOption
-          key={area.code}
-          testID={area.district ? `district-${area.code}` : 'entire-region'}
-          name={area.district ? placeName(area.district) : t('area.entire')}
-          isCurrent={area === current}
-          isHalf={isHalf && area.district !== null}
-          onPress={() => chooseArea(area)}
-        />
+        <AreaChoice key={area.code} area={area} isHalf={isHalf && area.district !== null} />
       ))}
     </View>
   );

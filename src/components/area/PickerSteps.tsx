@@ -1,7 +1,14 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useMemo, useState, type ReactElement, type RefObject } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { takeBackButton } from '@/device/backButton';
@@ -39,15 +46,18 @@ export function PickerSteps({ heading, isOpen }: PickerStepsProps): ReactElement
     return [...nearby, ...found.filter((area) => area.region !== region)];
   }, [query, region]);
 
-  function goTo(step: Region | null): void {
-    setRegion(step);
-    if (heading.current) focusOn(heading.current);
-  }
+  const goTo = useCallback(
+    (step: Region | null) => {
+      setRegion(step);
+      if (heading.current) focusOn(heading.current);
+    },
+    [heading],
+  );
 
   useEffect(() => {
     if (!isOpen) Keyboard.dismiss();
-    else if (region) return takeBackButton(() => setRegion(null));
-  }, [isOpen, region]);
+    else if (region) return takeBackButton(() => goTo(null));
+  }, [isOpen, region, goTo]);
 
   const title = region ? placeName(region) : t('action.chooseRegion');
   return (

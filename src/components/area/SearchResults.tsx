@@ -1,38 +1,20 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useDeferredValue, useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { announce } from '@/device/screenReader';
-import { useChosenArea, useControls } from '@/hooks/useControls';
-import { useWords } from '@/hooks/useWords';
 import type { Area } from '@/model/areas/areas';
 
 import { Notice } from '../ui/Notice';
-import { AreaOption } from './AreaOption';
+import { AreaChoice } from './AreaChoice';
 
 const FIRST_SCREENFUL = 14;
 const TYPING_PAUSE_MS = 700;
 
-type MatchProps = { area: Area };
-
-const Match = memo(function Match({ area }: MatchProps): ReactElement {
-  const { t, placeName } = useWords();
-  const { chooseArea } = useControls();
-  const { code, region, district } = area;
-  return (
-    <AreaOption
-      testID={district ? `district-${code}` : `entire-region-${code}`}
-      name={placeName(district ?? region)}
-      note={district ? placeName(region) : t('area.entire')}
-      isCurrent={useChosenArea() === area}
-      onPress={() => chooseArea(area)}
-    />
-  );
-});
-
 type SearchResultsProps = { matches: readonly Area[] };
 
 export function SearchResults({ matches }: SearchResultsProps): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslation();
   // One consonant matches a hundred districts. Those below the fold wait until typing allows.
   const isSettled = useDeferredValue<readonly Area[] | null>(matches, null) === matches;
   const n = matches.length;
@@ -46,7 +28,7 @@ export function SearchResults({ matches }: SearchResultsProps): ReactElement {
   return (
     <>
       {(isSettled ? matches : matches.slice(0, FIRST_SCREENFUL)).map((area) => (
-        <Match key={area.code} area={area} />
+        <AreaChoice key={area.code} area={area} isMatch />
       ))}
     </>
   );

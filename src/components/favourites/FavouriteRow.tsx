@@ -1,11 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useTextScale } from '@/device/textScale';
-import { useFavouriteActions } from '@/hooks/useFavouriteActions';
+import type { FavouriteActions } from '@/hooks/useFavouriteActions';
 import { useTimeText } from '@/hooks/useTimeText';
 import { useWords } from '@/hooks/useWords';
 import type { Favourite } from '@/model/favourite';
@@ -29,19 +29,27 @@ function DeleteStrip(): ReactElement {
   );
 }
 
-type FavouriteRowProps = { favourite: Favourite };
+const renderDeleteStrip = (): ReactElement => <DeleteStrip />;
+
+type FavouriteRowProps = { favourite: Favourite; actions: FavouriteActions };
 
 export const FavouriteRow = memo(function FavouriteRow({
   favourite,
+  actions: { remove, showOnMap },
 }: FavouriteRowProps): ReactElement {
   const { stationId, station, fuel, lastPriceKrw, lastCheckedAt, notFound } = favourite;
   const { t, price, spokenPrice } = useWords();
   const timeText = useTimeText();
-  const { remove, showOnMap } = useFavouriteActions();
   const isTall = isStacked(useTextScale());
   const swipe = useRef<SwipeableMethods>(null);
   // In a browser the press that began a swipe still ends as a click.
   const isSwiping = useRef(false);
+
+  // The list reuses rows, and a swiped one must not pass its offset on to the next station.
+  useLayoutEffect(() => {
+    const row = swipe.current;
+    return () => row?.reset();
+  }, [stationId]);
 
   const noPrice = t(lastCheckedAt ? 'station.notReported' : 'station.unknown');
   const updated = lastCheckedAt && t('time.updated', { time: timeText(lastCheckedAt) });
@@ -57,11 +65,9 @@ export const FavouriteRow = memo(function FavouriteRow({
   return (
     <View className="mx-4 mb-1.5">
       <Swipeable
-        // The list reuses rows, and a swiped one must not pass its offset on.
-        key={stationId}
         ref={swipe}
         rightThreshold={SWIPE_TO_DELETE}
-        renderRightActions={() => <DeleteStrip />}
+        renderRightActions={renderDeleteStrip}
         onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
         // A row that could not be removed slides back.
         onSwipeableWillOpen={() => void remove(stationId).then(() => swipe.current?.close())}

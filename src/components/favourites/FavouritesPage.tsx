@@ -17,6 +17,9 @@ import { Notice } from '../ui/Notice';
 import { Type } from '../ui/Type';
 import { FavouriteRow } from './FavouriteRow';
 
+// Swipeable rows are slow to build, so few are built beyond the screen.
+const DRAW_DISTANCE = 100;
+
 function NoFavourites(): ReactElement {
   const { t } = useTranslation();
   const { aboveTabs } = useScreenEdges();
@@ -37,7 +40,8 @@ function NoFavourites(): ReactElement {
 export function FavouritesPage(): ReactElement {
   const { t } = useTranslation();
   const { aboveTabs } = useScreenEdges();
-  const { refresh } = useFavouriteActions();
+  const actions = useFavouriteActions();
+  const { refresh } = actions;
   const favourites = useSlice('favourites', (state) => state.favourites);
   const isRefreshing = useSlice('favourites', (state) => state.isRefreshing);
 
@@ -70,7 +74,8 @@ export function FavouritesPage(): ReactElement {
         testID="favourites-list"
         data={favourites}
         keyExtractor={({ stationId }) => stationId}
-        renderItem={({ item }) => <FavouriteRow favourite={item} />}
+        renderItem={({ item }) => <FavouriteRow favourite={item} actions={actions} />}
+        drawDistance={DRAW_DISTANCE}
         refreshing={isRefreshing}
         onRefresh={refresh}
         // Anchoring would hide a row that is added or restored at the top.

@@ -1,7 +1,7 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,7 +20,7 @@ const BESIDE_BUTTONS = GUTTER + TOUCH_SIZE + CONTROL_GAP;
 
 type MapControlsProps = { top: number; width: number; onZoom: (steps: number) => void };
 
-export function MapControls(props: MapControlsProps): ReactElement {
+export const MapControls = memo(function MapControls(props: MapControlsProps): ReactElement {
   const { top, width, onZoom } = props;
   const { t } = useTranslation();
   const { locate } = useControls();
@@ -67,4 +67,4 @@ export function MapControls(props: MapControlsProps): ReactElement {
       </View>
     </>
   );
-}
+});

@@ -31,14 +31,15 @@ type NoRowsProps = { hasRoom: boolean };
 /** What stands in for the list while it loads, when it failed, and when it is empty. */
 export function NoRows({ hasRoom }: NoRowsProps): ReactElement {
   const { t } = useTranslation();
-  const isEmpty = useShownResult() !== undefined;
+  const result = useShownResult();
+  const isEmpty = result?.items.length === 0;
   const isBusy = useSlice('topTen', ({ request }) => request !== null);
   const refresh = useSlice('topTen', (topTen) => topTen.refresh);
   const trouble = useListTrouble();
 
   const isOffline = trouble === 'offline';
   const failure = trouble && t(isOffline ? 'ranking.offlineUnsaved' : `trouble.${trouble}`);
-  const text = isEmpty ? t('ranking.empty') : isBusy ? null : failure;
+  const text = isEmpty ? t('ranking.empty') : result || isBusy ? null : failure;
   useAlertAnnouncement(text);
 
   if (!text) return <WaitingRows />;

@@ -1,6 +1,6 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 
 import { useControls } from '@/hooks/useControls';
 import { useShownResult } from '@/hooks/useTopTen';
@@ -20,8 +20,11 @@ type RankedListProps = {
   onRowFocus: (row: RankedStation) => void;
 };
 
-export function RankedList({ hasRoom, isExpanded, onRowFocus }: RankedListProps): ReactElement {
-  const result = useShownResult();
+export const RankedList = memo(function RankedList(props: RankedListProps): ReactElement {
+  const { hasRoom, isExpanded, onRowFocus } = props;
+  const latest = useShownResult();
+  // Rows are slower to build than markers, so after a wait the markers go first.
+  const result = useDeferredValue(latest !== undefined) ? latest : undefined;
   const { openStation } = useControls();
   const scrollable = useBottomSheetScrollableCreator();
   const list = useRef<FlashListRef<RankedStation>>(null);
@@ -53,4 +56,4 @@ export function RankedList({ hasRoom, isExpanded, onRowFocus }: RankedListProps)
       showsVerticalScrollIndicator={false}
     />
   );
-}
+});

@@ -9,7 +9,7 @@ import { Covered } from '../ui/Covered';
 import { SheetFrame, type SheetFrameProps } from '../ui/SheetFrame';
 
 /** A little longer than the slide. */
-const LEAVING_MS = 300;
+const LEAVING_MS = 250;
 
 type PassingSheetProps = Omit<SheetFrameProps, 'isStill' | 'ref'> & {
   isOpen: boolean;

@@ -4,8 +4,6 @@ import { findArea } from './areas';
 import { COORDINATE_DECIMALS, type Ring } from './rings';
 import { UNDRAWN_CENTRES } from './undrawnDistricts';
 
-const decoded = new Map<string, readonly Ring[]>();
-
 function encodedRings(areaCode: string): readonly string[] {
   // Required here, not imported, so that starting the app does not load it.
   const table: Record<string, string[]> = require('./generated/outlines.json');
@@ -14,18 +12,13 @@ function encodedRings(areaCode: string): readonly string[] {
 
 /**
  * The rings of a region or district, largest first; none for an unknown code. A ring inside
- * another is a hole.
+ * another is a hole. Decoded for each call: kept, the whole country would take several megabytes.
  */
 export function outlineOf(areaCode: string): readonly Ring[] {
-  let rings = decoded.get(areaCode);
-  if (!rings) {
-    if (!findArea(areaCode)) return [];
-    rings = encodedRings(areaCode).map((ring) =>
-      decode(ring, COORDINATE_DECIMALS).map(([lat, lng]) => ({ lat, lng })),
-    );
-    decoded.set(areaCode, rings);
-  }
-  return rings;
+  if (!findArea(areaCode)) return [];
+  return encodedRings(areaCode).map((ring) =>
+    decode(ring, COORDINATE_DECIMALS).map(([lat, lng]) => ({ lat, lng })),
+  );
 }
 
 /** False where `outlineOf` gives an older district's shape, which must not be drawn as a border. */

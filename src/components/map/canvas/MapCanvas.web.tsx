@@ -3,6 +3,7 @@ import 'leaflet/dist/leaflet.css';
 import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { toScreen } from '@/model/map/camera';
 import { useColours } from '@/theme/useColours';
 
 import type { MapCanvasProps } from './canvasProps';
@@ -18,6 +19,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   const colours = useColours();
   const canvas = useRef<HTMLCanvasElement>(null);
   const element = useRef<HTMLDivElement>(null);
+  const markerLayer = useRef<HTMLDivElement>(null);
   const [initialCamera] = useState(camera);
   const [map, setMap] = useState<PreviewMap | null>(null);
   const onDriverMove = useEffectEvent(props.onDriverMove);
@@ -36,20 +38,28 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   useLayoutEffect(() => {
     if (!map) return;
     const draw = (): void => {
-      if (canvas.current)
-        paint(canvas.current, map.cameraNow(), { view, outlinedArea, lines, colours });
+      if (!canvas.current) return;
+      paint(canvas.current, map.cameraNow(), { view, outlinedArea, lines, colours });
     };
-    const firstFrame = requestAnimationFrame(draw);
-    const onMove = (): void => {
-      cancelAnimationFrame(firstFrame);
-      draw();
-    };
-    map.leaflet.on('move', onMove);
-    return () => {
-      cancelAnimationFrame(firstFrame);
-      map.leaflet.off('move', onMove);
-    };
+    draw();
+    map.leaflet.on('move', draw);
+    return () => void map.leaflet.off('move', draw);
   }, [map, view, outlinedArea, lines, colours]);
+
+  useLayoutEffect(() => {
+    if (!map) return;
+    const place = (): void => {
+      const now = map.cameraNow();
+      markers.forEach(({ position }, index) => {
+        const { x, y } = toScreen(now, view, position);
+        const { style } = markerLayer.current?.children[index] as HTMLElement;
+        style.translate = `${Math.round(x)}px ${Math.round(y)}px`;
+      });
+    };
+    place();
+    map.leaflet.on('move', place);
+    return () => void map.leaflet.off('move', place);
+  }, [map, view, markers]);
 
   return (
     <>
@@ -59,9 +69,18 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
         role="group"
         aria-label={t('map.label')}
         style={{ ...FILL, zIndex: 0, background: 'none' }}
-      />
-      {map &&
-        markers.map((each) => <PreviewMarker key={each.id} leaflet={map.leaflet} {...each} />)}
+      >
+        <div
+          ref={markerLayer}
+          data-testid="marker-layer"
+          // A drag that began on a marker is not a tap on it.
+          onClickCapture={(click) => map?.wasDragged() && click.stopPropagation()}
+        >
+          {markers.map((each) => (
+            <PreviewMarker key={each.id} {...each} />
+          ))}
+        </div>
+      </div>
     </>
   );
 }

@@ -1,36 +1,21 @@
-import { divIcon, marker, type Map } from 'leaflet';
-import { useLayoutEffect, useState, type ReactElement } from 'react';
-import { createPortal } from 'react-dom';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Tap } from '../../ui/Tap';
 import type { CanvasMarker } from './canvasProps';
 
-type PreviewMarkerProps = CanvasMarker & { leaflet: Map };
+/** One element a marker. MapCanvas moves it to its place, in step with the drawing beneath. */
+export function PreviewMarker(props: CanvasMarker): ReactElement {
+  const { size, layer, content, onPress, spoken, testID, isOpen } = props;
+  const style = {
+    ...size,
+    position: 'absolute',
+    zIndex: layer,
+    left: -size.width / 2,
+    top: -size.height / 2,
+  } as const;
 
-export function PreviewMarker(props: PreviewMarkerProps): ReactElement {
-  const { leaflet, position, size, layer, content, onPress, spoken, testID, isOpen } = props;
-  const [element] = useState(() => document.createElement('div'));
-  const [anchor] = useState(() =>
-    marker(position, {
-      icon: divIcon({ html: element, className: '', iconSize: [0, 0] }),
-      keyboard: false,
-    }),
-  );
-
-  useLayoutEffect(() => {
-    anchor.addTo(leaflet);
-    return () => void anchor.remove();
-  }, [anchor, leaflet]);
-
-  useLayoutEffect(() => {
-    // Leaflet adds the marker's y to its offset.
-    anchor.setLatLng(position).setZIndexOffset(layer * 10_000);
-  }, [anchor, position, layer]);
-
-  const style = { ...size, marginLeft: -size.width / 2, marginTop: -size.height / 2 };
-  return createPortal(
-    onPress && spoken ? (
+  if (onPress && spoken) {
+    return (
       <Tap
         style={style}
         testID={testID}
@@ -40,13 +25,17 @@ export function PreviewMarker(props: PreviewMarkerProps): ReactElement {
       >
         {content}
       </Tap>
-    ) : (
-      <View style={style} testID={testID} role={spoken ? 'img' : undefined} aria-label={spoken}>
-        <div onClick={onPress} style={{ display: 'flex', flex: 1 }}>
-          {content}
-        </div>
-      </View>
-    ),
-    element,
+    );
+  }
+  return (
+    <div
+      style={{ ...style, display: 'flex' }}
+      data-testid={testID}
+      role={spoken && 'img'}
+      aria-label={spoken}
+      onClick={onPress}
+    >
+      {content}
+    </div>
   );
 }

@@ -3,12 +3,14 @@ import { map as createMap, type Map as LeafletMap } from 'leaflet';
 import { isSameCamera, MAX_ZOOM, MIN_ZOOM, type Camera } from '@/model/map/camera';
 import type { Size } from '@/model/map/geometry';
 
-const FLIGHT_SECONDS = 0.35;
+const FLIGHT_SECONDS = 0.25;
 
 export type PreviewMap = {
   leaflet: LeafletMap;
   /** Where the map is this instant, even in mid-move. */
   cameraNow: () => Camera;
+  /** Whether the press that is now ending dragged the map. */
+  wasDragged: () => boolean;
   moveTo: (camera: Camera, view: Size, isAnimated: boolean) => void;
 };
 
@@ -36,6 +38,11 @@ export function createPreviewMap(
   let target = initial;
   let isOurMove = false;
 
+  let wasDragged = false;
+  leaflet.on('dragstart', () => (wasDragged = true));
+  // After the click that ends the same press.
+  leaflet.on('dragend', () => setTimeout(() => (wasDragged = false)));
+
   const cameraNow = (): Camera => ({ centre: leaflet.getCenter(), zoom: leaflet.getZoom() });
 
   leaflet.on('moveend', () => {
@@ -56,5 +63,5 @@ export function createPreviewMap(
     isOurMove = false;
   }
 
-  return { leaflet, cameraNow, moveTo };
+  return { leaflet, cameraNow, wasDragged: () => wasDragged, moveTo };
 }

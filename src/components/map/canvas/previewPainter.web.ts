@@ -2,34 +2,44 @@ import { DISTRICTS, REGIONS } from '@/model/areas/areas';
 import { outlineOf } from '@/model/areas/outlines';
 import { boundsOf, COUNTRY_BOUNDS } from '@/model/areas/places';
 import { toLatLng, toScreen, type Camera } from '@/model/map/camera';
-import type { Size } from '@/model/map/geometry';
+import { distanceBetween, type Point, type Size } from '@/model/map/geometry';
 import type { Colours } from '@/theme/palette';
 
 import { LINE_STROKES, OUTLINE_WIDTH, type MapCanvasProps } from './canvasProps';
 
 /** Further out, regions are drawn in place of districts. */
-const DISTRICTS_FROM_ZOOM = 8;
+const DISTRICTS_FROM_ZOOM = 8.5;
 /** Shapes are traced once, as this camera sees them, and scaled for every other. */
 const TRACING: Camera = { centre: COUNTRY_BOUNDS[0], zoom: 10 };
 const NO_VIEW: Size = { width: 0, height: 0 };
 
+/** In dp at the tracing zoom. From far out, closer points add only work. */
+const COARSE_STEP = 5;
+
 const shapes = new Map<string, Path2D>();
 
-function shapeOf(areaCode: string): Path2D {
-  let shape = shapes.get(areaCode);
-  if (!shape) {
-    shape = new Path2D();
-    for (const ring of outlineOf(areaCode)) {
-      const path = new Path2D();
-      for (const position of ring) {
-        const { x, y } = toScreen(TRACING, NO_VIEW, position);
-        path.lineTo(x, y);
-      }
-      path.closePath();
-      shape.addPath(path);
+function trace(areaCode: string, step: number): Path2D {
+  const shape = new Path2D();
+  for (const ring of outlineOf(areaCode)) {
+    const path = new Path2D();
+    let last: Point | undefined;
+    for (const position of ring) {
+      const point = toScreen(TRACING, NO_VIEW, position);
+      if (last && distanceBetween(last, point) < step) continue;
+      path.lineTo(point.x, point.y);
+      last = point;
     }
-    shapes.set(areaCode, shape);
+    path.closePath();
+    shape.addPath(path);
   }
+  return shape;
+}
+
+function shapeOf(areaCode: string, zoom: number): Path2D {
+  const step = zoom < DISTRICTS_FROM_ZOOM ? COARSE_STEP : 0;
+  const key = `${areaCode} ${step}`;
+  const shape = shapes.get(key) ?? trace(areaCode, step);
+  shapes.set(key, shape);
   return shape;
 }
 
@@ -64,10 +74,11 @@ export function paint(canvas: HTMLCanvasElement, camera: Camera, drawing: Drawin
   const origin = toScreen(camera, view, TRACING.centre);
   const scale = 2 ** (camera.zoom - TRACING.zoom);
   const drawAreas = (codes: string[], fill: string, edge: string, width: number): void => {
+    const areas = codes.map((code) => shapeOf(code, camera.zoom));
     Object.assign(pen, { fillStyle: fill, strokeStyle: edge, lineWidth: width / scale });
     // Even-odd, because Gwangju is a hole in South Jeolla.
-    codes.forEach((code) => pen.fill(shapeOf(code), 'evenodd'));
-    codes.forEach((code) => pen.stroke(shapeOf(code)));
+    areas.forEach((area) => pen.fill(area, 'evenodd'));
+    areas.forEach((area) => pen.stroke(area));
   };
   pen.save();
   pen.transform(scale, 0, 0, scale, origin.x, origin.y);

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, type RefCallback, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 
 import { focusedView, focusOn } from '@/device/screenReader';
@@ -6,16 +6,14 @@ import { focusedView, focusOn } from '@/device/screenReader';
 const returnPoints = new Map<string, View>();
 
 /** A ref that names a control, so that a closing sheet can hand the focus back to it. */
-export function useReturnPoint(name: string): RefCallback<View> {
-  return useCallback(
-    (view) => {
-      if (view) returnPoints.set(name, view);
-      return () => {
-        if (returnPoints.get(name) === view) returnPoints.delete(name);
-      };
-    },
-    [name],
-  );
+export function useReturnPoint(name: string): RefObject<View | null> {
+  const control = useRef<View>(null);
+  // Not a ref callback's clean-up, which React Native Web never calls.
+  useEffect(() => {
+    if (control.current) returnPoints.set(name, control.current);
+    return () => void returnPoints.delete(name);
+  }, [name]);
+  return control;
 }
 
 type SheetFocus = { heading: RefObject<View | null>; enter: () => void };

@@ -13,8 +13,8 @@ export function useMapLayout(): MapScreenLayout {
   const { top, aboveTabs } = useScreenEdges();
   const textScale = useTextScale();
   const hasArea = useChosenArea() !== null;
-  const isStationOpen = useSlice('session', ({ opened }) => opened !== null);
-  const stationSheet = useSheetHeights(({ station }) => (isStationOpen ? station : 0));
+  const hasOpenSheet = useSlice('session', ({ opened }) => opened !== null);
+  const stationSheet = useSheetHeights(({ station }) => (hasOpenSheet ? station : 0));
 
   const layout = useMemo(
     () =>

@@ -21,7 +21,7 @@ export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): R
   const { aboveTabs } = useScreenEdges();
   const hasArea = useChosenArea() !== null;
   const isStill = useSlice('session', ({ isMotionReduced }) => isMotionReduced);
-  const isStationOpen = useSlice('session', ({ opened }) => opened !== null);
+  const hasOpenSheet = useSlice('session', ({ opened }) => opened !== null);
   const choice = useSlice('session', ({ areaChoice }) => areaChoice);
 
   // A new area brings the map back. An open station does so only until it is closed.
@@ -38,13 +38,13 @@ export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): R
   );
 
   return (
-    <Covered isCovered={isStationOpen} pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+    <Covered isCovered={hasOpenSheet} pointerEvents="box-none" style={StyleSheet.absoluteFill}>
       <SheetFrame
         isStill={isStill}
         snapPoints={snapPoints}
-        index={isExpanded && !isStationOpen ? 1 : 0}
+        index={isExpanded && !hasOpenSheet ? 1 : 0}
         animateOnMount={false}
-        onChange={(index) => isStationOpen || setExpanded(index === 1)}
+        onChange={(index) => hasOpenSheet || setExpanded(index === 1)}
       >
         <View className="flex-1" style={{ paddingBottom: aboveTabs }}>
           {hasArea ? (

@@ -27,7 +27,7 @@ export function Welcome(): ReactElement {
         <ActionButton
           kind="tinted"
           icon={LocateFixed}
-          text={t('action.useLocation')}
+          text={t('action.findNearMe')}
           onPress={locate}
         />
       </View>

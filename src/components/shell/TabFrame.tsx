@@ -55,10 +55,10 @@ function TabButton({ name, icon }: TabButtonProps): ReactElement {
 
 function TabPill(): ReactElement {
   const { bottom } = useScreenEdges();
-  const isStationOpen = useSlice('session', ({ opened }) => opened !== null);
+  const hasOpenSheet = useSlice('session', ({ opened }) => opened !== null);
   return (
     <Covered
-      isCovered={isStationOpen}
+      isCovered={hasOpenSheet}
       pointerEvents="box-none"
       className="absolute bottom-0 w-full max-w-column self-center"
       style={{ paddingBottom: bottom + TAB_PILL.lift, paddingHorizontal: TAB_PILL.side }}

@@ -1,6 +1,6 @@
 import type { Instant } from './station';
 
-export const FRESH_FOR_MS = 30 * 60_000;
+const FRESH_FOR_MS = 30 * 60_000;
 
 /** A time in the future means that the clock was changed, so the true age is unknown. */
 export function isFresh(fetchedAt: Instant, now: number): boolean {

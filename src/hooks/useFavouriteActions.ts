@@ -9,6 +9,7 @@ import type { Outcome } from '@/store/favouritesStore';
 
 import { useStores } from './storesContext';
 import { showToast } from './toasts';
+import { offerUndo, withdrawUndo } from './undoToast';
 import { useControls } from './useControls';
 
 export type FavouriteActions = {
@@ -29,10 +30,7 @@ export function useFavouriteActions(): FavouriteActions {
 
     function tell(outcome: Outcome): void {
       if (outcome.kind === 'added') announce(t('starred.added'));
-      if (outcome.kind === 'removed') {
-        const undo = (): void => void restore(outcome).then(tell);
-        showToast(t('starred.removed'), { label: t('action.undo'), onPress: undo });
-      }
+      if (outcome.kind === 'removed') offerUndo(t, outcome, (one) => void restore(one).then(tell));
       if (outcome.kind === 'full' || outcome.kind === 'notSaved') {
         feel('warning');
         showToast(t(`starred.${outcome.kind}`));
@@ -42,7 +40,10 @@ export function useFavouriteActions(): FavouriteActions {
     return {
       toggle(sighting) {
         feel('tap');
-        void toggle(sighting).then(tell);
+        void toggle(sighting).then((outcome) => {
+          if (outcome.kind === 'added') withdrawUndo(sighting.station.id);
+          tell(outcome);
+        });
       },
       remove: (stationId) => remove(stationId).then(tell),
       showOnMap(favourite) {

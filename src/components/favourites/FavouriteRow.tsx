@@ -17,6 +17,7 @@ import { Tap } from '../ui/Tap';
 import { Type } from '../ui/Type';
 
 const SWIPE_TO_DELETE = 80;
+const CLICK_LAG_MS = 100;
 
 function DeleteStrip(): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +45,7 @@ export const FavouriteRow = memo(function FavouriteRow({
   const swipe = useRef<SwipeableMethods>(null);
   // In a browser the press that began a swipe still ends as a click.
   const isSwiping = useRef(false);
+  const endSwipe = (): void => void setTimeout(() => (isSwiping.current = false), CLICK_LAG_MS);
 
   // The list reuses rows, and a swiped one must not pass its offset on to the next station.
   useLayoutEffect(() => {
@@ -69,14 +71,17 @@ export const FavouriteRow = memo(function FavouriteRow({
         rightThreshold={SWIPE_TO_DELETE}
         renderRightActions={renderDeleteStrip}
         onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-        // A row that could not be removed slides back.
-        onSwipeableWillOpen={() => void remove(stationId).then(() => swipe.current?.close())}
+        onSwipeableWillClose={endSwipe}
+        onSwipeableWillOpen={() => {
+          endSwipe();
+          // A row that could not be removed slides back.
+          void remove(stationId).then(() => swipe.current?.close());
+        }}
       >
         <View className="flex-row items-center rounded-card bg-card">
           <Tap
             testID={`favourite-${stationId}`}
             aria-label={spoken.filter(Boolean).join(', ')}
-            onPressIn={() => (isSwiping.current = false)}
             onPress={() => isSwiping.current || showOnMap(favourite)}
             className={`flex-1 gap-x-2 py-2 pl-3 ${isTall ? '' : 'flex-row items-center'}`}
           >

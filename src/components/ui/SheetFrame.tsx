@@ -3,9 +3,8 @@ import BottomSheet, {
   type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactElement, Ref } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { columnMargin, GRIP_HEIGHT } from '@/theme/metrics';
 
@@ -33,7 +32,7 @@ function Paper({ style }: BottomSheetBackgroundProps): ReactElement {
 export type SheetFrameProps = BottomSheetProps & { ref?: Ref<BottomSheet>; isStill: boolean };
 
 export function SheetFrame({ isStill, ...rest }: SheetFrameProps): ReactElement {
-  const { width } = useSafeAreaFrame();
+  const { width } = useWindowDimensions();
   return (
     <BottomSheet
       // Otherwise the whole sheet is one element to a screen reader.

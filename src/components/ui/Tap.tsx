@@ -1,14 +1,19 @@
-import type { ReactElement, Ref } from 'react';
+import { useId, type ReactElement, type Ref } from 'react';
 import { Pressable, type PressableProps, type View } from 'react-native';
+
+import { isStrayTap } from './doubleTap';
 
 export type TapProps = PressableProps & { ref?: Ref<View> };
 
 /** Anything that can be pressed: at least 44 dp each way, and dimmed under the finger. */
-export function Tap({ className, ...rest }: TapProps): ReactElement {
+export function Tap({ className, onPress, ...rest }: TapProps): ReactElement {
+  // With the testID, because a list reuses one control for several rows.
+  const control = `${useId()} ${rest.testID}`;
   return (
     <Pressable
       role="button"
       className={`min-h-touch min-w-touch active:opacity-70 ${className ?? ''}`}
+      onPress={(event) => isStrayTap(control, event) || onPress?.(event)}
       {...rest}
     />
   );

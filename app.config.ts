@@ -78,7 +78,7 @@ export default function appConfig(): ExpoConfig {
       favicon: './assets/images/favicon.png',
     },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       ['expo-localization', { supportedLocales: Object.keys(locales) }],
       [
         'expo-font',

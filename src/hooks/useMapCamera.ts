@@ -52,6 +52,8 @@ export type MapCamera = {
   camera: Camera;
   onDriverMove: (camera: Camera) => void;
   zoomBy: (steps: number) => void;
+  /** Null while the camera is on its fit. */
+  refit: (() => void) | null;
 };
 
 type Held = { camera: Camera; subjectName: string; openId: string | undefined; space: MapSpace };
@@ -81,5 +83,5 @@ export function useMapCamera({ space, fitSpace }: MapScreenLayout): MapCamera {
     zoom.current = (steps) => hold(zoomCamera(camera, steps, space));
   });
   const zoomBy = useCallback((steps: number) => zoom.current?.(steps), []);
-  return { camera, onDriverMove: hold, zoomBy };
+  return { camera, onDriverMove: hold, zoomBy, refit: held && (() => setHeld(null)) };
 }

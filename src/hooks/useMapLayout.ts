@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useFrame } from '@/device/frame';
 import { useTextScale } from '@/device/textScale';
 import { mapScreenLayout, type MapScreenLayout } from '@/model/map/screenLayout';
 
@@ -9,7 +9,7 @@ import { useChosenArea } from './useControls';
 import { useScreenEdges, useSheetHeights } from './useScreenEdges';
 
 export function useMapLayout(): MapScreenLayout {
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useFrame();
   const { top, aboveTabs } = useScreenEdges();
   const textScale = useTextScale();
   const hasArea = useChosenArea() !== null;

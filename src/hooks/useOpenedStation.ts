@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import type { Sighting } from '@/model/favourite';
 import { quoteFromRow } from '@/model/ranking';
 import type { StationDetail } from '@/model/station';
+import { latestQuote } from '@/model/stationPrices';
 import type { DetailLookup } from '@/store/detailsStore';
 
 import { useSlice } from './storesContext';
@@ -15,7 +16,7 @@ export type OpenedStation = Sighting & {
   detail: StationDetail | null;
 };
 
-/** The open station as its row has it now, or as it was tapped if it has no row. */
+/** The open station as its row has it now, or with its newest known price if it has no row. */
 export function useOpenedStation(): OpenedStation | null {
   const opened = useSlice('session', (session) => session.opened);
   const lookup = useSlice('details', ({ lookups }) => lookups.get(opened?.station.id ?? ''));
@@ -25,7 +26,9 @@ export function useOpenedStation(): OpenedStation | null {
     if (!opened) return null;
     const detail = lookup?.status === 'answered' ? lookup.detail : null;
     const row = result?.items.find(({ station }) => station.id === opened.station.id);
-    if (!result || !row) return { ...opened, rank: null, lookup, detail };
+    if (!result || !row) {
+      return { ...opened, quote: latestQuote(opened.quote, detail), rank: null, lookup, detail };
+    }
     const { station, rank } = row;
     return { station, quote: quoteFromRow(result, row), rank, lookup, detail };
   }, [opened, lookup, result]);

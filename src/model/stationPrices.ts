@@ -12,6 +12,13 @@ export type StationPrices = {
   reportedAt: Instant | null;
 };
 
+/** The detail's word on the quoted fuel if that is newer and no typing slip, or else the quote. */
+export function latestQuote(quote: PriceQuote, detail: StationDetail | null): PriceQuote {
+  const later = detail && quoteFromDetail(detail, quote.fuel);
+  const isLater = later && supersedes(later.fetchedAt, quote.fetchedAt, Date.now());
+  return isLater && !lacksADigit(later.priceKrw, quote.priceKrw) ? later : quote;
+}
+
 /** Joins the price that the driver tapped with the station's detail. The tapped price stays. */
 export function stationPrices(quote: PriceQuote, detail: StationDetail | null): StationPrices {
   const byFuel = Object.fromEntries(
@@ -20,12 +27,9 @@ export function stationPrices(quote: PriceQuote, detail: StationDetail | null): 
   byFuel[quote.fuel] = quote.priceKrw;
   if (!detail) return { byFuel, change: null, reportedAt: null };
 
-  const latest = quoteFromDetail(detail, quote.fuel);
   const reportedAt = detail.prices[quote.fuel]?.reportedAt ?? null;
-  if (latest.priceKrw === quote.priceKrw) return { byFuel, change: null, reportedAt };
-
-  const isLater = supersedes(latest.fetchedAt, quote.fetchedAt, Date.now());
-  return isLater && !lacksADigit(latest.priceKrw, quote.priceKrw)
-    ? { byFuel, change: latest, reportedAt }
-    : { byFuel, change: null, reportedAt: null };
+  const latest = latestQuote(quote, detail);
+  if (latest.priceKrw !== quote.priceKrw) return { byFuel, change: latest, reportedAt };
+  const isSamePrice = quoteFromDetail(detail, quote.fuel).priceKrw === quote.priceKrw;
+  return { byFuel, change: null, reportedAt: isSamePrice ? reportedAt : null };
 }

@@ -37,4 +37,8 @@ export function changeNetwork(stores: Stores, isOnline: boolean): void {
   // Left in place while the map is away, it would say "Offline" over a fresh list on return.
   const wasOffline = stores.topTen.getState().failure?.trouble === 'offline';
   if (wasOffline) stores.topTen.setState({ failure: null });
+
+  const openId = stores.session.getState().opened?.station.id ?? '';
+  const { lookups, lookUp } = stores.details.getState();
+  if (isOnline && lookups.get(openId)?.status === 'failed') void lookUp(openId);
 }

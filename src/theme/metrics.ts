@@ -23,7 +23,10 @@ export const TAB_PILL = { height: 60, side: 14, lift: 8 };
 export const SAMPLE_STRIP_HEIGHT = 24;
 export const GRIP_HEIGHT = 12;
 
-export const FLOATING_SHADOW = { boxShadow: '0 1px 6px rgba(0, 0, 0, 0.18)' };
+/** The pale ring does the shadow's job on a dark ground. */
+export const FLOATING_SHADOW = {
+  boxShadow: '0 0 0 1px rgba(255, 255, 255, 0.12), 0 1px 6px rgba(0, 0, 0, 0.18)',
+};
 
 /** The margin that centres a column of at most WIDEST_COLUMN. */
 export function columnMargin(width: number): number {

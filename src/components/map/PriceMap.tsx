@@ -13,6 +13,7 @@ import type { CanvasLine } from './canvas/canvasProps';
 import { MapCanvas } from './canvas/MapCanvas';
 import { MapControls } from './MapControls';
 import { driverMarker, pinMarkers } from './mapMarkers';
+import { ShowAllButton } from './ShowAllButton';
 
 type PriceMapProps = { layout: MapScreenLayout };
 
@@ -25,7 +26,7 @@ export function PriceMap({ layout }: PriceMapProps): ReactElement {
   const openId = useSlice('session', ({ opened }) => opened?.station.id);
   const driver = useSlice('session', (session) => session.driver);
   const isStill = useSlice('session', ({ isMotionReduced }) => isMotionReduced);
-  const { camera, onDriverMove, zoomBy } = useMapCamera(layout);
+  const { camera, onDriverMove, zoomBy, refit } = useMapCamera(layout);
   const pins = useMapPins(camera, space);
 
   const padding = useMemo(() => ({ top: controlsTop, bottom: covered }), [controlsTop, covered]);
@@ -52,6 +53,9 @@ export function PriceMap({ layout }: PriceMapProps): ReactElement {
         onDriverMove={onDriverMove}
       />
       <MapControls top={controlsTop} width={space.view.width} onZoom={zoomBy} />
+      {refit && pins.length > 0 && lines.length === 0 && (
+        <ShowAllButton above={covered} onPress={refit} />
+      )}
     </>
   );
 }

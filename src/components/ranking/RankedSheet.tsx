@@ -1,6 +1,7 @@
-import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { takeBackButton } from '@/device/backButton';
 import { useSlice } from '@/hooks/storesContext';
 import { useChosenArea } from '@/hooks/useControls';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
@@ -28,6 +29,12 @@ export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): R
   const [expandedFor, setExpandedFor] = useState<typeof choice | null>(null);
   const isExpanded = expandedFor === choice;
   const setExpanded = (expanded: boolean): void => setExpandedFor(expanded ? choice : null);
+  const isInFront = useSlice('session', (now) => now.isMapInFront && !now.isPickerOpen);
+  const coversMap = isExpanded && !hasOpenSheet;
+  useEffect(
+    () => (coversMap && isInFront ? takeBackButton(() => setExpandedFor(null)) : undefined),
+    [coversMap, isInFront],
+  );
   const revealRow = useCallback(
     ({ rank }: RankedStation) => rank > rowsAtRest && setExpandedFor(choice),
     [rowsAtRest, choice],
@@ -42,7 +49,7 @@ export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): R
       <SheetFrame
         isStill={isStill}
         snapPoints={snapPoints}
-        index={isExpanded && !hasOpenSheet ? 1 : 0}
+        index={coversMap ? 1 : 0}
         animateOnMount={false}
         onChange={(index) => hasOpenSheet || setExpanded(index === 1)}
       >

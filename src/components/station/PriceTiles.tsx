@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useFrame } from '@/device/frame';
 import { useTextScale } from '@/device/textScale';
 import { useWords } from '@/hooks/useWords';
 import { FUEL_TYPES, type FuelType } from '@/model/fuel';
@@ -18,10 +18,12 @@ type PriceTilesProps = { prices: StationPrices; leadFuel: FuelType };
 export function PriceTiles({ prices, leadFuel }: PriceTilesProps): ReactElement {
   const { t, price, spokenPrice } = useWords();
   const textScale = useTextScale();
-  const isNarrow = useSafeAreaFrame().width < NARROW_PHONE * textScale;
+  const isNarrow = useFrame().width < NARROW_PHONE * textScale;
+  // Stacked tiles run off the screen, so the tapped price goes first.
+  const fuels = isStacked(textScale) ? [...new Set([leadFuel, ...FUEL_TYPES])] : FUEL_TYPES;
   return (
     <View className={isStacked(textScale) ? 'gap-1.5' : 'flex-row flex-wrap gap-1.5'}>
-      {FUEL_TYPES.map((fuel) => {
+      {fuels.map((fuel) => {
         const won = prices.byFuel[fuel];
         const missing = t(won === null ? 'station.notReported' : 'station.unknown');
         return (

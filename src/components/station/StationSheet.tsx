@@ -1,12 +1,14 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useFrame } from '@/device/frame';
+import { useTextScale } from '@/device/textScale';
 import { useControls } from '@/hooks/useControls';
 import { useOpenedStation } from '@/hooks/useOpenedStation';
 import { useScreenEdges, useSheetHeights } from '@/hooks/useScreenEdges';
 import { useSheetFocus } from '@/hooks/useSheetFocus';
+import { isStacked } from '@/model/map/screenLayout';
 import { stationPrices } from '@/model/stationPrices';
 import { GRIP_HEIGHT } from '@/theme/metrics';
 
@@ -24,7 +26,9 @@ export function StationSheet(): ReactElement | null {
   const opened = useOpenedStation();
   const { closeStation } = useControls();
   const { top, bottom } = useScreenEdges();
-  const tallest = useSafeAreaFrame().height - top - MAP_KEPT;
+  const tallest = useFrame().height - top - MAP_KEPT;
+  // With large text, the address would push every price below the fold.
+  const isPriceFirst = isStacked(useTextScale());
 
   // The last station stays on the sheet while it slides away.
   const [shown, setShown] = useState(opened);
@@ -34,6 +38,7 @@ export function StationSheet(): ReactElement | null {
   if (!shown) return null;
   const { station, quote, detail } = shown;
   const prices = stationPrices(quote, detail);
+  const address = <AddressRow station={station} detail={detail} />;
 
   return (
     <PassingSheet
@@ -55,9 +60,10 @@ export function StationSheet(): ReactElement | null {
           }
         >
           <StationHeader opened={shown} change={prices.change} heading={heading} />
-          <AddressRow station={station} detail={detail} />
+          {!isPriceFirst && address}
           <PriceTiles prices={prices} leadFuel={quote.fuel} />
           <StationFacts opened={shown} prices={prices} />
+          {isPriceFirst && address}
           <NavigateButtons station={station} />
         </View>
       </BottomSheetScrollView>

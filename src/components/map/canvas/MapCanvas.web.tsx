@@ -1,5 +1,3 @@
-import 'leaflet/dist/leaflet.css';
-
 import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +10,15 @@ import { PreviewMarker } from './PreviewMarker.web';
 import { paint } from './previewPainter.web';
 
 const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
+/** All of Leaflet's style sheet that a map with no layers needs. */
+const GESTURE_AREA = {
+  ...FILL,
+  zIndex: 0,
+  overflow: 'hidden',
+  touchAction: 'none',
+  userSelect: 'none',
+  cursor: 'grab',
+} as const;
 
 export function MapCanvas(props: MapCanvasProps): ReactElement {
   const { camera, view, isStill, outlinedArea, lines, markers } = props;
@@ -64,12 +71,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   return (
     <>
       <canvas ref={canvas} aria-hidden style={{ ...FILL, background: colours.sea }} />
-      <div
-        ref={element}
-        role="group"
-        aria-label={t('map.label')}
-        style={{ ...FILL, zIndex: 0, background: 'none' }}
-      >
+      <div ref={element} role="group" aria-label={t('map.label')} style={GESTURE_AREA}>
         <div
           ref={markerLayer}
           data-testid="marker-layer"

@@ -31,6 +31,7 @@ export function createPreviewMap(
     // Leaflet ignores a move asked for during its own zoom animation.
     zoomAnimation: false,
     inertia: false,
+    boxZoom: false,
     trackResize: false,
   });
   const { x: width, y: height } = leaflet.getSize();
@@ -43,10 +44,14 @@ export function createPreviewMap(
   // After the click that ends the same press.
   leaflet.on('dragend', () => setTimeout(() => (wasDragged = false)));
 
-  const cameraNow = (): Camera => ({ centre: leaflet.getCenter(), zoom: leaflet.getZoom() });
+  function cameraNow(): Camera {
+    const now = { centre: leaflet.getCenter(), zoom: leaflet.getZoom() };
+    // Leaflet rounds to whole pixels, and the labels were laid out for the exact camera.
+    return isSameCamera(now, target, size) ? target : now;
+  }
 
   leaflet.on('moveend', () => {
-    if (isOurMove || isSameCamera(cameraNow(), target, size)) return;
+    if (isOurMove || cameraNow() === target) return;
     target = cameraNow();
     onDriverMove(target);
   });

@@ -1,0 +1,131 @@
+import { expect, GURO, test } from './driver';
+import { hiddenLabels } from './layoutChecks';
+
+async function doubleTap({ page }, control, gapMs) {
+  const { x, y, width, height } = await control.boundingBox();
+  await page.mouse.move(x + width - 20, y + height / 2);
+  for (const clickCount of [1, 2]) {
+    await page.mouse.down({ clickCount });
+    await page.mouse.up({ clickCount });
+    await page.waitForTimeout(gapMs);
+  }
+}
+
+async function withFourFavourites(app) {
+  await app.openOn(GURO);
+  for (const rank of [1, 2, 3]) await app.star(rank);
+  await app.tap('list-toggle');
+  await app.star(4);
+  await app.tap('tab-favourites');
+  const rows = app.page.getByTestId(/^favourite-/);
+  await expect(rows).toHaveCount(4);
+  await app.settle();
+  return { rows, ids: app.ten(GURO).map(({ id }) => id) };
+}
+
+test('a double tap on Delete removes one favourite', async ({ app }) => {
+  const { rows, ids } = await withFourFavourites(app);
+  await doubleTap(app, app.get(`delete-${ids[2]}`), 200);
+  await expect(rows).toHaveCount(3);
+});
+
+test('one Undo brings back several removals, each in its place', async ({ app, page }) => {
+  const { rows, ids } = await withFourFavourites(app);
+  const stored = () => page.evaluate(() => localStorage['live/favourites/1']);
+  const before = await stored();
+  await app.tap(`delete-${ids[2]}`);
+  await app.tap(`delete-${ids[0]}`);
+  await expect(app.alert('2 removed from favourites')).toBeVisible();
+  await app.button('Undo').click();
+  await expect(rows).toHaveCount(4);
+  await expect.poll(stored).toBe(before);
+});
+
+test('a hasty swipe deletes one row, opens none, and leaves the next in place', async ({
+  app,
+  page,
+}) => {
+  const { rows, ids } = await withFourFavourites(app);
+  const { x, y } = await app.get(`favourite-${ids[2]}`).boundingBox();
+  await page.mouse.move(x + 280, y + 30);
+  await page.mouse.down();
+  await page.mouse.move(x + 40, y + 30, { steps: 6 });
+  await page.mouse.up();
+  await expect(rows).toHaveCount(3);
+  await app.settle();
+  await expect(app.sheet()).toHaveCount(0);
+  expect(await app.get(`favourite-${ids[1]}`).boundingBox()).toMatchObject({ x, y });
+});
+
+test('a double tap on a region chooses no area', async ({ app }) => {
+  await app.open();
+  await app.tap('area-chip');
+  await app.settle();
+  await doubleTap(app, app.get('region-02'), 150);
+  await expect(app.get('entire-region')).toBeVisible();
+  expect(app.opinet.calls).toEqual([]);
+});
+
+test('starring again takes "Removed" away', async ({ app }) => {
+  await app.openOn(GURO);
+  await app.star(1);
+  await app.tap('rank-row-1');
+  await app.tap('station-star');
+  await expect(app.button('Undo')).toBeVisible();
+  await app.tap('station-star');
+  await expect(app.button('Remove from favourites')).toBeVisible();
+  expect(await app.button('Undo').count()).toBe(0);
+});
+
+test('a map moved off every station offers the way back', async ({ app }) => {
+  await app.openOn(GURO);
+  for (let swipe = 0; swipe < 2; swipe++) {
+    await app.settle();
+    await app.drag({ x: 380, y: 300 }, { x: -370, y: 0 });
+  }
+  await app.tap('show-all');
+  await app.expectTen(GURO);
+});
+
+test('a resized window is fitted again', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1280, height: 720 });
+  await app.openOn(GURO);
+  await page.setViewportSize({ width: 360, height: 740 });
+  await app.settle();
+  await expect(app.get('fuel-PREMIUM')).toBeInViewport({ ratio: 1 });
+  await expect(app.get('rank-row-3')).toBeInViewport({ ratio: 1 });
+  await app.expectTen(GURO);
+  expect(await hiddenLabels(page)).toEqual([]);
+});
+
+test('going back closes the full list', async ({ app, page }) => {
+  await app.openOn(GURO);
+  await app.tap('list-toggle');
+  await expect(app.get('rank-row-10')).toBeInViewport();
+  await page.keyboard.press('Escape');
+  await expect(app.get('rank-row-10')).not.toBeInViewport();
+});
+
+test('a sheet opened offline fills in when the network returns', async ({ app, context }) => {
+  await app.openOn(GURO);
+  await context.setOffline(true);
+  await expect(app.alert('Offline')).toBeVisible();
+  await app.tap('rank-row-1');
+  await expect(app.sheet()).toContainText('No connection');
+  await context.setOffline(false);
+  await expect(app.sheet()).toContainText('Car wash');
+});
+
+test("a favourite's sheet leads with the price that it has just fetched", async ({ app, page }) => {
+  const { id } = app.ten(GURO)[0];
+  await app.openOn(GURO);
+  await app.star(1);
+  await app.choose('11');
+  await app.expectTen('11');
+  app.opinet.stations.find((station) => station.id === id).prices.B027 = 1983;
+  await page.reload();
+  await app.tap('tab-favourites');
+  await app.tap(`favourite-${id}`);
+  await expect(app.get('price-GASOLINE')).toContainText('1,983');
+  await expect(app.get('unranked-marker')).toContainText('₩1,983');
+});

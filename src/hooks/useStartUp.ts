@@ -6,6 +6,7 @@ import { loadFonts } from '@/device/fonts';
 import { watchForeground } from '@/device/foreground';
 import { watchReducedMotion } from '@/device/motion';
 import { watchNetwork } from '@/device/network';
+import { undoStrayScrolls } from '@/device/strayScroll';
 import { i18n, languageFor } from '@/i18n';
 import { changeNetwork, returnToForeground, start } from '@/store/lifecycle';
 import { openDeviceStorage } from '@/store/storage/deviceStorage';
@@ -40,6 +41,7 @@ export function useStartUp(): Runtime | null {
       watchNetwork((isOnline) => changeNetwork(stores, isOnline)),
       watchForeground(() => returnToForeground(stores)),
       watchReducedMotion((isMotionReduced) => stores.session.setState({ isMotionReduced })),
+      undoStrayScrolls(),
     ];
     void start(stores);
     return () => watchers.forEach((stop) => stop());

@@ -129,3 +129,23 @@ test("a favourite's sheet leads with the price that it has just fetched", async 
   await expect(app.get('price-GASOLINE')).toContainText('1,983');
   await expect(app.get('unranked-marker')).toContainText('₩1,983');
 });
+
+test('a row opened as the list starts to rise leaves the map in view', async ({ app, page }) => {
+  await app.openOn(GURO);
+  await app.settle();
+  await app.get('rank-row-8').press('Enter');
+  await expect(app.sheet()).toContainText('Rank 8');
+  await expect.poll(() => hiddenLabels(page)).toEqual([]);
+  await app.settle();
+  expect(await hiddenLabels(page)).toEqual([]);
+});
+
+test('a sheet that the browser scrolled over the map returns to its place', async ({
+  app,
+  page,
+}) => {
+  await app.openOn(GURO);
+  await app.settle();
+  await app.get('rank-row-1').evaluate((row) => row.scrollIntoView());
+  await expect.poll(() => hiddenLabels(page)).toEqual([]);
+});

@@ -45,13 +45,18 @@ export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): R
   );
 
   return (
-    <Covered isCovered={hasOpenSheet} pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+    <Covered
+      isCovered={hasOpenSheet}
+      pointerEvents={hasOpenSheet ? 'none' : 'box-none'}
+      // Hidden rather than lowered: the library drops a move asked for just as another starts.
+      style={[StyleSheet.absoluteFill, { opacity: isExpanded && hasOpenSheet ? 0 : 1 }]}
+    >
       <SheetFrame
         isStill={isStill}
         snapPoints={snapPoints}
-        index={coversMap ? 1 : 0}
+        index={isExpanded ? 1 : 0}
         animateOnMount={false}
-        onChange={(index) => hasOpenSheet || setExpanded(index === 1)}
+        onChange={(index) => setExpanded(index === 1)}
       >
         <View className="flex-1" style={{ paddingBottom: aboveTabs }}>
           {hasArea ? (

@@ -4,6 +4,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTextScale } from '@/device/textScale';
 import { useSlice } from '@/hooks/storesContext';
 import { useControls } from '@/hooks/useControls';
 import { useDistanceText } from '@/hooks/useDistanceText';
@@ -25,6 +26,7 @@ export function StationHeader({ opened, change, heading }: StationHeaderProps): 
   const { t } = useTranslation();
   const { closeStation } = useControls();
   const { toggle } = useFavouriteActions();
+  const textScale = useTextScale();
   const distance = useDistanceText(station);
   const isStarred = useSlice('favourites', ({ favourites }) =>
     favourites.some(({ stationId }) => stationId === station.id),
@@ -36,7 +38,7 @@ export function StationHeader({ opened, change, heading }: StationHeaderProps): 
         <SheetHeading
           ref={heading}
           text={station.name}
-          size={station.name.length > LONGEST_TITLE ? 'heading' : 'title'}
+          size={station.name.length * textScale > LONGEST_TITLE ? 'heading' : 'title'}
         />
         <BrandLine
           brand={station.brand}

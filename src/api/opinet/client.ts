@@ -23,6 +23,8 @@ export function createOpinetClient(access: OpinetAccess): OpinetClient {
     // Opinet has two kinds of key, and answers an empty list if one comes under the wrong name.
     params: { out: 'json', code: key, certkey: key },
     responseType: 'text',
+    // In a browser, axios would first wait for a cookie that Opinet has no use for.
+    withXSRFToken: false,
   });
 
   return async (endpoint, params, signal) => {

@@ -23,8 +23,8 @@ type RankedListProps = {
 export const RankedList = memo(function RankedList(props: RankedListProps): ReactElement {
   const { hasRoom, isExpanded, onRowFocus } = props;
   const latest = useShownResult();
-  // Rows are slower to build than markers, so after a wait the markers go first.
-  const result = useDeferredValue(latest !== undefined) ? latest : undefined;
+  // Rows are slower to build than markers, so at start and after a wait the markers go first.
+  const result = useDeferredValue(latest !== undefined, false) ? latest : undefined;
   const { openStation } = useControls();
   const scrollable = useBottomSheetScrollableCreator();
   const list = useRef<FlashListRef<RankedStation>>(null);

@@ -1,4 +1,4 @@
-// The twelve acceptance checks of the specification, in its order.
+// The twelve acceptance checks, which tests/browser/ repeats in Chromium.
 import { screen, within } from 'expo-router/testing-library';
 
 import {

@@ -62,11 +62,10 @@ type Held = { camera: Camera; subjectName: string; openId: string | undefined; s
 export function useMapCamera({ space, fitSpace }: MapScreenLayout): MapCamera {
   const subject = useSubject();
   const open = useSlice('session', ({ opened }) => opened?.station);
-  const fitted = useMemo(() => {
-    const fit = fitCamera(subject.points, fitSpace);
-    if (!fit) throw new Error('Every subject has a point.');
-    return open ? revealCamera(fit, open, space) : fit;
-  }, [subject, fitSpace, open, space]);
+  // Apart from the reveal, so that opening another station in view lays no label out again.
+  const fit = useMemo(() => fitCamera(subject.points, fitSpace), [subject, fitSpace]);
+  if (!fit) throw new Error('Every subject has a point.');
+  const fitted = useMemo(() => (open ? revealCamera(fit, open, space) : fit), [fit, open, space]);
   const [held, setHeld] = useState<Held | null>(null);
   const hold = (camera: Camera): void =>
     setHeld({ camera, subjectName: subject.name, openId: open?.id, space });

@@ -8,7 +8,7 @@ import { toLatLng, toScreen, type Camera } from '@/model/map/camera';
 import { middleOf, type MapSpace, type Size } from '@/model/map/geometry';
 import { layOutLabels } from '@/model/map/labelLayout';
 import { labelSize, rankOnlySize, type LabelText } from '@/model/map/labelSize';
-import { quoteFromRow } from '@/model/ranking';
+import { sightingOfRow } from '@/model/ranking';
 import { shortName } from '@/model/shortName';
 import { stationPrices } from '@/model/stationPrices';
 import { TIGHT_TEXT_SCALE } from '@/theme/metrics';
@@ -42,7 +42,7 @@ function useRankedPins(): Unplaced[] {
   return useMemo(
     () =>
       result?.items.map((row) => ({
-        sighting: { station: row.station, quote: quoteFromRow(result, row) },
+        sighting: sightingOfRow(result, row),
         text: labelText(row.station.name, row.priceKrw, row.rank),
         spoken: spokenRow(row),
       })) ?? [],

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { Sighting } from '@/model/favourite';
-import { quoteFromRow } from '@/model/ranking';
+import { sightingOfRow } from '@/model/ranking';
 import type { StationDetail } from '@/model/station';
 import { latestQuote } from '@/model/stationPrices';
 import type { DetailLookup } from '@/store/detailsStore';
@@ -29,7 +29,6 @@ export function useOpenedStation(): OpenedStation | null {
     if (!result || !row) {
       return { ...opened, quote: latestQuote(opened.quote, detail), rank: null, lookup, detail };
     }
-    const { station, rank } = row;
-    return { station, quote: quoteFromRow(result, row), rank, lookup, detail };
+    return { ...sightingOfRow(result, row), rank: row.rank, lookup, detail };
   }, [opened, lookup, result]);
 }

@@ -1,6 +1,7 @@
+import type { Sighting } from './favourite';
 import type { FuelType } from './fuel';
 import { isValidPrice } from './price';
-import type { Instant, PricedStation, PriceQuote } from './station';
+import type { Instant, PricedStation } from './station';
 
 export const RANKING_LENGTH = 10;
 const FEWEST_ROWS_FOR_A_MEDIAN = 5;
@@ -43,7 +44,8 @@ export function rankStations(rows: readonly PricedStation[]): RankedStation[] {
     .map((row, index) => ({ ...row, rank: index + 1 }));
 }
 
-export function quoteFromRow(result: TopTenResult, row: RankedStation): PriceQuote {
+export function sightingOfRow(result: TopTenResult, row: RankedStation): Sighting {
   const { fuel, fetchedAt } = result;
-  return { stationId: row.station.id, fuel, priceKrw: row.priceKrw, fetchedAt };
+  const { station, priceKrw } = row;
+  return { station, quote: { stationId: station.id, fuel, priceKrw, fetchedAt } };
 }

@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { FuelSource } from '@/api/fuelSource';
 import { findArea } from '@/model/areas/areas';
 import { areaCodeOf } from '@/model/prefs';
-import { quoteFromRow } from '@/model/ranking';
+import { sightingOfRow } from '@/model/ranking';
 
 import { createDetailsStore, freshAnswerIn, type DetailsState } from './detailsStore';
 import { createFavouritesStore, type FavouritesState } from './favouritesStore';
@@ -67,9 +67,7 @@ export function createStores(source: FuelSource, storage: TextStorage): Stores {
     onResult(result) {
       savedLists.getState().keep(result);
       const { takePrices } = favourites.getState();
-      takePrices(
-        result.items.map((row) => ({ station: row.station, quote: quoteFromRow(result, row) })),
-      );
+      takePrices(result.items.map((row) => sightingOfRow(result, row)));
     },
   });
 

@@ -5,7 +5,7 @@ import { createOpinetSource } from '@/api/opinet/opinetSource';
 import { findArea } from '@/model/areas/areas';
 import { favouriteFrom } from '@/model/favourite';
 import { FUEL_TYPES } from '@/model/fuel';
-import { quoteFromRow } from '@/model/ranking';
+import { sightingOfRow } from '@/model/ranking';
 import * as choices from '@/store/choices';
 import { changeNetwork, returnToForeground } from '@/store/lifecycle';
 import { decodeFavourites, encodeFavourites } from '@/store/storage/favouritesFormat';
@@ -66,7 +66,7 @@ class Drive {
   row(index) {
     const list = this.phone.shown();
     const row = list?.items[index % list.items.length];
-    return row && { station: row.station, quote: quoteFromRow(list, row) };
+    return row && sightingOfRow(list, row);
   }
 }
 

@@ -4,7 +4,7 @@ import { memo, useCallback, useDeferredValue, useEffect, useRef, type ReactEleme
 
 import { useControls } from '@/hooks/useControls';
 import { useShownResult } from '@/hooks/useTopTen';
-import { quoteFromRow, type RankedStation } from '@/model/ranking';
+import { sightingOfRow, type RankedStation } from '@/model/ranking';
 
 import { NoRows } from './NoRows';
 import { RankRow } from './RankRow';
@@ -35,8 +35,7 @@ export const RankedList = memo(function RankedList(props: RankedListProps): Reac
   }, [isExpanded]);
 
   const open = useCallback(
-    (row: RankedStation) =>
-      result && openStation({ station: row.station, quote: quoteFromRow(result, row) }),
+    (row: RankedStation) => result && openStation(sightingOfRow(result, row)),
     [result, openStation],
   );
   const lowestKrw = result?.items[0]?.priceKrw ?? 0;

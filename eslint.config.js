@@ -56,6 +56,14 @@ module.exports = defineConfig([
           ],
         },
       ],
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
       'no-restricted-properties': ['error', ...missingInHermes],
       '@typescript-eslint/no-restricted-imports': [
         'error',

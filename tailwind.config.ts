@@ -1,6 +1,6 @@
 import type { Config } from 'tailwindcss';
 
-import { FONT_FAMILY, TOUCH_SIZE, TYPE_SCALE, WIDEST_COLUMN } from './src/theme/metrics';
+import { FONT_FAMILY, TOUCH_SIZE, TYPE_SCALE, MAX_COLUMN_WIDTH } from './src/theme/metrics';
 import { PALETTE } from './src/theme/palette';
 
 const mapValues = <Value, Mapped>(
@@ -31,6 +31,6 @@ export default {
       touch: `${TOUCH_SIZE}px`,
     },
     borderRadius: { tile: '8px', card: '12px', sheet: '16px', full: '999px' },
-    extend: { maxWidth: { column: `${WIDEST_COLUMN}px` } },
+    extend: { maxWidth: { column: `${MAX_COLUMN_WIDTH}px` } },
   },
 } satisfies Config;

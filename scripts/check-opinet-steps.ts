@@ -1,19 +1,19 @@
 import * as v from 'valibot';
 
-import { SourceFailure, type FailureKind } from '../src/api/fuelSource';
+import { SourceError, type SourceErrorKind } from '../src/api/fuelSource';
 import { opinetAreaCode } from '../src/api/opinet/areaCodes';
 import type { OpinetClient } from '../src/api/opinet/client';
 import { confirmAnswering, createOpinetSource } from '../src/api/opinet/opinetSource';
 import { DISTRICTS, REGIONS } from '../src/model/areas/areas';
 import { RANKING_LENGTH, rankStations } from '../src/model/ranking';
 import { cleanText } from '../src/utils/cleanText';
-import { readable } from '../src/utils/readable';
+import { parseEach } from '../src/utils/parseEach';
 
 /** A free key has 300 calls a day for every install together. */
-const MOST_CALLS = 25;
+const MAX_CALLS = 25;
 const SEOUL = '01';
 
-const EXPLANATIONS: Record<FailureKind, string> = {
+const EXPLANATIONS: Record<SourceErrorKind, string> = {
   refused: "Opinet answers with empty lists: the key is wrong, or today's calls are used up.",
   unreachable: 'Opinet could not be reached. Check the network and OPINET_BASE_URL.',
   timeout: 'Opinet took too long to answer.',
@@ -54,8 +54,8 @@ async function tryPrices(call: OpinetClient, { ok, differs }: Report): Promise<v
 async function compareAreas(call: OpinetClient, report: Report, region = ''): Promise<string[]> {
   const rows = await call('areaCode', region ? { area: region } : {});
   if (rows.length === 0) await confirmAnswering(call);
-  const theirs = new Map(readable(AreaRow, rows).map((row) => [row.AREA_CD, row.AREA_NM]));
-  if (theirs.size === 0 && rows.length > 0) throw new SourceFailure('failed');
+  const theirs = new Map(parseEach(AreaRow, rows).map((row) => [row.AREA_CD, row.AREA_NM]));
+  if (theirs.size === 0 && rows.length > 0) throw new SourceError('failed');
 
   const ours = (region ? DISTRICTS : REGIONS)
     .map(({ code, name }) => ({ code: opinetAreaCode(code), name }))
@@ -86,7 +86,7 @@ export async function checkOpinet(
   let calls = 0;
   let problems = 0;
   const call: OpinetClient = (...question) => {
-    if (calls === MOST_CALLS) throw new Error(`The check has used its ${MOST_CALLS} calls.`);
+    if (calls === MAX_CALLS) throw new Error(`The check has used its ${MAX_CALLS} calls.`);
     calls++;
     return client(...question);
   };
@@ -108,9 +108,7 @@ export async function checkOpinet(
     for (const region of regions) districts += (await compareAreas(call, report, region)).length;
     say(`Codes in both the app and Opinet: ${regions.length} regions, ${districts} districts.`);
   } catch (error) {
-    problem(
-      `stopped  ${error instanceof SourceFailure ? EXPLANATIONS[error.kind] : String(error)}`,
-    );
+    problem(`stopped  ${error instanceof SourceError ? EXPLANATIONS[error.kind] : String(error)}`);
   }
   say(`${problems === 0 ? 'Passed' : 'Failed'}. Calls made: ${calls}.`);
   return problems === 0;

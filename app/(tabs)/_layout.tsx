@@ -1,1 +1,1 @@
-export { TabFrame as default } from '@/components/shell/TabFrame';
+export { TabLayout as default } from '@/components/shell/TabLayout';

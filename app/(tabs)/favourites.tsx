@@ -1,1 +1,1 @@
-export { FavouritesPage as default } from '@/components/favourites/FavouritesPage';
+export { FavouritesScreen as default } from '@/components/favourites/FavouritesScreen';

@@ -1,1 +1,1 @@
-export { MapPage as default } from '@/components/map/MapPage';
+export { MapScreen as default } from '@/components/map/MapScreen';

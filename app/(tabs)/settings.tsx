@@ -1,1 +1,1 @@
-export { SettingsPage as default } from '@/components/settings/SettingsPage';
+export { SettingsScreen as default } from '@/components/settings/SettingsScreen';

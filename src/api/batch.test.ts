@@ -1,6 +1,6 @@
 import { numbered, settle } from '../../tests/faults/builders';
 import { askInBatch } from './batch';
-import { SourceFailure } from './fuelSource';
+import { SourceError } from './fuelSource';
 
 /** A batch whose calls stay open until the test answers them. */
 function openBatch(count, patience = 1) {
@@ -23,7 +23,7 @@ function openBatch(count, patience = 1) {
       await settle();
       const { resolve, reject } = open.get(name);
       open.delete(name);
-      if (typeof answer === 'string') reject(new SourceFailure(answer));
+      if (typeof answer === 'string') reject(new SourceError(answer));
       else resolve(answer);
     }
     await settle();

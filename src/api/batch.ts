@@ -1,4 +1,4 @@
-import { SourceFailure } from './fuelSource';
+import { SourceError } from './fuelSource';
 
 const CALLS_AT_ONCE = 3;
 
@@ -13,7 +13,7 @@ type Batch<Question, Answer> = {
 };
 
 function isBadReply(error: unknown): boolean {
-  return error instanceof SourceFailure && ['failed', 'oversized'].includes(error.kind);
+  return error instanceof SourceError && ['failed', 'oversized'].includes(error.kind);
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { FuelType } from '@/model/fuel';
-import type { Instant, PricedStation, StationDetail } from '@/model/station';
+import type { Timestamp, PricedStation, StationDetail } from '@/model/station';
 
 export type Progress = { done: number; total: number };
 
@@ -10,7 +10,7 @@ export type ListOptions = {
 };
 
 /** Candidates for a ranking, unsorted and unchecked, with the time of the oldest. */
-export type Listing = { rows: readonly PricedStation[]; fetchedAt: Instant };
+export type Listing = { rows: readonly PricedStation[]; fetchedAt: Timestamp };
 
 /** A null detail means that the source truly has no such station. */
 export type DetailListener = (stationId: string, detail: StationDetail | null) => void;
@@ -22,12 +22,12 @@ export interface FuelSource {
   details(stationIds: readonly string[], onDetail: DetailListener): Promise<void>;
 }
 
-export type FailureKind = 'unreachable' | 'timeout' | 'failed' | 'oversized' | 'refused';
+export type SourceErrorKind = 'unreachable' | 'timeout' | 'failed' | 'oversized' | 'refused';
 
 /** Holds a kind and nothing else: an axios error would carry the key and the area along. */
-export class SourceFailure extends Error {
-  constructor(readonly kind: FailureKind) {
+export class SourceError extends Error {
+  constructor(readonly kind: SourceErrorKind) {
     super(kind);
-    this.name = 'SourceFailure';
+    this.name = 'SourceError';
   }
 }

@@ -1,7 +1,7 @@
 import { BackHandler } from 'react-native';
 
 /** Takes over Android's back button until the returned function is called. */
-export function takeBackButton(onBack: () => void): () => void {
+export function addBackHandler(onBack: () => void): () => void {
   const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
     onBack();
     return true;

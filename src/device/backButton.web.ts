@@ -8,7 +8,7 @@ window.addEventListener(
 );
 
 /** As on Android, only the latest taker hears it. */
-export function takeBackButton(onBack: () => void): () => void {
+export function addBackHandler(onBack: () => void): () => void {
   takers.push(onBack);
   return () => void takers.splice(takers.lastIndexOf(onBack), 1);
 }

@@ -12,7 +12,7 @@ const FEEDBACK = {
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
 };
 
-export function feel(kind: keyof typeof FEEDBACK): void {
+export function triggerHaptic(kind: keyof typeof FEEDBACK): void {
   // Not every device has a motor.
   FEEDBACK[kind]().catch(() => undefined);
 }

@@ -19,7 +19,7 @@ export function offerUndo(t: TFunction, removal: Removal, restore: (one: Removal
   };
   const n = removals.length;
   pending = { removals, action };
-  showToast(n === 1 ? t('starred.removed') : t('starred.removedSeveral', { n }), action);
+  showToast(n === 1 ? t('favourites.removed') : t('favourites.removedSeveral', { n }), action);
 }
 
 /** For a station that was starred again: "Removed" would now stand beside a filled star. */

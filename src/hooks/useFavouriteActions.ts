@@ -2,18 +2,18 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { feel } from '@/device/haptics';
+import { triggerHaptic } from '@/device/haptics';
 import { announce } from '@/device/screenReader';
-import { sightingOf, type Favourite, type Sighting } from '@/model/favourite';
+import { sightingOf, type Favourite, type StationQuote } from '@/model/favourite';
 import type { Outcome } from '@/store/favouritesStore';
 
-import { useStores } from './storesContext';
 import { showToast } from './toasts';
 import { offerUndo, withdrawUndo } from './undoToast';
-import { useControls } from './useControls';
+import { useAppActions } from './useAppActions';
+import { useStores } from './useAppStore';
 
 export type FavouriteActions = {
-  toggle: (sighting: Sighting) => void;
+  toggle: (sighting: StationQuote) => void;
   remove: (stationId: string) => Promise<void>;
   showOnMap: (favourite: Favourite) => void;
   refresh: () => Promise<void>;
@@ -22,24 +22,24 @@ export type FavouriteActions = {
 
 export function useFavouriteActions(): FavouriteActions {
   const store = useStores().favourites;
-  const { openStation } = useControls();
+  const { openStation } = useAppActions();
   const { t } = useTranslation();
 
   return useMemo((): FavouriteActions => {
     const { toggle, remove, restore, refresh, load } = store.getState();
 
     function tell(outcome: Outcome): void {
-      if (outcome.kind === 'added') announce(t('starred.added'));
+      if (outcome.kind === 'added') announce(t('favourites.added'));
       if (outcome.kind === 'removed') offerUndo(t, outcome, (one) => void restore(one).then(tell));
       if (outcome.kind === 'full' || outcome.kind === 'notSaved') {
-        feel('warning');
-        showToast(t(`starred.${outcome.kind}`));
+        triggerHaptic('warning');
+        showToast(t(`favourites.${outcome.kind}`));
       }
     }
 
     return {
       toggle(sighting) {
-        feel('tap');
+        triggerHaptic('tap');
         void toggle(sighting).then((outcome) => {
           if (outcome.kind === 'added') withdrawUndo(sighting.station.id);
           tell(outcome);
@@ -52,8 +52,8 @@ export function useFavouriteActions(): FavouriteActions {
       },
       async refresh() {
         const trouble = await refresh();
-        if (trouble) showToast(t(`trouble.${trouble}`));
-        else announce(t('starred.refreshed'));
+        if (trouble) showToast(t(`fetchError.${trouble}`));
+        else announce(t('favourites.refreshed'));
       },
       reload: load,
     };

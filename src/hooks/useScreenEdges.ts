@@ -1,9 +1,9 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
-import { SAMPLE_STRIP_HEIGHT, TAB_PILL } from '@/theme/metrics';
+import { SAMPLE_BANNER_HEIGHT, TAB_PILL } from '@/theme/metrics';
 
-import { useRuntime } from './storesContext';
+import { useRuntime } from './useAppStore';
 
 export type ScreenEdges = {
   /** Below the status bar and the sample strip. */
@@ -18,7 +18,7 @@ export function useScreenEdges(): ScreenEdges {
   const { top, bottom } = useSafeAreaInsets();
   const { isSample } = useRuntime();
   return {
-    top: top + (isSample ? SAMPLE_STRIP_HEIGHT : 0),
+    top: top + (isSample ? SAMPLE_BANNER_HEIGHT : 0),
     bottom,
     aboveTabs: bottom + TAB_PILL.height + 2 * TAB_PILL.lift,
   };

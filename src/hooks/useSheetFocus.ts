@@ -6,7 +6,7 @@ import { focusedView, focusOn } from '@/device/screenReader';
 const returnPoints = new Map<string, View>();
 
 /** A ref that names a control, so that a closing sheet can hand the focus back to it. */
-export function useReturnPoint(name: string): RefObject<View | null> {
+export function useFocusReturnRef(name: string): RefObject<View | null> {
   const control = useRef<View>(null);
   // Not a ref callback's clean-up, which React Native Web never calls.
   useEffect(() => {

@@ -12,7 +12,7 @@ import { changeNetwork, returnToForeground, start } from '@/store/lifecycle';
 import { openDeviceStorage } from '@/store/storage/deviceStorage';
 import { createStores } from '@/store/stores';
 
-import type { Runtime } from './storesContext';
+import type { Runtime } from './useAppStore';
 
 function createRuntime(): Runtime | null {
   const configured = configuredSource();
@@ -40,7 +40,7 @@ export function useStartUp(): Runtime | null {
     const watchers = [
       watchNetwork((isOnline) => changeNetwork(stores, isOnline)),
       watchForeground(() => returnToForeground(stores)),
-      watchReducedMotion((isMotionReduced) => stores.session.setState({ isMotionReduced })),
+      watchReducedMotion((reduceMotion) => stores.session.setState({ reduceMotion })),
       undoStrayScrolls(),
     ];
     void start(stores);

@@ -5,36 +5,37 @@ import { announce } from '@/device/screenReader';
 import { formatAmount } from '@/i18n/formats';
 import { findArea } from '@/model/areas/areas';
 import type { TopTenResult } from '@/model/ranking';
+import type { FetchError } from '@/store/fetchError';
 import { keyOf } from '@/store/topTenStore';
-import type { Trouble } from '@/store/trouble';
 
-import { useSlice, useStores } from './storesContext';
 import { showToast } from './toasts';
-import { useWords } from './useWords';
+import { useAppStore, useStores } from './useAppStore';
+import { useFormatters } from './useFormatters';
 
 /** Looked up by the chosen area and fuel, so that no other list can ever be drawn. */
-export function useShownResult(): TopTenResult | undefined {
-  const key = useSlice('topTen', ({ query }) => keyOf(query));
-  return useSlice('savedLists', ({ lists }) => lists.get(key));
+export function useTopTen(): TopTenResult | undefined {
+  const key = useAppStore('topTen', ({ query }) => keyOf(query));
+  return useAppStore('savedLists', ({ lists }) => lists.get(key));
 }
 
 /** Why the chosen list is stale or missing, if it is. */
-export function useListTrouble(): Trouble | null {
-  const isOnline = useSlice('session', (session) => session.isOnline);
-  const trouble = useSlice('topTen', ({ failure }) => failure?.trouble ?? null);
+export function useListError(): FetchError | null {
+  const isOnline = useAppStore('session', (session) => session.isOnline);
+  const trouble = useAppStore('topTen', ({ failure }) => failure?.trouble ?? null);
   return isOnline ? trouble : 'offline';
 }
 
 /** Lets the stores ask for prices while the map is in front, and tells the driver what came of it. */
 export function useLiveTopTen(): void {
   const { session, topTen, savedLists } = useStores();
-  const { t, areaName } = useWords();
-  const result = useShownResult();
+  const { t, areaName } = useFormatters();
+  const result = useTopTen();
 
   useFocusEffect(
     useCallback(() => {
       session.setState({ isMapInFront: true });
-      return () => session.setState({ isMapInFront: false, opened: null, isPickerOpen: false });
+      return () =>
+        session.setState({ isMapInFront: false, activeStation: null, isPickerOpen: false });
     }, [session]),
   );
 
@@ -44,7 +45,7 @@ export function useLiveTopTen(): void {
         // With no list to show, the sheet holds a lasting message instead.
         const hasList = savedLists.getState().lists.has(keyOf(query));
         if (failure && failure !== before.failure && hasList) {
-          showToast(t(`trouble.${failure.trouble}`));
+          showToast(t(`fetchError.${failure.trouble}`));
         }
       }),
     [topTen, savedLists, t],

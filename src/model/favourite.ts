@@ -4,12 +4,12 @@ import { lacksADigit } from './price';
 import {
   quoteFromDetail,
   type DetailAnswer,
-  type Instant,
+  type Timestamp,
   type PriceQuote,
   type Station,
 } from './station';
 
-export const MOST_FAVOURITES = 50;
+export const MAX_FAVOURITES = 50;
 
 export type Favourite = {
   stationId: string;
@@ -17,16 +17,16 @@ export type Favourite = {
   /** The fuel that it was saved with. */
   fuel: FuelType;
   lastPriceKrw: number | null;
-  lastCheckedAt: Instant | null;
-  createdAt: Instant;
+  lastCheckedAt: Timestamp | null;
+  createdAt: Timestamp;
   /** The source no longer returns this station. */
   notFound: boolean;
 };
 
 /** A station's price as some reply gave it. */
-export type Sighting = { station: Station; quote: PriceQuote };
+export type StationQuote = { station: Station; quote: PriceQuote };
 
-export function favouriteFrom({ station, quote }: Sighting, now: number): Favourite {
+export function favouriteFrom({ station, quote }: StationQuote, now: number): Favourite {
   return {
     stationId: station.id,
     station,
@@ -38,7 +38,7 @@ export function favouriteFrom({ station, quote }: Sighting, now: number): Favour
   };
 }
 
-export function sightingOf(favourite: Favourite): Sighting {
+export function sightingOf(favourite: Favourite): StationQuote {
   const { station, stationId, fuel, lastPriceKrw, lastCheckedAt, createdAt } = favourite;
   const fetchedAt = lastCheckedAt ?? createdAt;
   return { station, quote: { stationId, fuel, priceKrw: lastPriceKrw, fetchedAt } };
@@ -47,7 +47,7 @@ export function sightingOf(favourite: Favourite): Sighting {
 /** The favourite with a newer price for its fuel, if one of the sightings has it; else itself. */
 export function withNewerPrice(
   favourite: Favourite,
-  sightings: readonly Sighting[],
+  sightings: readonly StationQuote[],
   now: number,
 ): Favourite {
   const seen = sightings.find(

@@ -1,7 +1,7 @@
-const HIGHEST_PRICE_KRW = 5000;
+const MAX_PRICE_KRW = 5000;
 
 export function isValidPrice(priceKrw: number): boolean {
-  return Number.isInteger(priceKrw) && priceKrw > 0 && priceKrw <= HIGHEST_PRICE_KRW;
+  return Number.isInteger(priceKrw) && priceKrw > 0 && priceKrw <= MAX_PRICE_KRW;
 }
 
 /**

@@ -1,10 +1,10 @@
-import type { Sighting } from './favourite';
+import type { StationQuote } from './favourite';
 import type { FuelType } from './fuel';
 import { isValidPrice } from './price';
-import type { Instant, PricedStation } from './station';
+import type { Timestamp, PricedStation } from './station';
 
 export const RANKING_LENGTH = 10;
-const FEWEST_ROWS_FOR_A_MEDIAN = 5;
+const MIN_MEDIAN_ROWS = 5;
 
 export type RankedStation = PricedStation & { rank: number };
 
@@ -13,7 +13,7 @@ export type TopTenResult = {
   areaCode: string;
   fuel: FuelType;
   items: readonly RankedStation[];
-  fetchedAt: Instant;
+  fetchedAt: Timestamp;
 };
 
 export function resultKey(areaCode: string, fuel: FuelType): string {
@@ -26,7 +26,7 @@ function byPriceThenId(a: PricedStation, b: PricedStation): number {
 
 /** A real 199-won typing slip once led the national list, and would send drivers to a false first. */
 function withoutSlips(sorted: PricedStation[]): PricedStation[] {
-  if (sorted.length < FEWEST_ROWS_FOR_A_MEDIAN) return sorted;
+  if (sorted.length < MIN_MEDIAN_ROWS) return sorted;
   const priceAt = (index: number): number => sorted[index]?.priceKrw ?? 0;
   const middle = (sorted.length - 1) / 2;
   const median = (priceAt(Math.floor(middle)) + priceAt(Math.ceil(middle))) / 2;
@@ -44,7 +44,7 @@ export function rankStations(rows: readonly PricedStation[]): RankedStation[] {
     .map((row, index) => ({ ...row, rank: index + 1 }));
 }
 
-export function sightingOfRow(result: TopTenResult, row: RankedStation): Sighting {
+export function sightingOfRow(result: TopTenResult, row: RankedStation): StationQuote {
   const { fuel, fetchedAt } = result;
   const { station, priceKrw } = row;
   return { station, quote: { stationId: station.id, fuel, priceKrw, fetchedAt } };

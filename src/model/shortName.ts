@@ -15,7 +15,7 @@ const JOINED_COMPANY = new RegExp(`^.+(?:${TRADES})|^(?:SK|GS)(?=[가-힣])`);
 const CHAIN =
   /^(?:구도일|디오티디|피트인 ?하이웨이|피트인|좋은기름나라|오일필드|케이피에스|풀무원푸드앤컬처|에너지 ?플러스 ?허브|SK행복충전)(?:주유소)? ?/;
 
-/** Words that cannot name a station alone. */
+/** Formatters that cannot name a station alone. */
 const GENERIC =
   /주유소|셀프|self|\bIC(?![가-힣])|직영|알뜰|본점|지점|산업|판매|제?\d+호?점?|\(.*\)|\s/gi;
 

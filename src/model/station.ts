@@ -2,7 +2,7 @@ import type { Brand } from './brand';
 import type { FuelType } from './fuel';
 
 /** An ISO 8601 date and time. */
-export type Instant = string;
+export type Timestamp = string;
 
 export type Station = {
   id: string;
@@ -22,25 +22,25 @@ export type PriceQuote = {
   stationId: string;
   fuel: FuelType;
   priceKrw: number | null;
-  fetchedAt: Instant;
+  fetchedAt: Timestamp;
 };
 
 export const FACILITIES = ['carWash', 'shop', 'repairs', 'certified'] as const;
 
 export type Facility = (typeof FACILITIES)[number];
 
-export type ReportedPrice = { priceKrw: number; reportedAt: Instant | null };
+export type ReportedPrice = { priceKrw: number; reportedAt: Timestamp | null };
 
 export type StationDetail = {
   station: Station;
   prices: Partial<Record<FuelType, ReportedPrice>>;
   phone: string | null;
   facilities: readonly Facility[];
-  fetchedAt: Instant;
+  fetchedAt: Timestamp;
 };
 
 /** A null detail is a station that the source no longer has. */
-export type DetailAnswer = { detail: StationDetail | null; fetchedAt: Instant };
+export type DetailAnswer = { detail: StationDetail | null; fetchedAt: Timestamp };
 
 export function addressOf(station: Station): string | null {
   return station.roadAddress || station.lotAddress;

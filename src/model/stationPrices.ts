@@ -1,7 +1,7 @@
 import { supersedes } from './freshness';
 import { FUEL_TYPES, type FuelType } from './fuel';
 import { lacksADigit } from './price';
-import { quoteFromDetail, type Instant, type PriceQuote, type StationDetail } from './station';
+import { quoteFromDetail, type Timestamp, type PriceQuote, type StationDetail } from './station';
 
 export type StationPrices = {
   /** Null is "not reported"; undefined is not known yet. */
@@ -9,7 +9,7 @@ export type StationPrices = {
   /** What a later look at the station said of the quoted fuel, where that differs. */
   change: PriceQuote | null;
   /** When the station reported the newest known price of the quoted fuel. */
-  reportedAt: Instant | null;
+  reportedAt: Timestamp | null;
 };
 
 /** The detail's word on the quoted fuel if that is newer and no typing slip, or else the quote. */

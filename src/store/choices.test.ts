@@ -30,7 +30,7 @@ test('an old position is forgotten on resuming', async () => {
   await locate(phone.stores, async () => IN_HAEUNDAE);
   passMinutes(30);
   returnToForeground(phone.stores);
-  expect(phone.stores.session.getState().driver).toBeNull();
+  expect(phone.stores.session.getState().userPosition).toBeNull();
 });
 
 test('opening a station makes one call, which serves for 30 minutes', async () => {

@@ -1,7 +1,7 @@
 import type { PositionProblem, PositionReading } from '@/device/positionReading';
 import { findArea, type Area } from '@/model/areas/areas';
 import { districtAt } from '@/model/areas/locate';
-import type { Sighting } from '@/model/favourite';
+import type { StationQuote } from '@/model/favourite';
 import type { FuelType } from '@/model/fuel';
 
 import type { Stores } from './stores';
@@ -14,7 +14,7 @@ export function chooseArea(
   by: 'picker' | 'locate' = 'picker',
 ): Promise<boolean> {
   const serial = session.getState().areaChoice.serial + 1;
-  session.setState({ isPickerOpen: false, opened: null, areaChoice: { serial, by } });
+  session.setState({ isPickerOpen: false, activeStation: null, areaChoice: { serial, by } });
   const saving = prefs.getState().change({
     regionCode: area.region.code,
     districtCode: area.district?.code ?? null,
@@ -26,7 +26,7 @@ export function chooseArea(
 }
 
 export function chooseFuel({ session }: Stores, fuel: FuelType): void {
-  session.setState({ fuel, opened: null });
+  session.setState({ fuel, activeStation: null });
 }
 
 export function chooseDefaultFuel({ session, prefs }: Stores, fuel: FuelType): Promise<boolean> {
@@ -35,8 +35,8 @@ export function chooseDefaultFuel({ session, prefs }: Stores, fuel: FuelType): P
   return saving;
 }
 
-export function openStation({ session, details }: Stores, sighting: Sighting): void {
-  session.setState({ opened: sighting });
+export function openStation({ session, details }: Stores, sighting: StationQuote): void {
+  session.setState({ activeStation: sighting });
   void details.getState().lookUp(sighting.station.id);
 }
 
@@ -63,8 +63,8 @@ export async function locate(
   if ('problem' in reading) return isOvertaken ? null : reading.problem;
 
   const area = findArea(districtAt(reading.position)?.code ?? null);
-  const driver = area && { position: reading.position, readAt: new Date().toISOString() };
-  session.setState({ driver });
+  const userPosition = area && { position: reading.position, readAt: new Date().toISOString() };
+  session.setState({ userPosition });
   if (isOvertaken) return null;
   if (!area) return 'outsideKorea';
   return (await chooseArea(stores, area, 'locate')) ? null : 'notSaved';

@@ -4,11 +4,11 @@ import type { DetailListener, FuelSource } from '@/api/fuelSource';
 import { isFresh, supersedes } from '@/model/freshness';
 import type { DetailAnswer } from '@/model/station';
 
-import { troubleFrom, type Trouble } from './trouble';
+import { toFetchError, type FetchError } from './fetchError';
 
 export type DetailLookup =
   | { status: 'loading' }
-  | { status: 'failed'; trouble: Trouble }
+  | { status: 'failed'; trouble: FetchError }
   | ({ status: 'answered' } & DetailAnswer);
 
 export type DetailsState = {
@@ -53,7 +53,7 @@ export function createDetailsStore(dependencies: Dependencies): StoreApi<Details
         } catch (error) {
           // A favourites refresh may have answered meanwhile.
           if (get().lookups.get(stationId)?.status === 'answered') return;
-          put(stationId, { status: 'failed', trouble: troubleFrom(error, isOnline()) });
+          put(stationId, { status: 'failed', trouble: toFetchError(error, isOnline()) });
         }
       },
 

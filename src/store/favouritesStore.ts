@@ -4,17 +4,17 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DetailListener, FuelSource } from '@/api/fuelSource';
 import {
   favouriteFrom,
-  MOST_FAVOURITES,
+  MAX_FAVOURITES,
   withAnswer,
   withNewerPrice,
   type Favourite,
-  type Sighting,
+  type StationQuote,
 } from '@/model/favourite';
 import type { DetailAnswer } from '@/model/station';
 
+import { toFetchError, type FetchError } from './fetchError';
 import type { TextStorage } from './storage/deviceStorage';
 import { readFavourites } from './storage/favouritesShelf';
-import { troubleFrom, type Trouble } from './trouble';
 
 export type Removal = { kind: 'removed'; favourite: Favourite; place: number };
 
@@ -26,13 +26,13 @@ export type FavouritesState = {
   status: 'loading' | 'ready' | 'unreadable';
   isRefreshing: boolean;
   load: () => Promise<void>;
-  toggle: (sighting: Sighting) => Promise<Outcome>;
+  toggle: (sighting: StationQuote) => Promise<Outcome>;
   remove: (stationId: string) => Promise<Outcome>;
   restore: (removal: Removal) => Promise<Outcome>;
-  takePrices: (sightings: readonly Sighting[]) => void;
+  takePrices: (sightings: readonly StationQuote[]) => void;
   takeAnswer: (stationId: string, answer: DetailAnswer) => void;
   /** Resolves to what went wrong, if anything. Joins a running refresh. */
-  refresh: () => Promise<Trouble | null>;
+  refresh: () => Promise<FetchError | null>;
 };
 
 type Dependencies = {
@@ -61,7 +61,7 @@ const inserting =
     if (favourites.some(({ stationId }) => stationId === favourite.stationId)) {
       return [favourites, { kind: 'unchanged' }];
     }
-    if (favourites.length >= MOST_FAVOURITES) return [favourites, { kind: 'full' }];
+    if (favourites.length >= MAX_FAVOURITES) return [favourites, { kind: 'full' }];
     const next = [...favourites.slice(0, place), favourite, ...favourites.slice(place)];
     return [next, { kind: 'added' }];
   };
@@ -69,7 +69,7 @@ const inserting =
 export function createFavouritesStore(dependencies: Dependencies): StoreApi<FavouritesState> {
   const { source, storage, isOnline, onDetail, freshAnswer } = dependencies;
   const inTurn = pLimit(1);
-  let runningRefresh: Promise<Trouble | null> | null = null;
+  let runningRefresh: Promise<FetchError | null> | null = null;
 
   /** A sheet's detail usually arrives before its star is tapped. */
   function caughtUp(favourite: Favourite): Favourite {
@@ -115,12 +115,12 @@ export function createFavouritesStore(dependencies: Dependencies): StoreApi<Favo
       void updateEach(update);
     }
 
-    async function checkAll(): Promise<Trouble | null> {
+    async function checkAll(): Promise<FetchError | null> {
       set({ isRefreshing: true });
       const ids = get().favourites.map(({ stationId }) => stationId);
       const trouble = await source.details(ids, onDetail).then(
         () => null,
-        (error: unknown) => troubleFrom(error, isOnline()),
+        (error: unknown) => toFetchError(error, isOnline()),
       );
       runningRefresh = null;
       set({ isRefreshing: false });

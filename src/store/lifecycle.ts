@@ -25,8 +25,9 @@ function renewIfStale({ session, topTen }: Stores): void {
 
 export function returnToForeground(stores: Stores): void {
   // Distances from where the driver stood long ago would mislead.
-  const { driver } = stores.session.getState();
-  if (driver && !isFresh(driver.readAt, Date.now())) stores.session.setState({ driver: null });
+  const { userPosition } = stores.session.getState();
+  if (userPosition && !isFresh(userPosition.readAt, Date.now()))
+    stores.session.setState({ userPosition: null });
   renewIfStale(stores);
 }
 
@@ -38,7 +39,7 @@ export function changeNetwork(stores: Stores, isOnline: boolean): void {
   const wasOffline = stores.topTen.getState().failure?.trouble === 'offline';
   if (wasOffline) stores.topTen.setState({ failure: null });
 
-  const openId = stores.session.getState().opened?.station.id ?? '';
+  const openId = stores.session.getState().activeStation?.station.id ?? '';
   const { lookups, lookUp } = stores.details.getState();
   if (isOnline && lookups.get(openId)?.status === 'failed') void lookUp(openId);
 }

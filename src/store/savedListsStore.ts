@@ -7,7 +7,7 @@ import type { TextStorage } from './storage/deviceStorage';
 import { decodePrices, PRICES_SLOT } from './storage/pricesFormat';
 
 /** Android cannot read a stored value over about 2 MB. */
-const MOST_LISTS = 100;
+const MAX_LISTS = 100;
 
 export type SavedListsState = {
   /** By result key, least recently fetched first. */
@@ -19,7 +19,7 @@ export type SavedListsState = {
 };
 
 function mostRecent(results: readonly TopTenResult[]): Map<string, TopTenResult> {
-  return new Map(results.slice(-MOST_LISTS).map((result) => [result.key, result]));
+  return new Map(results.slice(-MAX_LISTS).map((result) => [result.key, result]));
 }
 
 export function createSavedListsStore(storage: TextStorage): StoreApi<SavedListsState> {

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Sighting } from '@/model/favourite';
+import type { StationQuote } from '@/model/favourite';
 import type { FuelType } from '@/model/fuel';
 import type { LatLng } from '@/model/geo';
-import type { Instant } from '@/model/station';
+import type { Timestamp } from '@/model/station';
 
 /** What belongs to this run alone. None of it is ever stored, the position least of all. */
 export type SessionState = {
@@ -11,14 +11,14 @@ export type SessionState = {
   isReady: boolean;
   isOnline: boolean;
   /** True until the device says otherwise. */
-  isMotionReduced: boolean;
+  reduceMotion: boolean;
   isMapInFront: boolean;
   /** Chosen on the map; null follows the default fuel. */
   fuel: FuelType | null;
   isPickerOpen: boolean;
   /** The station whose sheet is open, as it was when tapped. */
-  opened: Sighting | null;
-  driver: { position: LatLng; readAt: Instant } | null;
+  activeStation: StationQuote | null;
+  userPosition: { position: LatLng; readAt: Timestamp } | null;
   isLocating: boolean;
   /** The serial grows with each choice, even of the same area. */
   areaChoice: { serial: number; by: 'picker' | 'locate' };
@@ -28,12 +28,12 @@ export function createSessionStore(): StoreApi<SessionState> {
   return createStore<SessionState>(() => ({
     isReady: false,
     isOnline: true,
-    isMotionReduced: true,
+    reduceMotion: true,
     isMapInFront: false,
     fuel: null,
     isPickerOpen: false,
-    opened: null,
-    driver: null,
+    activeStation: null,
+    userPosition: null,
     isLocating: false,
     areaChoice: { serial: 0, by: 'picker' },
   }));

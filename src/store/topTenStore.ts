@@ -5,7 +5,7 @@ import { isFresh } from '@/model/freshness';
 import type { FuelType } from '@/model/fuel';
 import { rankStations, resultKey, type TopTenResult } from '@/model/ranking';
 
-import { troubleFrom, type Trouble } from './trouble';
+import { toFetchError, type FetchError } from './fetchError';
 
 export type Query = { areaCode: string; fuel: FuelType };
 
@@ -14,7 +14,7 @@ export type TopTenState = {
   query: Query | null;
   request: { progress: Progress | null } | null;
   /** A new object for each failed request. */
-  failure: { trouble: Trouble } | null;
+  failure: { trouble: FetchError } | null;
   /** Cancels the request for any other query. Asks for nothing. */
   select: (query: Query | null) => void;
   /** Asks only if no fresh list is saved, and the device is online. */
@@ -50,7 +50,7 @@ export function createTopTenStore(dependencies: Dependencies): StoreApi<TopTenSt
         onResult({ key: keyOf(query), ...query, items: rankStations(rows), fetchedAt });
       } catch (error) {
         if (signal.aborted) return;
-        failure = { trouble: troubleFrom(error, isOnline()) };
+        failure = { trouble: toFetchError(error, isOnline()) };
       }
       running = null;
       set({ request: null, failure });

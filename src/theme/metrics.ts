@@ -12,23 +12,36 @@ export type TypeSize = keyof typeof TYPE_SCALE;
 export const FONT_FAMILY = { regular: 'Pretendard-Regular', strong: 'Pretendard-SemiBold' };
 
 /** How far text may grow where it lies on the map or in a bar of fixed height. */
-export const TIGHT_TEXT_SCALE = 1.3;
+export const MAX_CONTROL_TEXT_SCALE = 1.3;
 
 export const TOUCH_SIZE = 44;
 export const GUTTER = 16;
 /** Sheets, lists and the tab bar grow no wider on a tablet. */
-export const WIDEST_COLUMN = 560;
+export const MAX_COLUMN_WIDTH = 560;
 
 export const TAB_PILL = { height: 60, side: 14, lift: 8 };
-export const SAMPLE_STRIP_HEIGHT = 24;
-export const GRIP_HEIGHT = 12;
+export const SAMPLE_BANNER_HEIGHT = 24;
+export const SHEET_HANDLE_HEIGHT = 12;
 
 /** The pale ring does the shadow's job on a dark ground. */
 export const FLOATING_SHADOW = {
   boxShadow: '0 0 0 1px rgba(255, 255, 255, 0.12), 0 1px 6px rgba(0, 0, 0, 0.18)',
 };
 
-/** The margin that centres a column of at most WIDEST_COLUMN. */
+/** The margin that centres a column of at most MAX_COLUMN_WIDTH. */
 export function columnMargin(width: number): number {
-  return Math.max(0, (width - WIDEST_COLUMN) / 2);
+  return Math.max(0, (width - MAX_COLUMN_WIDTH) / 2);
+}
+
+export const ROW_GAP = 6;
+
+/** Large text leaves no room for the price beside the name. */
+export function isLargeText(textScale: number): boolean {
+  return textScale > MAX_CONTROL_TEXT_SCALE;
+}
+
+/** A list row's height with its gap. */
+export function rowPitch(textScale: number): number {
+  const textHeight = isLargeText(textScale) ? 60 : 40;
+  return Math.ceil(textHeight * Math.max(textScale, 1)) + 14 + ROW_GAP;
 }

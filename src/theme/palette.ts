@@ -16,7 +16,7 @@ const light = {
   // The same in both themes: Google may ignore map styles in Korea.
   marker: '#2E3942',
   onMarker: '#FFFFFF',
-  driver: '#1A66E0',
+  userPosition: '#1A66E0',
   // The browser preview's base map.
   sea: '#D9E8ED',
   land: '#ECEFEE',

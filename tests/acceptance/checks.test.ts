@@ -188,15 +188,15 @@ test('10. A price of 0 is left out, and brand ZZZ reads "Other"', async () => {
 test.each([
   ['jumps with reduced motion', true],
   ['glides without it', false],
-])('11. On a change of region the camera %s', async (_, isMotionReduced) => {
-  phone.isMotionReduced = isMotionReduced;
+])('11. On a change of region the camera %s', async (_, reduceMotion) => {
+  phone.reduceMotion = reduceMotion;
   await launchIn(GURO);
   nativeMap.moves = [];
   await chooseArea(HAEUNDAE);
 
   expect(outsideLastMove(gasolineTen(HAEUNDAE))).toEqual([]);
   expect(new Set(nativeMap.moves.map(({ animated }) => animated))).toEqual(
-    new Set([!isMotionReduced]),
+    new Set([!reduceMotion]),
   );
 });
 

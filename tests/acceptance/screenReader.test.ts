@@ -80,7 +80,7 @@ describe('focus', () => {
     ['station sheet', 'rank-row-3', '다온주유소'],
     ['picker', 'area-chip', 'Choose region'],
   ])('enters the %s under reduced motion too', async (_, opener, heading) => {
-    phone.isMotionReduced = true;
+    phone.reduceMotion = true;
     await launchIn();
     await tap(opener);
     expect(focused()).toHaveTextContent(heading);

@@ -1,4 +1,4 @@
-import { SourceFailure } from '@/api/fuelSource';
+import { SourceError } from '@/api/fuelSource';
 import { opinetAreaCode } from '@/api/opinet/areaCodes';
 
 import { numbered } from './builders';
@@ -39,7 +39,7 @@ export function heldOpinet() {
 
     call: (_, params, signal) =>
       new Promise((resolve, reject) => {
-        if (signal?.aborted) return reject(new SourceFailure('unreachable'));
+        if (signal?.aborted) return reject(new SourceError('unreachable'));
         const call = { serial: calls.length, askedAt: Date.now(), params, signal, resolve, reject };
         calls.push(call);
         opinet.open.push(call);
@@ -51,7 +51,7 @@ export function heldOpinet() {
       if (!call) return false;
       if (opinet.isSpent) call.resolve([]);
       else if (how === 'rows') call.resolve(rowsFor(call));
-      else call.reject(new SourceFailure(how));
+      else call.reject(new SourceError(how));
       return true;
     },
 

@@ -22,7 +22,7 @@ export type OpinetServer = {
   /** Calls beyond this many are refused. */
   quota: number;
   calls: URL[];
-  mostAtOnce: number;
+  maxConcurrent: number;
   close: () => Promise<void>;
 };
 
@@ -124,7 +124,7 @@ export async function startOpinetServer(
     if (!endpoint) return otherwise(request, response);
 
     server.calls.push(call);
-    server.mostAtOnce = Math.max(server.mostAtOnce, ++open);
+    server.maxConcurrent = Math.max(server.maxConcurrent, ++open);
     const isRefused =
       call.searchParams.get('code') !== TEST_KEY || server.calls.length > server.quota;
     const fault = typeof server.fault === 'function' ? server.fault(call) : server.fault;
@@ -152,7 +152,7 @@ export async function startOpinetServer(
     delayMs: 0,
     quota: Infinity,
     calls: [],
-    mostAtOnce: 0,
+    maxConcurrent: 0,
     close: () => new Promise((closed) => http.close(() => closed()).closeAllConnections()),
   };
   return server;

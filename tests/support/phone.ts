@@ -12,7 +12,7 @@ const newPhone = () => ({
   language: 'en',
   colourScheme: 'light',
   isOnline: true,
-  isMotionReduced: false,
+  reduceMotion: false,
   location: { isOn: true, isGranted: true, fixMs: 0, position: null },
 });
 
@@ -111,6 +111,6 @@ beforeEach(async () => {
   useColorScheme.mockImplementation(() => phone.colourScheme);
   AppState.addEventListener.mockImplementation(listen);
   AccessibilityInfo.addEventListener.mockImplementation(listen);
-  AccessibilityInfo.isReduceMotionEnabled.mockImplementation(async () => phone.isMotionReduced);
+  AccessibilityInfo.isReduceMotionEnabled.mockImplementation(async () => phone.reduceMotion);
   await storage.clear();
 });

@@ -25,7 +25,7 @@ test('an id cannot add parameters of its own', async () => {
 test.each(KIND_OF_FAULT.slice(1))('%s is told as %s, without key or area', async (fault, kind) => {
   opinet.server.fault = fault;
   const error = await opinet.source.topTen('0116', 'GASOLINE').catch((thrown) => thrown);
-  expect(error).toMatchObject({ name: 'SourceFailure', kind });
+  expect(error).toMatchObject({ name: 'SourceError', kind });
   expect(inspect(error, { depth: 9, showHidden: true })).not.toMatch(/TESTKEY|area=|127\.0/);
 });
 

@@ -1,15 +1,15 @@
 import { create, isAxiosError } from 'axios';
 
-import { SourceFailure, type FailureKind } from '../fuelSource';
+import { SourceError, type SourceErrorKind } from '../fuelSource';
 import { readEnvelope } from './replies';
 
 const TIMEOUT_MS = 10_000;
 /** A real reply is about 6 KB. */
-const LARGEST_REPLY_BYTES = 1_000_000;
+const MAX_REPLY_BYTES = 1_000_000;
 
 export type OpinetAccess = { key: string; baseUrl: string; timeoutMs?: number };
 
-/** Calls one endpoint and resolves to its unchecked rows. Rejects only with a SourceFailure. */
+/** Calls one endpoint and resolves to its unchecked rows. Rejects only with a SourceError. */
 export type OpinetClient = (
   endpoint: 'lowTop10' | 'detailById' | 'areaCode',
   params: Record<string, string | number>,
@@ -28,10 +28,10 @@ export function createOpinetClient(access: OpinetAccess): OpinetClient {
   });
 
   return async (endpoint, params, signal) => {
-    if (signal?.aborted) throw new SourceFailure('unreachable');
+    if (signal?.aborted) throw new SourceError('unreachable');
     const call = new AbortController();
-    let stoppedAs: FailureKind | undefined;
-    const stop = (kind: FailureKind): void => {
+    let stoppedAs: SourceErrorKind | undefined;
+    const stop = (kind: SourceErrorKind): void => {
       stoppedAs = kind;
       call.abort();
     };
@@ -46,15 +46,15 @@ export function createOpinetClient(access: OpinetAccess): OpinetClient {
         signal: call.signal,
         // Phones and browsers ignore axios's maxContentLength.
         onDownloadProgress: ({ loaded, total = 0 }) => {
-          if (Math.max(loaded, total) > LARGEST_REPLY_BYTES) stop('oversized');
+          if (Math.max(loaded, total) > MAX_REPLY_BYTES) stop('oversized');
         },
       });
-      if (data.length > LARGEST_REPLY_BYTES) throw new SourceFailure('oversized');
+      if (data.length > MAX_REPLY_BYTES) throw new SourceError('oversized');
       return readEnvelope(data);
     } catch (error) {
-      if (error instanceof SourceFailure) throw error;
+      if (error instanceof SourceError) throw error;
       const wasAnswered = !isAxiosError(error) || error.response !== undefined;
-      throw new SourceFailure(stoppedAs ?? (wasAnswered ? 'failed' : 'unreachable'));
+      throw new SourceError(stoppedAs ?? (wasAnswered ? 'failed' : 'unreachable'));
     } finally {
       clearTimeout(deadline);
       signal?.removeEventListener('abort', cancel);

@@ -6,7 +6,7 @@ import type { StationDetail } from '@/model/station';
 
 import { askInBatch } from '../batch';
 import {
-  SourceFailure,
+  SourceError,
   type DetailListener,
   type FuelSource,
   type Listing,
@@ -30,7 +30,7 @@ const timestamp = (): string => new Date().toISOString();
 /** A bad key and a used-up quota both answer with an empty list; this list is never empty. */
 export async function confirmAnswering(call: OpinetClient, signal?: AbortSignal): Promise<void> {
   const rows = await call('lowTop10', { prodcd: PRODUCT_CODES.GASOLINE, cnt: 1 }, signal);
-  if (rows.length === 0) throw new SourceFailure('refused');
+  if (rows.length === 0) throw new SourceError('refused');
 }
 
 export function createOpinetSource(call: OpinetClient): FuelSource {
@@ -44,7 +44,7 @@ export function createOpinetSource(call: OpinetClient): FuelSource {
     if (rows.length === 0) return null;
     const part = { rows: readListRows(rows), fetchedAt, isCutOff: rows.length >= ROWS_ASKED };
     // Invalid prices have crowded out the real ones, so "no stations" would be untrue.
-    if (part.isCutOff && rankStations(part.rows).length === 0) throw new SourceFailure('failed');
+    if (part.isCutOff && rankStations(part.rows).length === 0) throw new SourceError('failed');
     return part;
   }
 

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { rankStations } from '@/model/ranking';
 
 import { minute } from '../../../tests/faults/builders';
-import { SourceFailure } from '../fuelSource';
+import { SourceError } from '../fuelSource';
 import { readDetail, readEnvelope, readListRows } from './replies';
 
 const PLACE = {
@@ -175,12 +175,12 @@ describe('fuzzing', () => {
     expect(prices.filter((won) => !(Number.isInteger(won) && won > 0 && won <= 5000))).toEqual([]);
   }
 
-  /** The result, or null for a SourceFailure. Any other error is a fault. */
+  /** The result, or null for a SourceError. Any other error is a fault. */
   function attempt(read) {
     try {
       return read();
     } catch (error) {
-      expect(error).toBeInstanceOf(SourceFailure);
+      expect(error).toBeInstanceOf(SourceError);
       return null;
     }
   }

@@ -7,21 +7,21 @@ import { isValidPrice, lacksADigit } from '@/model/price';
 import {
   FACILITIES,
   type Facility,
-  type Instant,
+  type Timestamp,
   type PricedStation,
   type Station,
   type StationDetail,
 } from '@/model/station';
 import { cleanText } from '@/utils/cleanText';
-import { readable } from '@/utils/readable';
+import { parseEach } from '@/utils/parseEach';
 
-import { SourceFailure } from '../fuelSource';
+import { SourceError } from '../fuelSource';
 import { brandFromCode, PRODUCT_CODES } from './productCodes';
 
 // The longest real name has 24 characters. The limits keep 100 stored lists under Android's 2 MB.
-const LONGEST_NAME = 80;
-const LONGEST_ADDRESS = 120;
-const LONGEST_CODE = 30;
+const MAX_NAME_LENGTH = 80;
+const MAX_ADDRESS_LENGTH = 120;
+const MAX_CODE_LENGTH = 30;
 
 const FACILITY_FLAGS = {
   carWash: 'CAR_WASH_YN',
@@ -38,7 +38,7 @@ const textUpTo = (longest: number): v.GenericSchema<unknown, string> =>
   );
 const optionalText = (longest: number): v.GenericSchema<unknown, string> =>
   v.optional(textUpTo(longest), '');
-const Code = optionalText(LONGEST_CODE);
+const Code = optionalText(MAX_CODE_LENGTH);
 
 const Numeric = v.union([
   v.number(),
@@ -52,9 +52,9 @@ const Numeric = v.union([
 
 const STATION_FIELDS = {
   UNI_ID: v.pipe(Code, v.nonEmpty()),
-  OS_NM: optionalText(LONGEST_NAME),
-  NEW_ADR: optionalText(LONGEST_ADDRESS),
-  VAN_ADR: optionalText(LONGEST_ADDRESS),
+  OS_NM: optionalText(MAX_NAME_LENGTH),
+  NEW_ADR: optionalText(MAX_ADDRESS_LENGTH),
+  VAN_ADR: optionalText(MAX_ADDRESS_LENGTH),
   GIS_X_COOR: Numeric,
   GIS_Y_COOR: Numeric,
 };
@@ -74,7 +74,7 @@ const DetailPrice = v.object({ PRODCD: Code, PRICE: Numeric, TRADE_DT: Code, TRA
 /** Blank prices are unreported. With no PRICE field anywhere, the format has changed. */
 const PriceEntries = v.pipe(
   v.array(v.unknown()),
-  v.check((all) => all.length === 0 || readable(v.object({ PRICE: v.unknown() }), all).length > 0),
+  v.check((all) => all.length === 0 || parseEach(v.object({ PRICE: v.unknown() }), all).length > 0),
 );
 
 const DetailRow = v.object({
@@ -108,7 +108,7 @@ function toStation(row: StationFields, brandCode: string): Station {
 }
 
 /** Report times are in Korean time, whatever the device's zone. */
-function toInstant(date: string, time: string): Instant | null {
+function toInstant(date: string, time: string): Timestamp | null {
   const digits = /^(\d{4})(\d\d)(\d\d) (\d\d)(\d\d)(\d\d)$/;
   const stamp = `${date} ${time && time.padStart(6, '0')}`;
   if (!digits.test(stamp)) return null;
@@ -119,7 +119,7 @@ function toInstant(date: string, time: string): Instant | null {
 }
 
 function toPrices(entries: readonly unknown[]): StationDetail['prices'] {
-  const valid = readable(DetailPrice, entries).filter(({ PRICE }) => isValidPrice(PRICE));
+  const valid = parseEach(DetailPrice, entries).filter(({ PRICE }) => isValidPrice(PRICE));
   const highest = Math.max(...valid.map(({ PRICE }) => PRICE));
   const prices: StationDetail['prices'] = {};
   for (const fuel of FUEL_TYPES) {
@@ -136,27 +136,27 @@ function toPrices(entries: readonly unknown[]): StationDetail['prices'] {
 
 export function readEnvelope(body: string): unknown[] {
   const parsed = v.safeParse(Envelope, body);
-  if (!parsed.success) throw new SourceFailure('failed');
+  if (!parsed.success) throw new SourceError('failed');
   return parsed.output.RESULT.OIL;
 }
 
 /** Skips unreadable rows. If none is left, the format has changed or the reply is damaged. */
 export function readListRows(rows: readonly unknown[]): PricedStation[] {
-  const priced = readable(ListRow, rows)
+  const priced = parseEach(ListRow, rows)
     .map((row) => ({ station: toStation(row, row.POLL_DIV_CD), priceKrw: row.PRICE }))
     .filter(({ station }) => isInKoreaBox(station));
-  if (priced.length === 0 && rows.length > 0) throw new SourceFailure('failed');
+  if (priced.length === 0 && rows.length > 0) throw new SourceError('failed');
   return priced;
 }
 
 export function readDetail(
   rows: readonly unknown[],
   stationId: string,
-  fetchedAt: Instant,
+  fetchedAt: Timestamp,
 ): StationDetail {
-  const row = readable(DetailRow, rows).find(({ UNI_ID }) => UNI_ID === stationId);
+  const row = parseEach(DetailRow, rows).find(({ UNI_ID }) => UNI_ID === stationId);
   const station = row && toStation(row, row.POLL_DIV_CO);
-  if (!station || !isInKoreaBox(station)) throw new SourceFailure('failed');
+  if (!station || !isInKoreaBox(station)) throw new SourceError('failed');
   return {
     station,
     prices: toPrices(row.OIL_PRICE),

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 
-import { useSlice } from '@/hooks/storesContext';
-import { useControls } from '@/hooks/useControls';
-import { useWords } from '@/hooks/useWords';
+import { useAppActions } from '@/hooks/useAppActions';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useFormatters } from '@/hooks/useFormatters';
 import type { Area } from '@/model/areas/areas';
 import { areaCodeOf } from '@/model/prefs';
 
@@ -19,9 +19,9 @@ type AreaChoiceProps = {
 export const AreaChoice = memo(function AreaChoice(props: AreaChoiceProps): ReactElement {
   const { area, isMatch, isHalf } = props;
   const { code, region, district } = area;
-  const { t, placeName } = useWords();
-  const { chooseArea } = useControls();
-  const isCurrent = useSlice('prefs', ({ prefs }) => areaCodeOf(prefs) === code);
+  const { t, placeName } = useFormatters();
+  const { chooseArea } = useAppActions();
+  const isCurrent = useAppStore('prefs', ({ prefs }) => areaCodeOf(prefs) === code);
 
   const wording = district
     ? {

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTextScale } from '@/device/textScale';
-import { useChosenArea } from '@/hooks/useControls';
-import { useWords } from '@/hooks/useWords';
+import { useChosenArea } from '@/hooks/useAppActions';
+import { useFormatters } from '@/hooks/useFormatters';
 import { districtsOf, findArea, REGIONS, type Region } from '@/model/areas/areas';
-import { isStacked } from '@/model/map/screenLayout';
+import { isLargeText } from '@/theme/metrics';
 
 import { AreaChoice } from './AreaChoice';
 import { AreaOption } from './AreaOption';
@@ -16,9 +16,9 @@ const GRID = 'flex-row flex-wrap justify-between';
 type RegionGridProps = { onOpen: (region: Region) => void };
 
 export function RegionGrid({ onOpen }: RegionGridProps): ReactElement {
-  const { placeName } = useWords();
+  const { placeName } = useFormatters();
   const current = useChosenArea();
-  const isHalf = !isStacked(useTextScale());
+  const isHalf = !isLargeText(useTextScale());
   return (
     <View className={GRID}>
       {REGIONS.map((region) => (
@@ -38,8 +38,8 @@ export function RegionGrid({ onOpen }: RegionGridProps): ReactElement {
 type DistrictGridProps = { region: Region };
 
 export function DistrictGrid({ region }: DistrictGridProps): ReactElement {
-  const { placeName } = useWords();
-  const isHalf = !isStacked(useTextScale());
+  const { placeName } = useFormatters();
+  const isHalf = !isLargeText(useTextScale());
   const districts = [...districtsOf(region.code)].sort((a, b) =>
     placeName(a) < placeName(b) ? -1 : 1,
   );

@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Glyph } from '../ui/Glyph';
-import { Tap } from '../ui/Tap';
-import { Type } from '../ui/Type';
+import { AppIcon } from '../ui/AppIcon';
+import { AppPressable } from '../ui/AppPressable';
+import { AppText } from '../ui/AppText';
 
 type AreaOptionProps = {
   testID: string;
@@ -21,21 +21,21 @@ export function AreaOption(props: AreaOptionProps): ReactElement {
   const { t } = useTranslation();
   const area = note ? `${name}, ${note}` : name;
   return (
-    <Tap
+    <AppPressable
       testID={testID}
       aria-label={isCurrent ? t('area.current', { area }) : area}
       onPress={onPress}
       className={`mb-1.5 flex-row items-center gap-1 rounded-card px-3 py-1 ${isHalf ? 'w-[49%]' : 'w-full'} ${isCurrent ? 'bg-accent' : 'bg-card'}`}
     >
-      <Type tone={isCurrent ? 'onAccent' : 'ink'} isStrong={isCurrent} className="shrink grow">
+      <AppText tone={isCurrent ? 'onAccent' : 'ink'} bold={isCurrent} className="shrink grow">
         {name}
-      </Type>
+      </AppText>
       {note && (
-        <Type size="small" tone={isCurrent ? 'onAccent' : 'muted'} className="shrink text-right">
+        <AppText size="small" tone={isCurrent ? 'onAccent' : 'muted'} className="shrink text-right">
           {note}
-        </Type>
+        </AppText>
       )}
-      {isCurrent && <Glyph icon={Check} size={18} colour="onAccent" />}
-    </Tap>
+      {isCurrent && <AppIcon icon={Check} size={18} colour="onAccent" />}
+    </AppPressable>
   );
 }

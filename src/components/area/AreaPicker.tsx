@@ -1,18 +1,18 @@
 import { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 
-import { useSlice } from '@/hooks/storesContext';
-import { useControls } from '@/hooks/useControls';
+import { useAppActions } from '@/hooks/useAppActions';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
 import { useSheetFocus } from '@/hooks/useSheetFocus';
 
-import { PassingSheet } from '../shell/PassingSheet';
 import { PickerSteps } from './PickerSteps';
+import { ModalSheet } from '../shell/ModalSheet';
 
 const FULL_HEIGHT = ['100%'];
 const MAP_GLIMPSE = 12;
 
-function Shade(props: BottomSheetBackdropProps): ReactElement {
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
     <BottomSheetBackdrop
       {...props}
@@ -27,20 +27,20 @@ function Shade(props: BottomSheetBackdropProps): ReactElement {
 }
 
 export function AreaPicker(): ReactElement {
-  const isOpen = useSlice('session', ({ isPickerOpen }) => isPickerOpen);
-  const { closePicker } = useControls();
+  const isOpen = useAppStore('session', ({ isPickerOpen }) => isPickerOpen);
+  const { closePicker } = useAppActions();
   const { top } = useScreenEdges();
   const { heading, enter } = useSheetFocus(isOpen, 'area');
   return (
-    <PassingSheet
+    <ModalSheet
       isOpen={isOpen}
       onDismiss={closePicker}
       onArrive={enter}
       snapPoints={FULL_HEIGHT}
       topInset={top + MAP_GLIMPSE}
-      backdropComponent={Shade}
+      backdropComponent={Backdrop}
     >
       <PickerSteps heading={heading} isOpen={isOpen} />
-    </PassingSheet>
+    </ModalSheet>
   );
 }

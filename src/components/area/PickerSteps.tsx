@@ -11,28 +11,28 @@ import {
 } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { takeBackButton } from '@/device/backButton';
+import { addBackHandler } from '@/device/backButton';
 import { useKeyboardHeight } from '@/device/keyboard';
 import { focusOn } from '@/device/screenReader';
-import { useControls } from '@/hooks/useControls';
+import { useAppActions } from '@/hooks/useAppActions';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
-import { useWords } from '@/hooks/useWords';
 import type { Region } from '@/model/areas/areas';
 import { searchAreas } from '@/model/areas/search';
 import { GUTTER } from '@/theme/metrics';
 
-import { IconButton } from '../ui/IconButton';
-import { SheetHeading } from '../ui/SheetHeading';
 import { DistrictGrid, RegionGrid } from './AreaGrids';
 import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
+import { IconButton } from '../ui/IconButton';
+import { SheetHeading } from '../ui/SheetHeading';
 
 type PickerStepsProps = { heading: RefObject<View | null>; isOpen: boolean };
 
 /** Nothing is saved until a district or an entire region is chosen. */
 export function PickerSteps({ heading, isOpen }: PickerStepsProps): ReactElement {
-  const { t, placeName } = useWords();
-  const { closePicker, chooseArea } = useControls();
+  const { t, placeName } = useFormatters();
+  const { closePicker, chooseArea } = useAppActions();
   const { bottom } = useScreenEdges();
   const keyboardHeight = useKeyboardHeight();
   const [region, setRegion] = useState<Region | null>(null);
@@ -56,7 +56,7 @@ export function PickerSteps({ heading, isOpen }: PickerStepsProps): ReactElement
 
   useEffect(() => {
     if (!isOpen) Keyboard.dismiss();
-    else if (region) return takeBackButton(() => goTo(null));
+    else if (region) return addBackHandler(() => goTo(null));
   }, [isOpen, region, goTo]);
 
   const title = region ? placeName(region) : t('action.chooseRegion');

@@ -6,7 +6,7 @@ import { TextInput, View } from 'react-native';
 
 import { useColours } from '@/theme/useColours';
 
-import { Glyph } from '../ui/Glyph';
+import { AppIcon } from '../ui/AppIcon';
 import { IconButton } from '../ui/IconButton';
 
 type SearchFieldProps = { onChange: (text: string) => void; onSubmit: () => void };
@@ -25,7 +25,7 @@ export function SearchField({ onChange, onSubmit }: SearchFieldProps): ReactElem
 
   return (
     <View className="mx-4 mb-3 mt-1 flex-row items-center gap-2 rounded-card bg-card pl-3">
-      <Glyph icon={Search} size={18} colour="muted" />
+      <AppIcon icon={Search} size={18} colour="muted" />
       <TextInput
         ref={input}
         testID="area-search"

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { announce } from '@/device/screenReader';
 import type { Area } from '@/model/areas/areas';
 
-import { Notice } from '../ui/Notice';
 import { AreaChoice } from './AreaChoice';
+import { EmptyState } from '../ui/EmptyState';
 
 const FIRST_SCREENFUL = 14;
 const TYPING_PAUSE_MS = 700;
@@ -24,7 +24,7 @@ export function SearchResults({ matches }: SearchResultsProps): ReactElement {
     return () => clearTimeout(pause);
   }, [t, n]);
 
-  if (n === 0) return <Notice icon={SearchX} text={t('area.noMatch')} />;
+  if (n === 0) return <EmptyState icon={SearchX} text={t('area.noMatch')} />;
   return (
     <>
       {(isSettled ? matches : matches.slice(0, FIRST_SCREENFUL)).map((area) => (

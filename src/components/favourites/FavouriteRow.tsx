@@ -6,15 +6,15 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 
 import { useTextScale } from '@/device/textScale';
 import type { FavouriteActions } from '@/hooks/useFavouriteActions';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useTimeText } from '@/hooks/useTimeText';
-import { useWords } from '@/hooks/useWords';
 import type { Favourite } from '@/model/favourite';
-import { isStacked } from '@/model/map/screenLayout';
+import { isLargeText } from '@/theme/metrics';
 
 import { BrandLine } from '../station/BrandLine';
+import { AppPressable } from '../ui/AppPressable';
+import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
-import { Tap } from '../ui/Tap';
-import { Type } from '../ui/Type';
 
 const SWIPE_TO_DELETE = 80;
 const CLICK_LAG_MS = 100;
@@ -23,9 +23,9 @@ function DeleteStrip(): ReactElement {
   const { t } = useTranslation();
   return (
     <View aria-hidden className="flex-1 items-end justify-center rounded-card bg-danger pr-4">
-      <Type tone="onAccent" isStrong>
-        {t('starred.delete')}
-      </Type>
+      <AppText tone="onAccent" bold>
+        {t('favourites.delete')}
+      </AppText>
     </View>
   );
 }
@@ -39,9 +39,9 @@ export const FavouriteRow = memo(function FavouriteRow({
   actions: { remove, showOnMap },
 }: FavouriteRowProps): ReactElement {
   const { stationId, station, fuel, lastPriceKrw, lastCheckedAt, notFound } = favourite;
-  const { t, price, spokenPrice } = useWords();
+  const { t, price, spokenPrice } = useFormatters();
   const timeText = useTimeText();
-  const isTall = isStacked(useTextScale());
+  const isTall = isLargeText(useTextScale());
   const swipe = useRef<SwipeableMethods>(null);
   // In a browser the press that began a swipe still ends as a click.
   const isSwiping = useRef(false);
@@ -57,7 +57,7 @@ export const FavouriteRow = memo(function FavouriteRow({
   const updated = lastCheckedAt && t('time.updated', { time: timeText(lastCheckedAt) });
   const spoken = [
     station.name,
-    notFound && t('starred.notFound'),
+    notFound && t('favourites.notFound'),
     t(`brand.${station.brand}`),
     t(`fuel.${fuel}`),
     lastPriceKrw ? spokenPrice(lastPriceKrw) : noPrice,
@@ -79,45 +79,45 @@ export const FavouriteRow = memo(function FavouriteRow({
         }}
       >
         <View className="flex-row items-center rounded-card bg-card">
-          <Tap
+          <AppPressable
             testID={`favourite-${stationId}`}
             aria-label={spoken.filter(Boolean).join(', ')}
             onPress={() => isSwiping.current || showOnMap(favourite)}
             className={`flex-1 gap-x-2 py-2 pl-3 ${isTall ? '' : 'flex-row items-center'}`}
           >
             <View className={isTall ? '' : 'flex-1 gap-0.5'}>
-              <Type isStrong numberOfLines={2}>
+              <AppText bold numberOfLines={2}>
                 {station.name}
-              </Type>
+              </AppText>
               <BrandLine brand={station.brand} />
-              <Type size="small" tone="muted">
+              <AppText size="small" tone="muted">
                 {updated}
-              </Type>
+              </AppText>
             </View>
             <View className={isTall ? '' : 'items-end'}>
-              <Type
+              <AppText
                 size={lastPriceKrw ? 'heading' : 'small'}
                 tone={notFound ? 'muted' : 'ink'}
-                isStrong
-                isFigure
+                bold
+                tabular
               >
                 {lastPriceKrw ? price(lastPriceKrw) : noPrice}
-              </Type>
-              <Type size="small" tone="muted">
+              </AppText>
+              <AppText size="small" tone="muted">
                 {t(`fuel.${fuel}`)}
-              </Type>
+              </AppText>
               {notFound && (
-                <Type size="small" tone="danger" isStrong>
-                  {t('starred.notFound')}
-                </Type>
+                <AppText size="small" tone="danger" bold>
+                  {t('favourites.notFound')}
+                </AppText>
               )}
             </View>
-          </Tap>
+          </AppPressable>
           <IconButton
             testID={`delete-${stationId}`}
             icon={Trash}
             colour="muted"
-            label={`${t('starred.delete')} ${station.name}`}
+            label={`${t('favourites.delete')} ${station.name}`}
             onPress={() => remove(stationId)}
           />
         </View>

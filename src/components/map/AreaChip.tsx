@@ -1,43 +1,43 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 
-import { useChosenArea, useControls } from '@/hooks/useControls';
-import { useReturnPoint } from '@/hooks/useSheetFocus';
-import { useWords } from '@/hooks/useWords';
+import { useChosenArea, useAppActions } from '@/hooks/useAppActions';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useFocusReturnRef } from '@/hooks/useSheetFocus';
 import { FLOATING_SHADOW } from '@/theme/metrics';
 
-import { Glyph } from '../ui/Glyph';
-import { Tap } from '../ui/Tap';
-import { Type } from '../ui/Type';
+import { AppIcon } from '../ui/AppIcon';
+import { AppPressable } from '../ui/AppPressable';
+import { AppText } from '../ui/AppText';
 
 /** Longer English names are set smaller, on two lines if need be. */
-const LONGEST_FULL_SIZE = 22;
+const MAX_FULL_SIZE_LENGTH = 22;
 
 export function AreaChip(): ReactElement {
-  const { t, areaName } = useWords();
+  const { t, areaName } = useFormatters();
   const area = useChosenArea();
-  const { openPicker } = useControls();
+  const { openPicker } = useAppActions();
   const name = area ? areaName(area) : t('area.none');
   return (
-    <Tap
-      ref={useReturnPoint('area')}
+    <AppPressable
+      ref={useFocusReturnRef('area')}
       testID="area-chip"
       aria-label={t('area.change', { area: name })}
       onPress={openPicker}
       className="max-w-full flex-row items-center gap-1 rounded-full bg-raised pl-4 pr-3"
       style={FLOATING_SHADOW}
     >
-      <Type
-        size={name.length > LONGEST_FULL_SIZE ? 'small' : 'body'}
-        isStrong
-        isTight
+      <AppText
+        size={name.length > MAX_FULL_SIZE_LENGTH ? 'small' : 'body'}
+        bold
+        limitScale
         numberOfLines={2}
 
         className="shrink text-center"
       >
         {name}
-      </Type>
-      <Glyph icon={ChevronDown} size={18} />
-    </Tap>
+      </AppText>
+      <AppIcon icon={ChevronDown} size={18} />
+    </AppPressable>
   );
 }

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useChosenFuel, useControls } from '@/hooks/useControls';
+import { useChosenFuel, useAppActions } from '@/hooks/useAppActions';
 import { FUEL_TYPES } from '@/model/fuel';
 import { FLOATING_SHADOW } from '@/theme/metrics';
 
-import { Tap } from '../ui/Tap';
-import { Type } from '../ui/Type';
+import { AppPressable } from '../ui/AppPressable';
+import { AppText } from '../ui/AppText';
 
 export function FuelSwitch(): ReactElement {
   const { t } = useTranslation();
   const chosen = useChosenFuel();
-  const { chooseFuel } = useControls();
+  const { chooseFuel } = useAppActions();
   return (
     <View
       role="radiogroup"
@@ -21,7 +21,7 @@ export function FuelSwitch(): ReactElement {
       style={FLOATING_SHADOW}
     >
       {FUEL_TYPES.map((fuel) => (
-        <Tap
+        <AppPressable
           key={fuel}
           role="radio"
           aria-checked={fuel === chosen}
@@ -33,11 +33,11 @@ export function FuelSwitch(): ReactElement {
             className={`grow items-center justify-center rounded-full ${fuel === chosen ? 'bg-accent' : ''}`}
           >
             {/* One weight for all three, so that the segments keep their widths. */}
-            <Type tone={fuel === chosen ? 'onAccent' : 'ink'} isStrong isTight numberOfLines={1}>
+            <AppText tone={fuel === chosen ? 'onAccent' : 'ink'} bold limitScale numberOfLines={1}>
               {t(`fuel.${fuel}`)}
-            </Type>
+            </AppText>
           </View>
-        </Tap>
+        </AppPressable>
       ))}
     </View>
   );

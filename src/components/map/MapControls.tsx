@@ -5,15 +5,15 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSlice } from '@/hooks/storesContext';
-import { useControls } from '@/hooks/useControls';
+import { useAppActions } from '@/hooks/useAppActions';
+import { useAppStore } from '@/hooks/useAppStore';
 import { CONTROL_GAP } from '@/model/map/screenLayout';
 import { GUTTER, TOUCH_SIZE } from '@/theme/metrics';
 
-import { BusyButton } from '../shell/BusyButton';
-import { IconButton } from '../ui/IconButton';
 import { AreaChip } from './AreaChip';
 import { FuelSwitch } from './FuelSwitch';
+import { BusyButton } from '../shell/BusyButton';
+import { IconButton } from '../ui/IconButton';
 
 const CHOICES_WIDTH = 254;
 const BESIDE_BUTTONS = GUTTER + TOUCH_SIZE + CONTROL_GAP;
@@ -23,8 +23,8 @@ type MapControlsProps = { top: number; width: number; onZoom: (steps: number) =>
 export const MapControls = memo(function MapControls(props: MapControlsProps): ReactElement {
   const { top, width, onZoom } = props;
   const { t } = useTranslation();
-  const { locate } = useControls();
-  const isLocating = useSlice('session', (session) => session.isLocating);
+  const { locate } = useAppActions();
+  const isLocating = useAppStore('session', (session) => session.isLocating);
   // Centred where there is room, and beside the buttons where there is not.
   const left = Math.max(BESIDE_BUTTONS, (width - CHOICES_WIDTH) / 2);
   const right = Math.max(CONTROL_GAP, width - left - CHOICES_WIDTH);

@@ -1,18 +1,18 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSlice } from '@/hooks/storesContext';
-import { useChosenArea, useControls } from '@/hooks/useControls';
-import { useMapCamera } from '@/hooks/useMapCamera';
-import { useMapPins } from '@/hooks/useMapPins';
+import { useChosenArea, useAppActions } from '@/hooks/useAppActions';
+import { useAppStore } from '@/hooks/useAppStore';
 import { hasOwnOutline } from '@/model/areas/outlines';
 import type { MapScreenLayout } from '@/model/map/screenLayout';
 import { useColours } from '@/theme/useColours';
 
 import type { CanvasLine } from './canvas/canvasProps';
 import { MapCanvas } from './canvas/MapCanvas';
+import { useMapCamera } from './hooks/useMapCamera';
+import { useMapPins } from './hooks/useMapPins';
 import { MapControls } from './MapControls';
-import { driverMarker, pinMarkers } from './mapMarkers';
+import { userMarker, pinMarkers } from './mapMarkers';
 import { ShowAllButton } from './ShowAllButton';
 
 type PriceMapProps = { layout: MapScreenLayout };
@@ -22,11 +22,11 @@ export function PriceMap({ layout }: PriceMapProps): ReactElement {
   const { t } = useTranslation();
   const colours = useColours();
   const area = useChosenArea();
-  const { openStation } = useControls();
-  const openId = useSlice('session', ({ opened }) => opened?.station.id);
-  const driver = useSlice('session', (session) => session.driver);
-  const isStill = useSlice('session', ({ isMotionReduced }) => isMotionReduced);
-  const { camera, onDriverMove, zoomBy, refit } = useMapCamera(layout);
+  const { openStation } = useAppActions();
+  const openId = useAppStore('session', ({ activeStation }) => activeStation?.station.id);
+  const userPosition = useAppStore('session', (session) => session.userPosition);
+  const reduceMotion = useAppStore('session', ({ reduceMotion }) => reduceMotion);
+  const { camera, onUserMove, zoomBy, refit } = useMapCamera(layout);
   const pins = useMapPins(camera, space);
 
   const padding = useMemo(() => ({ top: controlsTop, bottom: covered }), [controlsTop, covered]);
@@ -38,7 +38,7 @@ export function PriceMap({ layout }: PriceMapProps): ReactElement {
     [pins],
   );
   const markers = pins.flatMap((pin) => pinMarkers(pin, { openId, colours, onOpen: openStation }));
-  if (driver) markers.push(driverMarker(driver.position, t('map.driver'), colours));
+  if (userPosition) markers.push(userMarker(userPosition.position, t('map.userPosition'), colours));
 
   return (
     <>
@@ -46,11 +46,11 @@ export function PriceMap({ layout }: PriceMapProps): ReactElement {
         camera={camera}
         view={space.view}
         padding={padding}
-        isStill={isStill}
+        reduceMotion={reduceMotion}
         outlinedArea={area && hasOwnOutline(area.code) ? area.code : null}
         lines={lines}
         markers={markers}
-        onDriverMove={onDriverMove}
+        onUserMove={onUserMove}
       />
       <MapControls top={controlsTop} width={space.view.width} onZoom={zoomBy} />
       {refit && pins.length > 0 && lines.length === 0 && (

@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 
-import type { Pin } from '@/hooks/useMapPins';
-import type { Sighting } from '@/model/favourite';
+import type { StationQuote } from '@/model/favourite';
 import type { LatLng } from '@/model/geo';
-import { DOT_RADIUS, DRIVER_DOT_RADIUS } from '@/model/map/labelLayout';
+import { DOT_RADIUS, USER_DOT_RADIUS } from '@/model/map/labelLayout';
 import type { Colours } from '@/theme/palette';
 
 import type { CanvasMarker } from './canvas/canvasProps';
+import type { Pin } from './hooks/useMapPins';
 import { PriceLabel } from './PriceLabel';
 
-const LAYER = { driver: 1, dot: 2, openDot: 3, label: 4 };
+const LAYER = { userPosition: 1, dot: 2, openDot: 3, label: 4 };
 const OPEN_DOT_GROWTH = 2;
 
 type Drawn = Pick<CanvasMarker, 'size' | 'look' | 'content'>;
@@ -23,12 +23,19 @@ function disc(radius: number, fill: string, edge: string, borderWidth: number): 
   };
 }
 
-export function driverMarker(position: LatLng, spoken: string, colours: Colours): CanvasMarker {
-  const drawn = disc(DRIVER_DOT_RADIUS, colours.driver, colours.onMarker, 3);
-  return { id: 'driver', testID: 'driver-dot', position, layer: LAYER.driver, spoken, ...drawn };
+export function userMarker(position: LatLng, spoken: string, colours: Colours): CanvasMarker {
+  const drawn = disc(USER_DOT_RADIUS, colours.userPosition, colours.onMarker, 3);
+  return {
+    id: 'userPosition',
+    testID: 'driver-dot',
+    position,
+    layer: LAYER.userPosition,
+    spoken,
+    ...drawn,
+  };
 }
 
-type PinScene = { openId?: string; colours: Colours; onOpen: (sighting: Sighting) => void };
+type PinScene = { openId?: string; colours: Colours; onOpen: (sighting: StationQuote) => void };
 
 /** A dot on the station itself, and its label nearby. */
 export function pinMarkers(pin: Pin, { openId, colours, onOpen }: PinScene): CanvasMarker[] {

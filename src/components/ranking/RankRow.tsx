@@ -3,15 +3,15 @@ import { View } from 'react-native';
 
 import { useTextScale } from '@/device/textScale';
 import { useDistanceText } from '@/hooks/useDistanceText';
-import { useReturnPoint } from '@/hooks/useSheetFocus';
-import { useWords } from '@/hooks/useWords';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useFocusReturnRef } from '@/hooks/useSheetFocus';
 import { formatAmount } from '@/i18n/formats';
-import { isStacked, ROW_GAP, rowPitch } from '@/model/map/screenLayout';
 import type { RankedStation } from '@/model/ranking';
+import { isLargeText, ROW_GAP, rowPitch } from '@/theme/metrics';
 
 import { BrandLine } from '../station/BrandLine';
-import { Tap } from '../ui/Tap';
-import { Type } from '../ui/Type';
+import { AppPressable } from '../ui/AppPressable';
+import { AppText } from '../ui/AppText';
 
 type RankRowProps = {
   row: RankedStation;
@@ -23,17 +23,17 @@ type RankRowProps = {
 export const RankRow = memo(function RankRow(props: RankRowProps): ReactElement {
   const { row, lowestKrw, onOpen, onFocus } = props;
   const { rank, station, priceKrw } = row;
-  const { t, price, spokenRow } = useWords();
+  const { t, price, spokenRow } = useFormatters();
   const textScale = useTextScale();
-  const isTall = isStacked(textScale);
+  const isTall = isLargeText(textScale);
   const distance = useDistanceText(station);
   const isLowest = priceKrw === lowestKrw;
   const amount = formatAmount(priceKrw - lowestKrw);
   const comparison = isLowest ? t('ranking.lowest') : t('ranking.dearer', { amount });
 
   return (
-    <Tap
-      ref={useReturnPoint(station.id)}
+    <AppPressable
+      ref={useFocusReturnRef(station.id)}
       testID={`rank-row-${rank}`}
       aria-label={spokenRow(row)}
       accessibilityHint={distance ? `${comparison}, ${distance}` : comparison}
@@ -45,26 +45,26 @@ export const RankRow = memo(function RankRow(props: RankRowProps): ReactElement 
       <View
         className={`h-7 w-7 items-center justify-center rounded-full ${rank === 1 ? 'bg-accent' : ''}`}
       >
-        <Type tone={rank === 1 ? 'onAccent' : 'ink'} isStrong isTight isFigure>
+        <AppText tone={rank === 1 ? 'onAccent' : 'ink'} bold limitScale tabular>
           {rank}
-        </Type>
+        </AppText>
       </View>
       <View className={isTall ? 'flex-1' : 'flex-1 flex-row items-center gap-2'}>
         <View className={isTall ? '' : 'flex-1 gap-0.5'}>
-          <Type isStrong numberOfLines={1}>
+          <AppText bold numberOfLines={1}>
             {station.name}
-          </Type>
+          </AppText>
           <BrandLine brand={station.brand} facts={[distance]} lines={isTall ? undefined : 2} />
         </View>
         <View className={isTall ? 'flex-row flex-wrap items-baseline gap-x-2' : 'items-end'}>
-          <Type size="heading" isStrong isFigure>
+          <AppText size="heading" bold tabular>
             {price(priceKrw)}
-          </Type>
-          <Type size="small" tone={isLowest ? 'cheapest' : 'muted'} isStrong={isLowest} isFigure>
+          </AppText>
+          <AppText size="small" tone={isLowest ? 'cheapest' : 'muted'} bold={isLowest} tabular>
             {isLowest ? comparison : `+${amount}`}
-          </Type>
+          </AppText>
         </View>
       </View>
-    </Tap>
+    </AppPressable>
   );
 });

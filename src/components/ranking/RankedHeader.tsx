@@ -6,23 +6,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSlice } from '@/hooks/storesContext';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useNow } from '@/hooks/useNow';
 import { useTimeText } from '@/hooks/useTimeText';
-import { useShownResult } from '@/hooks/useTopTen';
+import { useTopTen } from '@/hooks/useTopTen';
 import { isFresh } from '@/model/freshness';
 
 import { BusyButton } from '../shell/BusyButton';
-import { Glyph } from '../ui/Glyph';
-import { Tap } from '../ui/Tap';
-import { Type } from '../ui/Type';
+import { AppIcon } from '../ui/AppIcon';
+import { AppPressable } from '../ui/AppPressable';
+import { AppText } from '../ui/AppText';
 
 function Age(): ReactElement {
   const { t } = useTranslation();
   const timeText = useTimeText();
   const now = useNow();
-  const fetchedAt = useShownResult()?.fetchedAt;
-  const request = useSlice('topTen', (topTen) => topTen.request);
+  const fetchedAt = useTopTen()?.fetchedAt;
+  const request = useAppStore('topTen', (topTen) => topTen.request);
   const isOld = fetchedAt !== undefined && !isFresh(fetchedAt, now);
 
   return (
@@ -31,18 +31,18 @@ function Age(): ReactElement {
         <View className="flex-row items-center gap-1">
           {isOld && (
             <View accessible role="img" aria-label={t('ranking.old')}>
-              <Glyph icon={ClockAlert} size={14} colour="danger" />
+              <AppIcon icon={ClockAlert} size={14} colour="danger" />
             </View>
           )}
-          <Type size="small" tone={isOld ? 'danger' : 'muted'} className="shrink">
+          <AppText size="small" tone={isOld ? 'danger' : 'muted'} className="shrink">
             {t('time.updated', { time: timeText(fetchedAt) })}
-          </Type>
+          </AppText>
         </View>
       )}
       {request && (request.progress || !fetchedAt) && (
-        <Type size="small" tone="muted" isFigure accessibilityLiveRegion="polite">
+        <AppText size="small" tone="muted" tabular accessibilityLiveRegion="polite">
           {request.progress ? t('ranking.progress', request.progress) : t('ranking.loading')}
-        </Type>
+        </AppText>
       )}
     </View>
   );
@@ -52,26 +52,26 @@ type RankedHeaderProps = { isExpanded: boolean; onToggle: () => void };
 
 export function RankedHeader({ isExpanded, onToggle }: RankedHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const n = useShownResult()?.items.length;
-  const isBusy = useSlice('topTen', ({ request }) => request !== null);
-  const refresh = useSlice('topTen', (topTen) => topTen.refresh);
+  const n = useTopTen()?.items.length;
+  const isBusy = useAppStore('topTen', ({ request }) => request !== null);
+  const refresh = useAppStore('topTen', (topTen) => topTen.refresh);
   const title = n ? t('ranking.title', { n }) : t('ranking.untitled');
 
   return (
     <View className="flex-row items-center pl-4 pr-2">
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <Tap
+        <AppPressable
           testID="list-toggle"
           aria-label={t(isExpanded ? 'ranking.collapse' : 'ranking.expand', { title })}
           aria-expanded={isExpanded}
           onPress={onToggle}
           className="max-w-full flex-row items-center gap-1"
         >
-          <Type size="heading" isStrong className="shrink">
+          <AppText size="heading" bold className="shrink">
             {title}
-          </Type>
-          <Glyph icon={isExpanded ? ChevronDown : ChevronUp} size={18} colour="muted" />
-        </Tap>
+          </AppText>
+          <AppIcon icon={isExpanded ? ChevronDown : ChevronUp} size={18} colour="muted" />
+        </AppPressable>
         <Age />
       </View>
       <BusyButton

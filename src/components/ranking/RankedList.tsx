@@ -2,11 +2,11 @@ import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 
-import { useControls } from '@/hooks/useControls';
-import { useShownResult } from '@/hooks/useTopTen';
+import { useAppActions } from '@/hooks/useAppActions';
+import { useTopTen } from '@/hooks/useTopTen';
 import { sightingOfRow, type RankedStation } from '@/model/ranking';
 
-import { NoRows } from './NoRows';
+import { RankedListEmpty } from './RankedListEmpty';
 import { RankRow } from './RankRow';
 
 const NO_ROWS: readonly RankedStation[] = [];
@@ -22,10 +22,10 @@ type RankedListProps = {
 
 export const RankedList = memo(function RankedList(props: RankedListProps): ReactElement {
   const { hasRoom, isExpanded, onRowFocus } = props;
-  const latest = useShownResult();
+  const latest = useTopTen();
   // Rows are slower to build than markers, so at start and after a wait the markers go first.
   const result = useDeferredValue(latest !== undefined, false) ? latest : undefined;
-  const { openStation } = useControls();
+  const { openStation } = useAppActions();
   const scrollable = useBottomSheetScrollableCreator();
   const list = useRef<FlashListRef<RankedStation>>(null);
 
@@ -48,7 +48,7 @@ export const RankedList = memo(function RankedList(props: RankedListProps): Reac
       renderItem={({ item }) => (
         <RankRow row={item} lowestKrw={lowestKrw} onOpen={open} onFocus={onRowFocus} />
       )}
-      ListEmptyComponent={<NoRows hasRoom={hasRoom} />}
+      ListEmptyComponent={<RankedListEmpty hasRoom={hasRoom} />}
       renderScrollComponent={scrollable}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={NO_ANCHORING}

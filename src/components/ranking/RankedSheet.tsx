@@ -1,19 +1,19 @@
 import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { takeBackButton } from '@/device/backButton';
-import { useSlice } from '@/hooks/storesContext';
-import { useChosenArea } from '@/hooks/useControls';
+import { addBackHandler } from '@/device/backButton';
+import { useChosenArea } from '@/hooks/useAppActions';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
 import type { MapScreenLayout } from '@/model/map/screenLayout';
 import type { RankedStation } from '@/model/ranking';
 
-import { Covered } from '../ui/Covered';
-import { SheetFrame } from '../ui/SheetFrame';
+import { FirstRunPrompt } from './FirstRunPrompt';
 import { RankedHeader } from './RankedHeader';
 import { RankedList } from './RankedList';
 import { StaleBanner } from './StaleBanner';
-import { Welcome } from './Welcome';
+import { InertView } from '../ui/InertView';
+import { SheetFrame } from '../ui/SheetFrame';
 
 type RankedSheetProps = MapScreenLayout['ranked'];
 
@@ -21,18 +21,18 @@ export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): R
   const { rest, full, welcome, rowsAtRest } = props;
   const { aboveTabs } = useScreenEdges();
   const hasArea = useChosenArea() !== null;
-  const isStill = useSlice('session', ({ isMotionReduced }) => isMotionReduced);
-  const hasOpenSheet = useSlice('session', ({ opened }) => opened !== null);
-  const choice = useSlice('session', ({ areaChoice }) => areaChoice);
+  const reduceMotion = useAppStore('session', ({ reduceMotion }) => reduceMotion);
+  const hasOpenSheet = useAppStore('session', ({ activeStation }) => activeStation !== null);
+  const choice = useAppStore('session', ({ areaChoice }) => areaChoice);
 
   // A new area brings the map back. An open station does so only until it is closed.
   const [expandedFor, setExpandedFor] = useState<typeof choice | null>(null);
   const isExpanded = expandedFor === choice;
   const setExpanded = (expanded: boolean): void => setExpandedFor(expanded ? choice : null);
-  const isInFront = useSlice('session', (now) => now.isMapInFront && !now.isPickerOpen);
+  const isInFront = useAppStore('session', (now) => now.isMapInFront && !now.isPickerOpen);
   const coversMap = isExpanded && !hasOpenSheet;
   useEffect(
-    () => (coversMap && isInFront ? takeBackButton(() => setExpandedFor(null)) : undefined),
+    () => (coversMap && isInFront ? addBackHandler(() => setExpandedFor(null)) : undefined),
     [coversMap, isInFront],
   );
   const revealRow = useCallback(
@@ -45,14 +45,14 @@ export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): R
   );
 
   return (
-    <Covered
-      isCovered={hasOpenSheet}
+    <InertView
+      isInert={hasOpenSheet}
       pointerEvents={hasOpenSheet ? 'none' : 'box-none'}
       // Hidden rather than lowered: the library drops a move asked for just as another starts.
       style={[StyleSheet.absoluteFill, { opacity: isExpanded && hasOpenSheet ? 0 : 1 }]}
     >
       <SheetFrame
-        isStill={isStill}
+        reduceMotion={reduceMotion}
         snapPoints={snapPoints}
         index={isExpanded ? 1 : 0}
         animateOnMount={false}
@@ -70,7 +70,7 @@ export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): R
               />
             </>
           ) : (
-            <Welcome />
+            <FirstRunPrompt />
           )}
         </View>
       </SheetFrame>
@@ -79,6 +79,6 @@ export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): R
         className="absolute bottom-0 w-full max-w-column self-center bg-screen"
         style={{ height: aboveTabs }}
       />
-    </Covered>
+    </InertView>
   );
 });

@@ -6,16 +6,16 @@ import { View } from 'react-native';
 
 import { useAlertAnnouncement } from '@/hooks/useAlertAnnouncement';
 import { useTimeText } from '@/hooks/useTimeText';
-import { useListTrouble, useShownResult } from '@/hooks/useTopTen';
+import { useListError, useTopTen } from '@/hooks/useTopTen';
 
-import { Glyph } from '../ui/Glyph';
-import { Type } from '../ui/Type';
+import { AppIcon } from '../ui/AppIcon';
+import { AppText } from '../ui/AppText';
 
 export function StaleBanner(): ReactElement | null {
   const { t } = useTranslation();
   const timeText = useTimeText();
-  const result = useShownResult();
-  const trouble = useListTrouble();
+  const result = useTopTen();
+  const trouble = useListError();
   const isOffline = trouble === 'offline';
   const wording = isOffline ? 'ranking.offlineBanner' : 'ranking.staleBanner';
   const text = result && trouble ? t(wording, { time: timeText(result.fetchedAt) }) : null;
@@ -25,10 +25,10 @@ export function StaleBanner(): ReactElement | null {
   if (!text) return null;
   return (
     <View className="mx-4 mb-1.5 flex-row items-center gap-2 rounded-tile bg-caution px-3 py-1">
-      <Glyph icon={isOffline ? WifiOff : CloudOff} size={16} />
-      <Type role="alert" size="small" isStrong className="shrink">
+      <AppIcon icon={isOffline ? WifiOff : CloudOff} size={16} />
+      <AppText role="alert" size="small" bold className="shrink">
         {text}
-      </Type>
+      </AppText>
     </View>
   );
 }

@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { RuntimeContext, useRuntime, useSlice } from '@/hooks/storesContext';
+import { RuntimeContext, useRuntime, useAppStore } from '@/hooks/useAppStore';
 import { useStartUp } from '@/hooks/useStartUp';
 
-import { AreaPicker } from '../area/AreaPicker';
-import { StationSheet } from '../station/StationSheet';
-import { Covered } from '../ui/Covered';
-import { Notice } from '../ui/Notice';
-import { SampleStrip } from './SampleStrip';
+import { SampleBanner } from './SampleBanner';
 import { ThemedRoot } from './ThemedRoot';
 import { Toasts } from './Toasts';
+import { AreaPicker } from '../area/AreaPicker';
+import { StationSheet } from '../station/StationSheet';
+import { EmptyState } from '../ui/EmptyState';
+import { InertView } from '../ui/InertView';
 
 void preventAutoHideAsync();
 
@@ -23,8 +23,8 @@ type AppShellProps = { children: ReactNode };
 /** Waits for storage, so that a returning driver never sees the first-run prompt flash by. */
 function Screens({ children }: AppShellProps): ReactElement | null {
   const { isSample } = useRuntime();
-  const isReady = useSlice('session', (session) => session.isReady);
-  const isPickerOpen = useSlice('session', (session) => session.isPickerOpen);
+  const isReady = useAppStore('session', (session) => session.isReady);
+  const isPickerOpen = useAppStore('session', (session) => session.isPickerOpen);
 
   useEffect(() => {
     if (isReady) hide();
@@ -33,12 +33,12 @@ function Screens({ children }: AppShellProps): ReactElement | null {
   if (!isReady) return null;
   return (
     <GestureHandlerRootView>
-      <Covered isCovered={isPickerOpen} className="flex-1">
+      <InertView isInert={isPickerOpen} className="flex-1">
         {children}
-      </Covered>
+      </InertView>
       <StationSheet />
       <AreaPicker />
-      {isSample && <SampleStrip />}
+      {isSample && <SampleBanner />}
       <Toasts />
     </GestureHandlerRootView>
   );
@@ -49,7 +49,7 @@ function Unconfigured(): ReactElement {
   useEffect(() => hide(), []);
   return (
     <View className="flex-1 justify-center">
-      <Notice icon={KeyRound} text={t('unconfigured')} />
+      <EmptyState icon={KeyRound} text={t('unconfigured')} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 
-import { useSlice } from '@/hooks/storesContext';
+import { useAppStore } from '@/hooks/useAppStore';
 
 import { IconButton, type IconButtonProps } from '../ui/IconButton';
 
@@ -9,11 +9,11 @@ type BusyButtonProps = IconButtonProps & { isBusy: boolean };
 
 /** An icon button that shows its work: a spinner, or an hourglass under reduced motion. */
 export function BusyButton({ isBusy, icon, ...rest }: BusyButtonProps): ReactElement {
-  const isStill = useSlice('session', ({ isMotionReduced }) => isMotionReduced);
+  const reduceMotion = useAppStore('session', ({ reduceMotion }) => reduceMotion);
   return (
     <IconButton
       icon={isBusy ? Hourglass : icon}
-      isSpinning={isBusy && !isStill}
+      isSpinning={isBusy && !reduceMotion}
       aria-busy={isBusy}
       colour="accent"
       {...rest}

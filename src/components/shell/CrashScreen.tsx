@@ -7,8 +7,8 @@ import { View } from 'react-native';
 
 import { reportError } from '@/device/crashReports';
 
-import { Notice } from '../ui/Notice';
 import { ThemedRoot } from './ThemedRoot';
+import { EmptyState } from '../ui/EmptyState';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
   return (
     <ThemedRoot>
       <View className="flex-1 justify-center">
-        <Notice
+        <EmptyState
           icon={TriangleAlert}
           text={t('crash.message')}
           action={{ text: t('crash.back'), onPress: goBack }}

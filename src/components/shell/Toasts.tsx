@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
-import { useSlice } from '@/hooks/storesContext';
 import type { ToastAction } from '@/hooks/toasts';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useScreenEdges, useSheetHeights } from '@/hooks/useScreenEdges';
 import { FLOATING_SHADOW } from '@/theme/metrics';
 
-import { Tap } from '../ui/Tap';
-import { Type } from '../ui/Type';
+import { AppPressable } from '../ui/AppPressable';
+import { AppText } from '../ui/AppText';
 
 type ToastCardProps = ToastConfigParams<{ action?: ToastAction }>;
 
@@ -27,21 +27,21 @@ function ToastCard({
         className="min-h-touch max-w-full flex-row flex-wrap content-center items-center justify-end rounded-card border border-accent bg-screen"
         style={FLOATING_SHADOW}
       >
-        <Type role="alert" size="small" className="shrink grow px-4 py-2">
+        <AppText role="alert" size="small" className="shrink grow px-4 py-2">
           {text1}
-        </Type>
+        </AppText>
         {action && (
-          <Tap
+          <AppPressable
             className="justify-center px-4"
             onPress={() => {
               hide();
               action.onPress();
             }}
           >
-            <Type size="small" isStrong tone="accent">
+            <AppText size="small" bold tone="accent">
               {action.label}
-            </Type>
-          </Tap>
+            </AppText>
+          </AppPressable>
         )}
       </View>
     </View>
@@ -55,7 +55,7 @@ const GAP = 8;
 export function Toasts(): ReactElement {
   const { aboveTabs } = useScreenEdges();
   const overMap = useSheetHeights((heights) => heights.overMap);
-  const isOverMap = useSlice('session', (now) => now.isMapInFront && !now.isPickerOpen);
+  const isOverMap = useAppStore('session', (now) => now.isMapInFront && !now.isPickerOpen);
   return (
     <View
       pointerEvents="box-none"

@@ -8,8 +8,8 @@ import { useStationLinks } from '@/hooks/useStationLinks';
 import { phoneLink } from '@/model/navigationLinks';
 import { addressOf, type Station, type StationDetail } from '@/model/station';
 
+import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
-import { Type } from '../ui/Type';
 
 type AddressRowProps = { station: Station; detail: StationDetail | null };
 
@@ -22,9 +22,9 @@ export function AddressRow({ station, detail }: AddressRowProps): ReactElement {
 
   return (
     <View className="mb-1 min-h-touch flex-row items-center gap-2">
-      <Type tone="muted" className="flex-1">
+      <AppText tone="muted" className="flex-1">
         {address ?? t('station.noAddress')}
-      </Type>
+      </AppText>
       {/* Its place is kept, so that the address does not reflow when the detail arrives. */}
       <View className="w-touch">
         {link ? (

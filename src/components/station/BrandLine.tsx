@@ -4,7 +4,7 @@ import { Text, View } from 'react-native';
 
 import type { Brand } from '@/model/brand';
 
-import { Type } from '../ui/Type';
+import { AppText } from '../ui/AppText';
 
 /** Our own marks, told apart by letters and shape. Company logos are not ours to use. */
 const MARKS: Record<Brand, { letters: string; isRound?: boolean }> = {
@@ -42,9 +42,9 @@ export function BrandLine({ brand, facts = [], lines }: BrandLineProps): ReactEl
           {letters}
         </Text>
       </View>
-      <Type size="small" tone="muted" numberOfLines={lines} className="shrink">
+      <AppText size="small" tone="muted" numberOfLines={lines} className="shrink">
         {[t(`brand.${brand}`), ...facts].filter(Boolean).join(' · ')}
-      </Type>
+      </AppText>
     </View>
   );
 }

@@ -2,27 +2,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSlice } from '@/hooks/storesContext';
+import type { ActiveStation } from '@/hooks/useActiveStation';
 import { useAlertAnnouncement } from '@/hooks/useAlertAnnouncement';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useNow } from '@/hooks/useNow';
-import type { OpenedStation } from '@/hooks/useOpenedStation';
 import { useTimeText } from '@/hooks/useTimeText';
 import { formatAmount, formatKoreanTime } from '@/i18n/formats';
 import type { StationPrices } from '@/model/stationPrices';
 
 import { ActionButton } from '../ui/ActionButton';
-import { Type } from '../ui/Type';
+import { AppText } from '../ui/AppText';
 
-type StationFactsProps = { opened: OpenedStation; prices: StationPrices };
+type StationFactsProps = { activeStation: ActiveStation; prices: StationPrices };
 
 /** What the driver should know before trusting the tapped price, if anything. */
 function useWarning({
-  opened: { lookup, quote },
+  activeStation: { lookup, quote },
   prices: { change },
 }: StationFactsProps): string | null {
   const { t } = useTranslation();
   const time = useTimeText()(quote.fetchedAt);
-  if (lookup?.status === 'failed') return t(`trouble.${lookup.trouble}`);
+  if (lookup?.status === 'failed') return t(`fetchError.${lookup.trouble}`);
   if (lookup?.status === 'answered' && !lookup.detail) return t('station.gone');
   if (!change) return null;
   if (change.priceKrw === null) return t('station.withdrawn', { time });
@@ -30,12 +30,12 @@ function useWarning({
 }
 
 export function StationFacts(props: StationFactsProps): ReactElement {
-  const { station, quote, detail, lookup } = props.opened;
+  const { station, quote, detail, lookup } = props.activeStation;
   const { reportedAt } = props.prices;
   const { t } = useTranslation();
   const now = useNow();
   const timeText = useTimeText();
-  const lookUp = useSlice('details', (details) => details.lookUp);
+  const lookUp = useAppStore('details', (details) => details.lookUp);
   const warning = useWarning(props);
   useAlertAnnouncement(warning);
 
@@ -53,14 +53,14 @@ export function StationFacts(props: StationFactsProps): ReactElement {
     <View className="justify-center gap-1 py-0.5">
       {warning && (
         <View className="mt-1 flex-row items-center gap-2">
-          <Type
+          <AppText
             role="alert"
             size="small"
-            isStrong
+            bold
             className="flex-1 rounded-tile bg-caution px-3 py-1"
           >
             {warning}
-          </Type>
+          </AppText>
           {lookup?.status === 'failed' && (
             <ActionButton
               kind="plain"
@@ -71,12 +71,12 @@ export function StationFacts(props: StationFactsProps): ReactElement {
         </View>
       )}
       {/* Two lines are kept, so that the sheet does not grow when the detail arrives. */}
-      <Type size="small" tone="muted" className="min-h-[36px]">
+      <AppText size="small" tone="muted" className="min-h-[36px]">
         {[times, extras]
           .map((facts) => facts.filter(Boolean).join(' · '))
           .filter(Boolean)
           .join('\n')}
-      </Type>
+      </AppText>
     </View>
   );
 }

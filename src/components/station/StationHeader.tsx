@@ -5,30 +5,38 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTextScale } from '@/device/textScale';
-import { useSlice } from '@/hooks/storesContext';
-import { useControls } from '@/hooks/useControls';
+import type { ActiveStation } from '@/hooks/useActiveStation';
+import { useAppActions } from '@/hooks/useAppActions';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useDistanceText } from '@/hooks/useDistanceText';
 import { useFavouriteActions } from '@/hooks/useFavouriteActions';
-import type { OpenedStation } from '@/hooks/useOpenedStation';
 import type { PriceQuote } from '@/model/station';
 
+import { BrandLine } from './BrandLine';
 import { IconButton } from '../ui/IconButton';
 import { SheetHeading } from '../ui/SheetHeading';
-import { BrandLine } from './BrandLine';
 
 /** Longer names are set smaller, so that most stay on one line. */
-const LONGEST_TITLE = 11;
+const MAX_TITLE_LENGTH = 11;
 
-type StationHeaderProps = { opened: OpenedStation; change: PriceQuote | null; heading: Ref<View> };
+type StationHeaderProps = {
+  activeStation: ActiveStation;
+  change: PriceQuote | null;
+  heading: Ref<View>;
+};
 
-export function StationHeader({ opened, change, heading }: StationHeaderProps): ReactElement {
-  const { station, quote, rank } = opened;
+export function StationHeader({
+  activeStation,
+  change,
+  heading,
+}: StationHeaderProps): ReactElement {
+  const { station, quote, rank } = activeStation;
   const { t } = useTranslation();
-  const { closeStation } = useControls();
+  const { closeStation } = useAppActions();
   const { toggle } = useFavouriteActions();
   const textScale = useTextScale();
   const distance = useDistanceText(station);
-  const isStarred = useSlice('favourites', ({ favourites }) =>
+  const isStarred = useAppStore('favourites', ({ favourites }) =>
     favourites.some(({ stationId }) => stationId === station.id),
   );
 
@@ -38,7 +46,7 @@ export function StationHeader({ opened, change, heading }: StationHeaderProps): 
         <SheetHeading
           ref={heading}
           text={station.name}
-          size={station.name.length * textScale > LONGEST_TITLE ? 'heading' : 'title'}
+          size={station.name.length * textScale > MAX_TITLE_LENGTH ? 'heading' : 'title'}
         />
         <BrandLine
           brand={station.brand}

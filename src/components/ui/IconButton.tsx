@@ -6,12 +6,12 @@ import { FLOATING_SHADOW } from '@/theme/metrics';
 import type { ColourName } from '@/theme/palette';
 import { useColours } from '@/theme/useColours';
 
-import { Glyph } from './Glyph';
-import { Tap, type TapProps } from './Tap';
+import { AppIcon } from './AppIcon';
+import { AppPressable, type AppPressableProps } from './AppPressable';
 
 const SHAPES = { bare: '', tile: 'rounded-card bg-card', floating: 'rounded-full bg-raised' };
 
-export type IconButtonProps = Omit<TapProps, 'children' | 'style'> & {
+export type IconButtonProps = Omit<AppPressableProps, 'children' | 'style'> & {
   icon: LucideIcon;
   label: string;
   shape?: keyof typeof SHAPES;
@@ -24,7 +24,7 @@ export function IconButton(props: IconButtonProps): ReactElement {
   const { icon, label, shape = 'bare', colour = 'ink', fill, isSpinning, ...rest } = props;
   const colours = useColours();
   return (
-    <Tap
+    <AppPressable
       aria-label={label}
       className={`h-touch w-touch items-center justify-center ${SHAPES[shape]}`}
       style={shape === 'floating' ? FLOATING_SHADOW : undefined}
@@ -33,8 +33,8 @@ export function IconButton(props: IconButtonProps): ReactElement {
       {isSpinning ? (
         <ActivityIndicator color={colours[colour]} aria-hidden />
       ) : (
-        <Glyph icon={icon} colour={colour} fill={fill} />
+        <AppIcon icon={icon} colour={colour} fill={fill} />
       )}
-    </Tap>
+    </AppPressable>
   );
 }

@@ -6,22 +6,22 @@ import type { ReactElement, Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
 
-import { columnMargin, GRIP_HEIGHT } from '@/theme/metrics';
+import { columnMargin, SHEET_HANDLE_HEIGHT } from '@/theme/metrics';
 
 const SLIDE = { duration: 220 };
 const SHADOW = { boxShadow: '0 -1px 8px rgba(0, 0, 0, 0.14)' };
 
 // The library's own grip and background announce themselves, in English, as sliders.
 
-function Grip(): ReactElement {
+function SheetHandle(): ReactElement {
   return (
-    <View className="items-center justify-end" style={{ height: GRIP_HEIGHT }}>
+    <View className="items-center justify-end" style={{ height: SHEET_HANDLE_HEIGHT }}>
       <View className="h-1 w-8 rounded-full bg-grip" />
     </View>
   );
 }
 
-function Paper({ style }: BottomSheetBackgroundProps): ReactElement {
+function SheetSurface({ style }: BottomSheetBackgroundProps): ReactElement {
   return (
     <View pointerEvents="none" style={style}>
       <View className="flex-1 rounded-t-sheet bg-screen" style={SHADOW} />
@@ -29,9 +29,9 @@ function Paper({ style }: BottomSheetBackgroundProps): ReactElement {
   );
 }
 
-export type SheetFrameProps = BottomSheetProps & { ref?: Ref<BottomSheet>; isStill: boolean };
+export type SheetFrameProps = BottomSheetProps & { ref?: Ref<BottomSheet>; reduceMotion: boolean };
 
-export function SheetFrame({ isStill, ...rest }: SheetFrameProps): ReactElement {
+export function SheetFrame({ reduceMotion, ...rest }: SheetFrameProps): ReactElement {
   const { width } = useWindowDimensions();
   return (
     <BottomSheet
@@ -40,13 +40,13 @@ export function SheetFrame({ isStill, ...rest }: SheetFrameProps): ReactElement 
       accessibilityRole={null}
       accessibilityLabel={null}
       animationConfigs={SLIDE}
-      overrideReduceMotion={isStill ? ReduceMotion.Always : ReduceMotion.Never}
+      overrideReduceMotion={reduceMotion ? ReduceMotion.Always : ReduceMotion.Never}
       enableDynamicSizing={false}
       enableOverDrag={false}
       // Its spare padding lets a browser scroll the whole sheet to a focused field.
       overDragResistanceFactor={0}
-      handleComponent={Grip}
-      backgroundComponent={Paper}
+      handleComponent={SheetHandle}
+      backgroundComponent={SheetSurface}
       style={{ marginHorizontal: columnMargin(width) }}
       {...rest}
     />

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
-import { Type } from './Type';
+import { AppText } from './AppText';
 
 type SheetHeadingProps = { ref: Ref<View>; text: string; size?: 'title' | 'heading' };
 
@@ -9,9 +9,9 @@ type SheetHeadingProps = { ref: Ref<View>; text: string; size?: 'title' | 'headi
 export function SheetHeading({ ref, text, size = 'title' }: SheetHeadingProps): ReactElement {
   return (
     <View ref={ref} accessible role="heading" tabIndex={-1} className="web:outline-none">
-      <Type size={size} isStrong>
+      <AppText size={size} bold>
         {text}
-      </Type>
+      </AppText>
     </View>
   );
 }

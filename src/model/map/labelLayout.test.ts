@@ -14,7 +14,7 @@ import {
 } from './geometry';
 import {
   DOT_RADIUS,
-  DRIVER_DOT_RADIUS,
+  USER_DOT_RADIUS,
   layOutLabels,
   type LabelRequest,
   type Placement,
@@ -63,7 +63,7 @@ function checkedLayout(requests: LabelRequest[], space: MapSpace, driver: Point[
     expect(contains(space.free, { x: box.x + box.width, y: box.y + box.height })).toBe(true);
     expect([...others, ...space.obstacles].filter((rect) => overlaps(rect, box))).toEqual([]);
     expect(requests.filter(({ dot }) => gapBetween(box, dot) < DOT_RADIUS)).toEqual([]);
-    expect(driver.filter((dot) => gapBetween(box, dot) < DRIVER_DOT_RADIUS)).toEqual([]);
+    expect(driver.filter((dot) => gapBetween(box, dot) < USER_DOT_RADIUS)).toEqual([]);
     expect(gapToPill(box, lineEnd)).toBeCloseTo(0);
   });
   return placements;

@@ -11,7 +11,7 @@ import { LabelSearch } from './labelSearch';
 import { DOT_RADIUS, LabelSpots, lineEndOn, type Scene, type Spot } from './labelSpots';
 
 export { DOT_RADIUS };
-export const DRIVER_DOT_RADIUS = 10;
+export const USER_DOT_RADIUS = 10;
 
 export type LabelRequest = { dot: Point; size: Size; rankOnlySize: Size };
 
@@ -91,7 +91,7 @@ function labelsInSight(
       ...obstacles,
       // Snapping moves a dot by up to 1 dp.
       ...requests.map(({ dot }) => squareAround(snap(dot), DOT_RADIUS + 1)),
-      ...keepClear.map((dot) => squareAround(snap(dot), DRIVER_DOT_RADIUS + 1)),
+      ...keepClear.map((dot) => squareAround(snap(dot), USER_DOT_RADIUS + 1)),
     ].map(edgesAround),
   };
 

@@ -20,7 +20,7 @@ export type Spot = Edges &
 const CORE_INSET = LABEL.inset + LABEL.cornerRadius;
 /** From dot to core: the best distance leaves 8 dp of line in view, and the least 5. */
 const BEST_DISTANCE = DOT_RADIUS + 8 + LABEL.cornerRadius;
-const LEAST_DISTANCE = DOT_RADIUS + 5 + LABEL.cornerRadius;
+const MIN_DISTANCE = DOT_RADIUS + 5 + LABEL.cornerRadius;
 
 const COST = { below: 3, beside: 4, offCentre: 5, slanted: 10, overDotOrControl: 200 };
 
@@ -120,7 +120,7 @@ export class LabelSpots {
         ? Math.abs(left + right - 2 * dot.x) / (width - 2 * CORE_INSET)
         : Math.abs(top + bottom - 2 * dot.y) / (height - 2 * CORE_INSET);
     const cost = shapeCost(dx, dy, offCentre);
-    if (distance < LEAST_DISTANCE || cost >= limit) return null;
+    if (distance < MIN_DISTANCE || cost >= limit) return null;
 
     for (let i = 0; i < blocked.length; i++) {
       const b = blocked[i]!;

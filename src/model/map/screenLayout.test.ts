@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { TOUCH_SIZE } from '@/theme/metrics';
+import { isLargeText, rowPitch, TOUCH_SIZE } from '@/theme/metrics';
 
-import { isStacked, mapScreenLayout, rowPitch } from './screenLayout';
+import { mapScreenLayout } from './screenLayout';
 
 const PHONE = {
   view: { width: 390, height: 844 },
@@ -79,7 +79,7 @@ test("labels are kept off the zoom button and Google's logo", () => {
 });
 
 test('rows are stacked only above 130% text, and are never too low to tap', () => {
-  expect([1, 1.3, 1.31, 2].map(isStacked)).toEqual([false, false, true, true]);
+  expect([1, 1.3, 1.31, 2].map(isLargeText)).toEqual([false, false, true, true]);
   expect(rowPitch(0.82)).toBe(rowPitch(1));
   expect(rowPitch(1)).toBeGreaterThan(TOUCH_SIZE);
 });

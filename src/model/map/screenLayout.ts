@@ -1,15 +1,14 @@
-import { GRIP_HEIGHT, GUTTER, TIGHT_TEXT_SCALE, TOUCH_SIZE } from '@/theme/metrics';
+import { SHEET_HANDLE_HEIGHT, GUTTER, isLargeText, rowPitch, TOUCH_SIZE } from '@/theme/metrics';
 
 import { RANKING_LENGTH } from '../ranking';
 import { clamp, type MapSpace, type Size } from './geometry';
 
 export const CONTROL_GAP = 8;
-export const ROW_GAP = 6;
 
 /** Ten full labels fit in this height on a 360 dp phone. */
 const LABEL_ROOM = 270;
 /** With less than this above the station sheet, fitting all ten would leave none readable. */
-const LEAST_LABEL_ROOM = 240;
+const MIN_LABEL_ROOM = 240;
 const WELCOME_HEIGHT = 164;
 const EDGE = 4;
 /** Google's terms keep its logo uncovered. */
@@ -36,17 +35,6 @@ export type MapScreenLayout = {
   ranked: { rest: number; full: number; welcome: number; rowsAtRest: number };
 };
 
-/** Large text leaves no room for the price beside the name. */
-export function isStacked(textScale: number): boolean {
-  return textScale > TIGHT_TEXT_SCALE;
-}
-
-/** With its gap. */
-export function rowPitch(textScale: number): number {
-  const textHeight = isStacked(textScale) ? 60 : 40;
-  return Math.ceil(textHeight * Math.max(textScale, 1)) + 14 + ROW_GAP;
-}
-
 /** Shares the screen's height between the controls, the labels and the sheet. */
 export function mapScreenLayout(screen: Screen): MapScreenLayout {
   const { view, top, aboveTabs, textScale, hasArea, stationSheet } = screen;
@@ -55,15 +43,15 @@ export function mapScreenLayout(screen: Screen): MapScreenLayout {
   const freeTop = controlsTop + 2 * step - EDGE;
 
   const pitch = rowPitch(textScale);
-  const header = isStacked(textScale) ? Math.ceil(TOUCH_SIZE * textScale) : TOUCH_SIZE;
-  const frame = GRIP_HEIGHT + header + aboveTabs;
+  const header = isLargeText(textScale) ? Math.ceil(TOUCH_SIZE * textScale) : TOUCH_SIZE;
+  const frame = SHEET_HANDLE_HEIGHT + header + aboveTabs;
   const spare = view.height - freeTop - EDGE - LABEL_ROOM - frame;
-  const rowsAtRest = clamp(Math.floor(spare / pitch), isStacked(textScale) ? 1 : 2, 3);
+  const rowsAtRest = clamp(Math.floor(spare / pitch), isLargeText(textScale) ? 1 : 2, 3);
   const tallest = view.height - freeTop;
   const rest = Math.min(frame + rowsAtRest * pitch, tallest - 1);
 
   const welcome = Math.min(
-    GRIP_HEIGHT + WELCOME_HEIGHT * Math.max(textScale, 1) + aboveTabs,
+    SHEET_HANDLE_HEIGHT + WELCOME_HEIGHT * Math.max(textScale, 1) + aboveTabs,
     tallest,
   );
 
@@ -80,7 +68,7 @@ export function mapScreenLayout(screen: Screen): MapScreenLayout {
 
   return {
     space,
-    fitSpace: space.free.height >= LEAST_LABEL_ROOM ? space : spaceAbove(resting),
+    fitSpace: space.free.height >= MIN_LABEL_ROOM ? space : spaceAbove(resting),
     controlsTop,
     covered,
     ranked: {

@@ -7,9 +7,9 @@ export type TextStorage = {
 };
 
 /** Samples get a shelf of their own, so that invented prices never mix with real ones. */
-export function openDeviceStorage(shelf: 'live' | 'sample'): TextStorage {
+export function openDeviceStorage(namespace: 'live' | 'sample'): TextStorage {
   return {
-    read: (key) => AsyncStorage.getItem(`${shelf}/${key}`),
-    write: (key, text) => AsyncStorage.setItem(`${shelf}/${key}`, text),
+    read: (key) => AsyncStorage.getItem(`${namespace}/${key}`),
+    write: (key, text) => AsyncStorage.setItem(`${namespace}/${key}`, text),
   };
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import type { Favourite } from '@/model/favourite';
-import { readable } from '@/utils/readable';
+import { parseEach } from '@/utils/parseEach';
 
 import { Json, StoredFuel, StoredInstant, StoredPrice, StoredStation } from './fields';
 
@@ -44,6 +44,8 @@ export function decodeFavourites(text: string): Favourite[] {
   const entries = Array.isArray(whole)
     ? whole
     : text.split(/,?\n|,$/).map((line) => v.parse(Json, line));
-  const byId = readable(StoredFavourite, entries).map((entry) => [entry.stationId, entry] as const);
+  const byId = parseEach(StoredFavourite, entries).map(
+    (entry) => [entry.stationId, entry] as const,
+  );
   return [...new Map(byId).values()];
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { RANKING_LENGTH, resultKey, type TopTenResult } from '@/model/ranking';
-import { readable } from '@/utils/readable';
+import { parseEach } from '@/utils/parseEach';
 
 import { Json, StoredFuel, StoredInstant, StoredPrice, StoredStation } from './fields';
 
@@ -28,5 +28,5 @@ const StoredResult = v.pipe(
 /** A list with one damaged row is dropped whole: what remained would be the wrong ten. */
 export function decodePrices(text: string | null): TopTenResult[] {
   const lists = v.parse(Json, text);
-  return Array.isArray(lists) ? readable(StoredResult, lists) : [];
+  return Array.isArray(lists) ? parseEach(StoredResult, lists) : [];
 }

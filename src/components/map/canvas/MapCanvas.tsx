@@ -15,14 +15,14 @@ import { outlineOf } from '@/model/areas/outlines';
 import { isSameCamera, MAX_ZOOM, MIN_ZOOM, type Camera } from '@/model/map/camera';
 import { useColours } from '@/theme/useColours';
 
-import { Notice } from '../../ui/Notice';
 import { LINE_STROKES, OUTLINE_WIDTH, type MapCanvasProps } from './canvasProps';
 import { cameraOfRegion, isNear, paddedCorners, regionBetween, toCoordinate } from './phoneCamera';
+import { EmptyState } from '../../ui/EmptyState';
 
 const CENTRED = { x: 0.5, y: 0.5 };
 const NO_EDGE = { top: 0, right: 0, bottom: 0, left: 0 };
 /** How often a move that Android dropped is asked for again. */
-const MOST_REPEATS = 3;
+const MAX_REPEATS = 3;
 
 const usesGoogle = (): boolean => Platform.OS === 'android' || settings.iosMapProvider === 'google';
 
@@ -42,7 +42,7 @@ const AreaOutline = memo(function AreaOutline({ areaCode }: AreaOutlineProps) {
 });
 
 function PhoneMap(props: MapCanvasProps): ReactElement {
-  const { camera, view, padding, isStill, outlinedArea, lines, markers, onDriverMove } = props;
+  const { camera, view, padding, reduceMotion, outlinedArea, lines, markers, onUserMove } = props;
   const colours = useColours();
   const map = useRef<MapView>(null);
   const [initialRegion] = useState(() =>
@@ -70,9 +70,9 @@ function PhoneMap(props: MapCanvasProps): ReactElement {
     if (before?.padding === padding && isSameCamera(before.camera, camera, view)) return;
     shown.current = { camera, padding, readyCount };
     // Android runs a command before the props of the same frame, and new padding stops a move.
-    repeatsLeft.current = Platform.OS === 'android' ? MOST_REPEATS : 0;
-    move(before !== null && !isStill);
-  }, [camera, view, padding, isStill, readyCount, hasSize, move]);
+    repeatsLeft.current = Platform.OS === 'android' ? MAX_REPEATS : 0;
+    move(before !== null && !reduceMotion);
+  }, [camera, view, padding, reduceMotion, readyCount, hasSize, move]);
 
   function onSettle(region: Region, { isGesture }: Details): void {
     if (!shown.current) return;
@@ -81,18 +81,18 @@ function PhoneMap(props: MapCanvasProps): ReactElement {
     const isOurs = usesGoogle() && !isGesture;
     if (isOurs && repeatsLeft.current > 0 && !isNear(settled, camera, view)) {
       repeatsLeft.current -= 1;
-      move(!isStill);
+      move(!reduceMotion);
       return;
     }
     repeatsLeft.current = 0;
     if (isOurs || isSameCamera(settled, camera, view)) return;
     shown.current.camera = settled;
-    onDriverMove(settled);
+    onUserMove(settled);
   }
 
   /** Google on iOS centres a tapped marker whatever `moveOnMarkerPress` says. */
   function stayPut(): void {
-    if (Platform.OS === 'ios' && usesGoogle()) move(!isStill);
+    if (Platform.OS === 'ios' && usesGoogle()) move(!reduceMotion);
   }
 
   return (
@@ -158,7 +158,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   // A Google map with no key crashes Android.
   return (
     <View className="absolute left-12 right-12 justify-center" style={props.padding}>
-      <Notice text={t('map.noKey')} />
+      <EmptyState text={t('map.noKey')} />
     </View>
   );
 }

@@ -21,7 +21,7 @@ const GESTURE_AREA = {
 } as const;
 
 export function MapCanvas(props: MapCanvasProps): ReactElement {
-  const { camera, view, isStill, outlinedArea, lines, markers } = props;
+  const { camera, view, reduceMotion, outlinedArea, lines, markers } = props;
   const { t } = useTranslation();
   const colours = useColours();
   const canvas = useRef<HTMLCanvasElement>(null);
@@ -29,18 +29,19 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   const markerLayer = useRef<HTMLDivElement>(null);
   const [initialCamera] = useState(camera);
   const [map, setMap] = useState<PreviewMap | null>(null);
-  const onDriverMove = useEffectEvent(props.onDriverMove);
+  const onUserMove = useEffectEvent(props.onUserMove);
 
   useLayoutEffect(() => {
     if (!element.current) return;
-    const created = createPreviewMap(element.current, initialCamera, (moved) =>
-      onDriverMove(moved),
-    );
+    const created = createPreviewMap(element.current, initialCamera, (moved) => onUserMove(moved));
     setMap(created);
     return () => void created.leaflet.remove();
   }, [initialCamera]);
 
-  useLayoutEffect(() => map?.moveTo(camera, view, !isStill), [map, camera, view, isStill]);
+  useLayoutEffect(
+    () => map?.moveTo(camera, view, !reduceMotion),
+    [map, camera, view, reduceMotion],
+  );
 
   useLayoutEffect(() => {
     if (!map) return;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Tap } from '../../ui/Tap';
 import type { CanvasMarker } from './canvasProps';
+import { AppPressable } from '../../ui/AppPressable';
 
 /** One element a marker. MapCanvas moves it to its place, in step with the drawing beneath. */
 export function PreviewMarker(props: CanvasMarker): ReactElement {
@@ -16,7 +16,7 @@ export function PreviewMarker(props: CanvasMarker): ReactElement {
 
   if (onPress && spoken) {
     return (
-      <Tap
+      <AppPressable
         style={style}
         testID={testID}
         aria-label={spoken}
@@ -24,7 +24,7 @@ export function PreviewMarker(props: CanvasMarker): ReactElement {
         onPress={onPress}
       >
         {content}
-      </Tap>
+      </AppPressable>
     );
   }
   return (

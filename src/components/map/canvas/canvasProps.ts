@@ -29,12 +29,12 @@ export type MapCanvasProps = {
   view: Size;
   /** The height under the top controls, and under the sheet. */
   padding: { top: number; bottom: number };
-  isStill: boolean;
+  reduceMotion: boolean;
   outlinedArea: string | null;
   lines: readonly CanvasLine[];
   markers: readonly CanvasMarker[];
   /** A pan or pinch has settled. */
-  onDriverMove: (camera: Camera) => void;
+  onUserMove: (camera: Camera) => void;
 };
 
 /** A line in a casing of the opposite shade reads on any map. */

@@ -18,7 +18,7 @@ export type PreviewMap = {
 export function createPreviewMap(
   element: HTMLElement,
   initial: Camera,
-  onDriverMove: (camera: Camera) => void,
+  onUserMove: (camera: Camera) => void,
 ): PreviewMap {
   const leaflet = createMap(element, {
     center: initial.centre,
@@ -53,7 +53,7 @@ export function createPreviewMap(
   leaflet.on('moveend', () => {
     if (isOurMove || cameraNow() === target) return;
     target = cameraNow();
-    onDriverMove(target);
+    onUserMove(target);
   });
 
   function moveTo(camera: Camera, view: Size, isAnimated: boolean): void {

@@ -2,18 +2,17 @@ import { useEffect, useMemo } from 'react';
 
 import { useFrame } from '@/device/frame';
 import { useTextScale } from '@/device/textScale';
+import { useChosenArea } from '@/hooks/useAppActions';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useScreenEdges, useSheetHeights } from '@/hooks/useScreenEdges';
 import { mapScreenLayout, type MapScreenLayout } from '@/model/map/screenLayout';
-
-import { useSlice } from './storesContext';
-import { useChosenArea } from './useControls';
-import { useScreenEdges, useSheetHeights } from './useScreenEdges';
 
 export function useMapLayout(): MapScreenLayout {
   const { width, height } = useFrame();
   const { top, aboveTabs } = useScreenEdges();
   const textScale = useTextScale();
   const hasArea = useChosenArea() !== null;
-  const hasOpenSheet = useSlice('session', ({ opened }) => opened !== null);
+  const hasOpenSheet = useAppStore('session', ({ activeStation }) => activeStation !== null);
   const stationSheet = useSheetHeights(({ station }) => (hasOpenSheet ? station : 0));
 
   const layout = useMemo(

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useMapLayout } from '@/hooks/useMapLayout';
 import { useLiveTopTen } from '@/hooks/useTopTen';
 
-import { RankedSheet } from '../ranking/RankedSheet';
+import { useMapLayout } from './hooks/useMapLayout';
 import { PriceMap } from './PriceMap';
+import { RankedSheet } from '../ranking/RankedSheet';
 
 /** On its own, so that a new list does not render the whole page again. */
 function LiveTopTen(): null {
@@ -13,7 +13,7 @@ function LiveTopTen(): null {
   return null;
 }
 
-export function MapPage(): ReactElement {
+export function MapScreen(): ReactElement {
   const layout = useMapLayout();
   return (
     <View className="flex-1 bg-card">

@@ -4,24 +4,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useControls } from '@/hooks/useControls';
+import { useAppActions } from '@/hooks/useAppActions';
 
 import { ActionButton } from '../ui/ActionButton';
-import { Type } from '../ui/Type';
+import { AppText } from '../ui/AppText';
 
-export function Welcome(): ReactElement {
+export function FirstRunPrompt(): ReactElement {
   const { t } = useTranslation();
-  const { openPicker, locate } = useControls();
+  const { openPicker, locate } = useAppActions();
   return (
     <BottomSheetScrollView>
       <View className="gap-2 px-4 pt-2">
         <View className="pb-1">
-          <Type role="heading" size="heading" isStrong>
+          <AppText role="heading" size="heading" bold>
             {t('welcome.title')}
-          </Type>
-          <Type size="small" tone="muted">
+          </AppText>
+          <AppText size="small" tone="muted">
             {t('welcome.body')}
-          </Type>
+          </AppText>
         </View>
         <ActionButton text={t('action.chooseRegion')} onPress={openPicker} />
         <ActionButton

@@ -1,8 +1,13 @@
 import { useMemo } from 'react';
 
 import { useTextScale } from '@/device/textScale';
+import { useActiveStation } from '@/hooks/useActiveStation';
+import { useChosenFuel } from '@/hooks/useAppActions';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTopTen } from '@/hooks/useTopTen';
 import { formatAmount } from '@/i18n/formats';
-import type { Sighting } from '@/model/favourite';
+import type { StationQuote } from '@/model/favourite';
 import type { LatLng } from '@/model/geo';
 import { toLatLng, toScreen, type Camera } from '@/model/map/camera';
 import { middleOf, type MapSpace, type Size } from '@/model/map/geometry';
@@ -11,15 +16,9 @@ import { labelSize, rankOnlySize, type LabelText } from '@/model/map/labelSize';
 import { sightingOfRow } from '@/model/ranking';
 import { shortName } from '@/model/shortName';
 import { stationPrices } from '@/model/stationPrices';
-import { TIGHT_TEXT_SCALE } from '@/theme/metrics';
+import { MAX_CONTROL_TEXT_SCALE } from '@/theme/metrics';
 
-import { useSlice } from './storesContext';
-import { useChosenFuel } from './useControls';
-import { useOpenedStation } from './useOpenedStation';
-import { useShownResult } from './useTopTen';
-import { useWords } from './useWords';
-
-type Unplaced = { sighting: Sighting; text: LabelText; spoken: string };
+type Unplaced = { sighting: StationQuote; text: LabelText; spoken: string };
 
 export type PinLabel = {
   position: LatLng;
@@ -37,8 +36,8 @@ function labelText(name: string, priceKrw: number | null, rank: number | null): 
 }
 
 function useRankedPins(): Unplaced[] {
-  const result = useShownResult();
-  const { spokenRow } = useWords();
+  const result = useTopTen();
+  const { spokenRow } = useFormatters();
   return useMemo(
     () =>
       result?.items.map((row) => ({
@@ -52,10 +51,10 @@ function useRankedPins(): Unplaced[] {
 
 /** An open favourite from outside the ten. Like every label, it shows the map's fuel or no price. */
 function useUnrankedPin(): Unplaced | null {
-  const opened = useOpenedStation();
-  const unranked = opened?.rank === null ? opened : null;
+  const activeStation = useActiveStation();
+  const unranked = activeStation?.rank === null ? activeStation : null;
   const fuel = useChosenFuel();
-  const { spokenPrice } = useWords();
+  const { spokenPrice } = useFormatters();
   return useMemo(() => {
     if (!unranked) return null;
     const { station, quote, detail } = unranked;
@@ -68,10 +67,18 @@ function useUnrankedPin(): Unplaced | null {
   }, [unranked, fuel, spokenPrice]);
 }
 
-type Scene = { camera: Camera; space: MapSpace; driver: LatLng | undefined; textScale: number };
+type Scene = {
+  camera: Camera;
+  space: MapSpace;
+  userPosition: LatLng | undefined;
+  textScale: number;
+};
 
 /** Earlier pins keep their full label longer when room runs out. */
-function place(pins: readonly Unplaced[], { camera, space, driver, textScale }: Scene): Pin[] {
+function place(
+  pins: readonly Unplaced[],
+  { camera, space, userPosition, textScale }: Scene,
+): Pin[] {
   const { view } = space;
   const placements = layOutLabels(
     pins.map(({ sighting, text }) => ({
@@ -80,7 +87,7 @@ function place(pins: readonly Unplaced[], { camera, space, driver, textScale }: 
       rankOnlySize: rankOnlySize(textScale),
     })),
     space,
-    driver ? [toScreen(camera, view, driver)] : [],
+    userPosition ? [toScreen(camera, view, userPosition)] : [],
   );
   return pins.map((pin, index) => {
     const placed = placements[index];
@@ -96,13 +103,13 @@ function place(pins: readonly Unplaced[], { camera, space, driver, textScale }: 
 export function useMapPins(camera: Camera, space: MapSpace): Pin[] {
   const ranked = useRankedPins();
   const unranked = useUnrankedPin();
-  const openId = useSlice('session', ({ opened }) => opened?.station.id);
-  const driver = useSlice('session', (session) => session.driver?.position);
-  const textScale = Math.min(Math.max(useTextScale(), 1), TIGHT_TEXT_SCALE);
+  const openId = useAppStore('session', ({ activeStation }) => activeStation?.station.id);
+  const userPosition = useAppStore('session', (session) => session.userPosition?.position);
+  const textScale = Math.min(Math.max(useTextScale(), 1), MAX_CONTROL_TEXT_SCALE);
 
   const scene = useMemo(
-    () => ({ camera, space, driver, textScale }),
-    [camera, space, driver, textScale],
+    () => ({ camera, space, userPosition, textScale }),
+    [camera, space, userPosition, textScale],
   );
   const pins = useMemo(
     () => place(unranked ? [unranked, ...ranked] : ranked, scene),

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { TIGHT_TEXT_SCALE, TYPE_SCALE, type TypeSize } from '@/theme/metrics';
+import { MAX_CONTROL_TEXT_SCALE, TYPE_SCALE, type TypeSize } from '@/theme/metrics';
 
 const SIZES: Record<TypeSize, string> = {
   title: 'text-title',
@@ -23,25 +23,25 @@ const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-type TypeProps = Omit<TextProps, 'style'> & {
+type AppTextProps = Omit<TextProps, 'style'> & {
   size?: TypeSize;
   tone?: Tone;
-  isStrong?: boolean;
+  bold?: boolean;
   /** Equal-width digits, so that prices line up. */
-  isFigure?: boolean;
+  tabular?: boolean;
   /** For text in a control of fixed height: it grows less with the device's text size. */
-  isTight?: boolean;
+  limitScale?: boolean;
 };
 
-export function Type(props: TypeProps): ReactElement {
-  const { size = 'body', tone = 'ink', isStrong, isFigure, isTight, className, ...rest } = props;
+export function AppText(props: AppTextProps): ReactElement {
+  const { size = 'body', tone = 'ink', bold, tabular, limitScale, className, ...rest } = props;
   const [fontSize, lineHeight] = TYPE_SCALE[size];
-  const face = isStrong ? 'font-strong' : 'font-regular';
+  const face = bold ? 'font-strong' : 'font-regular';
   return (
     <Text
       className={`${SIZES[size]} ${TONES[tone]} ${face} web:break-keep ${className ?? ''}`}
-      style={[isFigure && { fontVariant: ['tabular-nums'] }, isTight && { fontSize, lineHeight }]}
-      maxFontSizeMultiplier={isTight ? TIGHT_TEXT_SCALE : undefined}
+      style={[tabular && { fontVariant: ['tabular-nums'] }, limitScale && { fontSize, lineHeight }]}
+      maxFontSizeMultiplier={limitScale ? MAX_CONTROL_TEXT_SCALE : undefined}
       lineBreakStrategyIOS="hangul-word"
       {...rest}
     />

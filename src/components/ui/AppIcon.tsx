@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import type { ColourName } from '@/theme/palette';
 import { useColours } from '@/theme/useColours';
 
-type GlyphProps = { icon: LucideIcon; size?: number; colour?: ColourName; fill?: ColourName };
+type AppIconProps = { icon: LucideIcon; size?: number; colour?: ColourName; fill?: ColourName };
 
-export function Glyph({
+export function AppIcon({
   icon: Drawing,
   size = 20,
   colour = 'ink',
   fill,
-}: GlyphProps): ReactElement {
+}: AppIconProps): ReactElement {
   const colours = useColours();
   return (
     <Drawing size={size} color={colours[colour]} fill={fill ? colours[fill] : 'none'} aria-hidden />

@@ -7,9 +7,9 @@ import type { Area } from '@/model/areas/areas';
 import type { PriceUnit } from '@/model/prefs';
 import type { RankedStation } from '@/model/ranking';
 
-import { useSlice } from './storesContext';
+import { useAppStore } from './useAppStore';
 
-export type Words = {
+export type Formatters = {
   t: TFunction;
   priceUnit: PriceUnit;
   price: (won: number, unit?: PriceUnit) => string;
@@ -20,14 +20,14 @@ export type Words = {
   areaName: (area: Area) => string;
 };
 
-export function useWords(): Words {
+export function useFormatters(): Formatters {
   const { t, i18n } = useTranslation();
   const isKorean = i18n.language === 'ko';
-  const chosenUnit = useSlice('prefs', ({ prefs }) => prefs.priceUnit);
+  const chosenUnit = useAppStore('prefs', ({ prefs }) => prefs.priceUnit);
   const priceUnit = chosenUnit ?? (isKorean ? 'word' : 'symbol');
 
-  return useMemo((): Words => {
-    const placeName: Words['placeName'] = (place) => (isKorean ? place.name : place.nameEn);
+  return useMemo((): Formatters => {
+    const placeName: Formatters['placeName'] = (place) => (isKorean ? place.name : place.nameEn);
     return {
       t,
       priceUnit,

@@ -18,7 +18,7 @@ export function useStores(): Stores {
 }
 
 /** One value of one store. The component renders again only when that value changes. */
-export function useSlice<Name extends keyof Stores, Slice>(
+export function useAppStore<Name extends keyof Stores, Slice>(
   name: Name,
   select: (state: ExtractState<Stores[Name]>) => Slice,
 ): Slice {

@@ -1,27 +1,26 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
+import { useActiveStation } from '@/hooks/useActiveStation';
+import { useChosenArea } from '@/hooks/useAppActions';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useTopTen } from '@/hooks/useTopTen';
 import { boundsOf, COUNTRY_BOUNDS } from '@/model/areas/places';
 import type { LatLng } from '@/model/geo';
 import { fitCamera, revealCamera, zoomCamera, type Camera } from '@/model/map/camera';
 import type { MapSpace } from '@/model/map/geometry';
 import type { MapScreenLayout } from '@/model/map/screenLayout';
 
-import { useSlice } from './storesContext';
-import { useChosenArea } from './useControls';
-import { useOpenedStation } from './useOpenedStation';
-import { useShownResult } from './useTopTen';
-
 /** What the camera should show. A new `name` takes the camera back from the driver. */
 type Subject = { name: string; points: readonly LatLng[] };
 
 function useSubject(): Subject {
   const area = useChosenArea();
-  const result = useShownResult();
-  const opened = useOpenedStation();
-  const lone = opened?.rank === null ? opened.station : null;
-  const choice = useSlice('session', ({ areaChoice }) => areaChoice);
-  const driver = useSlice('session', (session) => session.driver);
-  const located = choice.by === 'locate' ? driver?.position : undefined;
+  const result = useTopTen();
+  const activeStation = useActiveStation();
+  const lone = activeStation?.rank === null ? activeStation.station : null;
+  const choice = useAppStore('session', ({ areaChoice }) => areaChoice);
+  const userPosition = useAppStore('session', (session) => session.userPosition);
+  const located = choice.by === 'locate' ? userPosition?.position : undefined;
 
   const subject = useMemo((): Subject | null => {
     if (lone) return { name: lone.id, points: [lone] };
@@ -50,7 +49,7 @@ function useSubject(): Subject {
 
 export type MapCamera = {
   camera: Camera;
-  onDriverMove: (camera: Camera) => void;
+  onUserMove: (camera: Camera) => void;
   zoomBy: (steps: number) => void;
   /** Null while the camera is on its fit. */
   refit: (() => void) | null;
@@ -61,7 +60,7 @@ type Held = { camera: Camera; subjectName: string; openId: string | undefined; s
 /** Fits the subject into the free space until the driver moves the map, then leaves it there. */
 export function useMapCamera({ space, fitSpace }: MapScreenLayout): MapCamera {
   const subject = useSubject();
-  const open = useSlice('session', ({ opened }) => opened?.station);
+  const open = useAppStore('session', ({ activeStation }) => activeStation?.station);
   // Apart from the reveal, so that opening another station in view lays no label out again.
   const fit = useMemo(() => fitCamera(subject.points, fitSpace), [subject, fitSpace]);
   if (!fit) throw new Error('Every subject has a point.');
@@ -82,5 +81,5 @@ export function useMapCamera({ space, fitSpace }: MapScreenLayout): MapCamera {
     zoom.current = (steps) => hold(zoomCamera(camera, steps, space));
   });
   const zoomBy = useCallback((steps: number) => zoom.current?.(steps), []);
-  return { camera, onDriverMove: hold, zoomBy, refit: held && (() => setHeld(null)) };
+  return { camera, onUserMove: hold, zoomBy, refit: held && (() => setHeld(null)) };
 }

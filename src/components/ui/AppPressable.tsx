@@ -3,10 +3,10 @@ import { Pressable, type PressableProps, type View } from 'react-native';
 
 import { isStrayTap } from './doubleTap';
 
-export type TapProps = PressableProps & { ref?: Ref<View> };
+export type AppPressableProps = PressableProps & { ref?: Ref<View> };
 
 /** Anything that can be pressed: at least 44 dp each way, and dimmed under the finger. */
-export function Tap({ className, onPress, ...rest }: TapProps): ReactElement {
+export function AppPressable({ className, onPress, ...rest }: AppPressableProps): ReactElement {
   // With the testID, because a list reuses one control for several rows.
   const control = `${useId()} ${rest.testID}`;
   return (

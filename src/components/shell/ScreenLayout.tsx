@@ -3,20 +3,20 @@ import { View } from 'react-native';
 
 import { useScreenEdges } from '@/hooks/useScreenEdges';
 
-import { Type } from '../ui/Type';
+import { AppText } from '../ui/AppText';
 
-type PageProps = { title: string; accessory?: ReactNode; children: ReactNode };
+type ScreenLayoutProps = { title: string; accessory?: ReactNode; children: ReactNode };
 
 /** A tab that is a titled column. */
-export function Page({ title, accessory, children }: PageProps): ReactElement {
+export function ScreenLayout({ title, accessory, children }: ScreenLayoutProps): ReactElement {
   const { top } = useScreenEdges();
   return (
     <View className="flex-1 items-center bg-screen" style={{ paddingTop: top }}>
       <View className="w-full max-w-column flex-1">
         <View className="min-h-14 flex-row flex-wrap content-center items-center justify-between pl-4 pr-2">
-          <Type role="heading" size="title" isStrong>
+          <AppText role="heading" size="title" bold>
             {title}
-          </Type>
+          </AppText>
           {accessory}
         </View>
         {children}

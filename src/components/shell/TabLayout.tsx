@@ -14,14 +14,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { useSlice } from '@/hooks/storesContext';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
 import { FLOATING_SHADOW, TAB_PILL } from '@/theme/metrics';
 
-import { Covered } from '../ui/Covered';
-import { Glyph } from '../ui/Glyph';
-import { Tap } from '../ui/Tap';
-import { Type } from '../ui/Type';
+import { AppIcon } from '../ui/AppIcon';
+import { AppPressable } from '../ui/AppPressable';
+import { AppText } from '../ui/AppText';
+import { InertView } from '../ui/InertView';
 
 const DESTINATIONS = [
   { name: 'map', href: '/', icon: MapIcon },
@@ -37,7 +37,7 @@ function TabButton({ name, icon }: TabButtonProps): ReactElement {
   const { isFocused } = triggerProps;
   const tone = isFocused ? 'onAccent' : 'muted';
   return (
-    <Tap
+    <AppPressable
       // VoiceOver has no trait for a tab, and would read it as plain text.
       role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={isFocused}
@@ -45,20 +45,20 @@ function TabButton({ name, icon }: TabButtonProps): ReactElement {
       onPress={() => switchTab(name, {})}
       className={`flex-1 items-center justify-center gap-0.5 rounded-full ${isFocused ? 'bg-accent' : ''}`}
     >
-      <Glyph icon={icon} colour={tone} />
-      <Type size="tiny" tone={tone} isStrong={isFocused} isTight>
+      <AppIcon icon={icon} colour={tone} />
+      <AppText size="tiny" tone={tone} bold={isFocused} limitScale>
         {t(`tab.${name}`)}
-      </Type>
-    </Tap>
+      </AppText>
+    </AppPressable>
   );
 }
 
-function TabPill(): ReactElement {
+function TabBar(): ReactElement {
   const { bottom } = useScreenEdges();
-  const hasOpenSheet = useSlice('session', ({ opened }) => opened !== null);
+  const hasOpenSheet = useAppStore('session', ({ activeStation }) => activeStation !== null);
   return (
-    <Covered
-      isCovered={hasOpenSheet}
+    <InertView
+      isInert={hasOpenSheet}
       pointerEvents="box-none"
       className="absolute bottom-0 w-full max-w-column self-center"
       style={{ paddingBottom: bottom + TAB_PILL.lift, paddingHorizontal: TAB_PILL.side }}
@@ -72,7 +72,7 @@ function TabPill(): ReactElement {
           <TabButton key={destination.name} {...destination} />
         ))}
       </View>
-    </Covered>
+    </InertView>
   );
 }
 
@@ -81,23 +81,23 @@ function renderTab(tab: TabsDescriptor, state: TabsSlotRenderOptions): ReactElem
   const { isFocused, loaded } = state;
   if (!isFocused && !loaded) return null;
   return (
-    <Covered
-      isCovered={!isFocused}
+    <InertView
+      isInert={!isFocused}
       pointerEvents={isFocused ? 'auto' : 'none'}
       className={isFocused ? 'opacity-100' : 'opacity-0 web:invisible'}
       style={StyleSheet.absoluteFill}
     >
       {tab.render()}
-    </Covered>
+    </InertView>
   );
 }
 
-export function TabFrame(): ReactElement {
+export function TabLayout(): ReactElement {
   return (
     <Tabs>
       <TabSlot detachInactiveScreens={false} renderFn={renderTab} />
-      <TabPill />
-      {/* This list only declares the routes; TabPill draws them. */}
+      <TabBar />
+      {/* This list only declares the routes; TabBar draws them. */}
       <TabList style={{ display: 'none' }}>
         {DESTINATIONS.map(({ name, href }) => (
           <TabTrigger key={name} name={name} href={href} />

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from './ActionButton';
-import { Glyph } from './Glyph';
-import { Type } from './Type';
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
 
-type NoticeProps = {
+type EmptyStateProps = {
   /** Left out where there is little room. */
   icon?: LucideIcon;
   text: string;
@@ -14,13 +14,13 @@ type NoticeProps = {
 };
 
 /** An empty or failed state, and what to do about it. */
-export function Notice({ icon, text, action }: NoticeProps): ReactElement {
+export function EmptyState({ icon, text, action }: EmptyStateProps): ReactElement {
   return (
     <View className="items-center gap-3 px-4 py-2">
-      {icon && <Glyph icon={icon} size={48} colour="muted" />}
-      <Type role="alert" tone="muted" className="text-center">
+      {icon && <AppIcon icon={icon} size={48} colour="muted" />}
+      <AppText role="alert" tone="muted" className="text-center">
         {text}
-      </Type>
+      </AppText>
       {action && <ActionButton {...action} className="px-6" />}
     </View>
   );

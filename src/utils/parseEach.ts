@@ -1,7 +1,7 @@
 import { safeParse, type GenericSchema } from 'valibot';
 
 /** The entries that fit the schema, so that one bad entry never loses the others. */
-export function readable<Entry>(
+export function parseEach<Entry>(
   schema: GenericSchema<unknown, Entry>,
   entries: readonly unknown[],
 ): Entry[] {

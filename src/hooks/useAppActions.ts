@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { feel } from '@/device/haptics';
+import { triggerHaptic } from '@/device/haptics';
 import { readPosition } from '@/device/position';
 import { findArea, type Area } from '@/model/areas/areas';
-import type { Sighting } from '@/model/favourite';
+import type { StationQuote } from '@/model/favourite';
 import type { FuelType } from '@/model/fuel';
 import { areaCodeOf, type PriceUnit } from '@/model/prefs';
 import * as choices from '@/store/choices';
 
-import { useSlice, useStores } from './storesContext';
 import { dropToast, showToast } from './toasts';
+import { useAppStore, useStores } from './useAppStore';
 
 export type Controls = {
   openPicker: () => void;
@@ -21,32 +21,32 @@ export type Controls = {
   choosePriceUnit: (unit: PriceUnit) => void;
   clearCache: () => Promise<void>;
   locate: () => Promise<void>;
-  openStation: (sighting: Sighting) => void;
+  openStation: (sighting: StationQuote) => void;
   closeStation: () => void;
 };
 
 export function useChosenArea(): Area | null {
-  return useSlice('prefs', ({ prefs }) => findArea(areaCodeOf(prefs)));
+  return useAppStore('prefs', ({ prefs }) => findArea(areaCodeOf(prefs)));
 }
 
 export function useChosenFuel(): FuelType {
-  const defaultFuel = useSlice('prefs', ({ prefs }) => prefs.fuel);
-  return useSlice('session', ({ fuel }) => fuel) ?? defaultFuel;
+  const defaultFuel = useAppStore('prefs', ({ prefs }) => prefs.fuel);
+  return useAppStore('session', ({ fuel }) => fuel) ?? defaultFuel;
 }
 
 /** The driver's choices, each with its haptic and its message. */
-export function useControls(): Controls {
+export function useAppActions(): Controls {
   const stores = useStores();
   const { t } = useTranslation();
 
   return useMemo((): Controls => {
     const openPicker = (): void => {
       dropToast();
-      stores.session.setState({ isPickerOpen: true, opened: null });
+      stores.session.setState({ isPickerOpen: true, activeStation: null });
     };
     const tick = (saving: Promise<boolean>): void => {
-      feel('tick');
-      void saving.then((isSaved) => isSaved || showToast(t('options.notSaved')));
+      triggerHaptic('tick');
+      void saving.then((isSaved) => isSaved || showToast(t('settings.notSaved')));
     };
 
     return {
@@ -58,16 +58,16 @@ export function useControls(): Controls {
       chooseFuel(fuel) {
         dropToast();
         choices.chooseFuel(stores, fuel);
-        feel('tick');
+        triggerHaptic('tick');
       },
       async clearCache() {
         const isCleared = await choices.clearSavedPrices(stores);
-        showToast(t(isCleared ? 'options.cleared' : 'options.notCleared'));
+        showToast(t(isCleared ? 'settings.cleared' : 'settings.notCleared'));
       },
       async locate() {
         dropToast();
         const problem = await choices.locate(stores, readPosition);
-        if (problem === 'notSaved') showToast(t('options.notSaved'));
+        if (problem === 'notSaved') showToast(t('settings.notSaved'));
         else if (problem) {
           showToast(t(`locate.${problem}`), {
             label: t('action.chooseRegion'),
@@ -77,9 +77,9 @@ export function useControls(): Controls {
       },
       openStation(sighting) {
         choices.openStation(stores, sighting);
-        feel('tap');
+        triggerHaptic('tap');
       },
-      closeStation: () => stores.session.setState({ opened: null }),
+      closeStation: () => stores.session.setState({ activeStation: null }),
     };
   }, [stores, t]);
 }

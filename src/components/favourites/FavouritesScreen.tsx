@@ -6,16 +6,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSlice } from '@/hooks/storesContext';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useFavouriteActions } from '@/hooks/useFavouriteActions';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
-import { MOST_FAVOURITES } from '@/model/favourite';
+import { MAX_FAVOURITES } from '@/model/favourite';
 
-import { BusyButton } from '../shell/BusyButton';
-import { Page } from '../shell/Page';
-import { Notice } from '../ui/Notice';
-import { Type } from '../ui/Type';
 import { FavouriteRow } from './FavouriteRow';
+import { BusyButton } from '../shell/BusyButton';
+import { ScreenLayout } from '../shell/ScreenLayout';
+import { AppText } from '../ui/AppText';
+import { EmptyState } from '../ui/EmptyState';
 
 // Swipeable rows are slow to build, so few are built beyond the screen.
 const DRAW_DISTANCE = 100;
@@ -24,40 +24,40 @@ function NoFavourites(): ReactElement {
   const { t } = useTranslation();
   const { aboveTabs } = useScreenEdges();
   const { reload } = useFavouriteActions();
-  const status = useSlice('favourites', (state) => state.status);
+  const status = useAppStore('favourites', (state) => state.status);
   const retry = { text: t('action.retry'), onPress: reload };
   return (
     <View className="flex-1 justify-center" style={{ paddingBottom: aboveTabs }}>
-      {status === 'loading' && <Notice text={t('ranking.loading')} />}
-      {status === 'ready' && <Notice icon={Star} text={t('starred.empty')} />}
+      {status === 'loading' && <EmptyState text={t('ranking.loading')} />}
+      {status === 'ready' && <EmptyState icon={Star} text={t('favourites.empty')} />}
       {status === 'unreadable' && (
-        <Notice icon={TriangleAlert} text={t('starred.unreadable')} action={retry} />
+        <EmptyState icon={TriangleAlert} text={t('favourites.unreadable')} action={retry} />
       )}
     </View>
   );
 }
 
-export function FavouritesPage(): ReactElement {
+export function FavouritesScreen(): ReactElement {
   const { t } = useTranslation();
   const { aboveTabs } = useScreenEdges();
   const actions = useFavouriteActions();
   const { refresh } = actions;
-  const favourites = useSlice('favourites', (state) => state.favourites);
-  const isRefreshing = useSlice('favourites', (state) => state.isRefreshing);
+  const favourites = useAppStore('favourites', (state) => state.favourites);
+  const isRefreshing = useAppStore('favourites', (state) => state.isRefreshing);
 
   if (favourites.length === 0) {
     return (
-      <Page title={t('tab.favourites')}>
+      <ScreenLayout title={t('tab.favourites')}>
         <NoFavourites />
-      </Page>
+      </ScreenLayout>
     );
   }
 
   const accessory = (
     <View className="flex-row items-center">
-      <Type size="small" tone="muted" isFigure>
-        {t('starred.tally', { n: favourites.length, most: MOST_FAVOURITES })}
-      </Type>
+      <AppText size="small" tone="muted" tabular>
+        {t('favourites.tally', { n: favourites.length, most: MAX_FAVOURITES })}
+      </AppText>
       <BusyButton
         testID="refresh-favourites"
         icon={RefreshCw}
@@ -69,7 +69,7 @@ export function FavouritesPage(): ReactElement {
   );
 
   return (
-    <Page title={t('tab.favourites')} accessory={accessory}>
+    <ScreenLayout title={t('tab.favourites')} accessory={accessory}>
       <FlashList
         testID="favourites-list"
         data={favourites}
@@ -82,6 +82,6 @@ export function FavouritesPage(): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: aboveTabs }}
       />
-    </Page>
+    </ScreenLayout>
   );
 }

@@ -6,16 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTextScale } from '@/device/textScale';
-import { useSlice } from '@/hooks/storesContext';
 import { useAlertAnnouncement } from '@/hooks/useAlertAnnouncement';
-import { useListTrouble, useShownResult } from '@/hooks/useTopTen';
-import { ROW_GAP, rowPitch } from '@/model/map/screenLayout';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useListError, useTopTen } from '@/hooks/useTopTen';
 import { RANKING_LENGTH } from '@/model/ranking';
+import { ROW_GAP, rowPitch } from '@/theme/metrics';
 
-import { Notice } from '../ui/Notice';
+import { EmptyState } from '../ui/EmptyState';
 
 /** As tall as the rows to come, so that nothing jumps when they do. */
-function WaitingRows(): ReactElement {
+function SkeletonRows(): ReactElement {
   const style = { height: rowPitch(useTextScale()) - ROW_GAP, marginBottom: ROW_GAP };
   return (
     <View aria-hidden testID="waiting-rows" className="px-4">
@@ -26,24 +26,24 @@ function WaitingRows(): ReactElement {
   );
 }
 
-type NoRowsProps = { hasRoom: boolean };
+type RankedListEmptyProps = { hasRoom: boolean };
 
 /** What stands in for the list while it loads, when it failed, and when it is empty. */
-export function NoRows({ hasRoom }: NoRowsProps): ReactElement {
+export function RankedListEmpty({ hasRoom }: RankedListEmptyProps): ReactElement {
   const { t } = useTranslation();
-  const result = useShownResult();
+  const result = useTopTen();
   const isEmpty = result?.items.length === 0;
-  const isBusy = useSlice('topTen', ({ request }) => request !== null);
-  const refresh = useSlice('topTen', (topTen) => topTen.refresh);
-  const trouble = useListTrouble();
+  const isBusy = useAppStore('topTen', ({ request }) => request !== null);
+  const refresh = useAppStore('topTen', (topTen) => topTen.refresh);
+  const trouble = useListError();
 
   const isOffline = trouble === 'offline';
-  const failure = trouble && t(isOffline ? 'ranking.offlineUnsaved' : `trouble.${trouble}`);
+  const failure = trouble && t(isOffline ? 'ranking.offlineUnsaved' : `fetchError.${trouble}`);
   const text = isEmpty ? t('ranking.empty') : result || isBusy ? null : failure;
   useAlertAnnouncement(text);
 
-  if (!text) return <WaitingRows />;
+  if (!text) return <SkeletonRows />;
   const icon = isEmpty ? Fuel : isOffline ? WifiOff : CloudOff;
   const action = isEmpty ? undefined : { text: t('action.retry'), onPress: refresh };
-  return <Notice icon={hasRoom ? icon : undefined} text={text} action={action} />;
+  return <EmptyState icon={hasRoom ? icon : undefined} text={text} action={action} />;
 }

@@ -2,16 +2,16 @@ import type BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { takeBackButton } from '@/device/backButton';
-import { useSlice } from '@/hooks/storesContext';
+import { addBackHandler } from '@/device/backButton';
+import { useAppStore } from '@/hooks/useAppStore';
 
-import { Covered } from '../ui/Covered';
+import { InertView } from '../ui/InertView';
 import { SheetFrame, type SheetFrameProps } from '../ui/SheetFrame';
 
 /** A little longer than the slide. */
 const LEAVING_MS = 250;
 
-type PassingSheetProps = Omit<SheetFrameProps, 'isStill' | 'ref'> & {
+type ModalSheetProps = Omit<SheetFrameProps, 'reduceMotion' | 'ref'> & {
   isOpen: boolean;
   /** The driver dragged it away or went back. */
   onDismiss: () => void;
@@ -22,16 +22,16 @@ type PassingSheetProps = Omit<SheetFrameProps, 'isStill' | 'ref'> & {
  * A sheet that is mounted only while it is open or sliding away. Each opening gets a new one,
  * because the library ignores a sheet that is opened while it closes.
  */
-export function PassingSheet(props: PassingSheetProps): ReactElement | null {
+export function ModalSheet(props: ModalSheetProps): ReactElement | null {
   const { isOpen, onDismiss, onArrive, ...rest } = props;
-  const isStill = useSlice('session', ({ isMotionReduced }) => isMotionReduced);
+  const reduceMotion = useAppStore('session', ({ reduceMotion }) => reduceMotion);
   const sheet = useRef<BottomSheet>(null);
   const [visit, setVisit] = useState({ serial: 0, isOpen, isMounted: isOpen });
   if (isOpen !== visit.isOpen) {
-    setVisit({ serial: visit.serial + Number(isOpen), isOpen, isMounted: isOpen || !isStill });
+    setVisit({ serial: visit.serial + Number(isOpen), isOpen, isMounted: isOpen || !reduceMotion });
   }
 
-  useEffect(() => (isOpen ? takeBackButton(onDismiss) : undefined), [isOpen, onDismiss]);
+  useEffect(() => (isOpen ? addBackHandler(onDismiss) : undefined), [isOpen, onDismiss]);
 
   // The sheet of an earlier visit may still report that it closed.
   const current = useRef(visit);
@@ -49,8 +49,8 @@ export function PassingSheet(props: PassingSheetProps): ReactElement | null {
 
   if (!visit.isMounted) return null;
   return (
-    <Covered
-      isCovered={!isOpen}
+    <InertView
+      isInert={!isOpen}
       pointerEvents={isOpen ? 'box-none' : 'none'}
       style={StyleSheet.absoluteFill}
       onAccessibilityEscape={onDismiss}
@@ -58,12 +58,12 @@ export function PassingSheet(props: PassingSheetProps): ReactElement | null {
       <SheetFrame
         key={visit.serial}
         ref={sheet}
-        isStill={isStill}
+        reduceMotion={reduceMotion}
         enablePanDownToClose
         onAnimate={(_, toIndex) => toIndex === -1 && dismissIfCurrent()}
         onChange={(index) => (index === -1 ? dismissIfCurrent() : onArrive())}
         {...rest}
       />
-    </Covered>
+    </InertView>
   );
 }

@@ -1,3 +1,5 @@
+import { memoize } from '@/utils/memoize';
+
 /** Ltd., LLC and the like. NFKC has already turned ㈜ into (주). */
 const LEGAL_FORM = /\((?:주|유|유한|합|합자|사|재)\)|(?:주식|유한|합자|합명)회사/g;
 
@@ -15,7 +17,7 @@ const JOINED_COMPANY = new RegExp(`^.+(?:${TRADES})|^(?:SK|GS)(?=[가-힣])`);
 const CHAIN =
   /^(?:구도일|디오티디|피트인 ?하이웨이|피트인|좋은기름나라|오일필드|케이피에스|풀무원푸드앤컬처|에너지 ?플러스 ?허브|SK행복충전)(?:주유소)? ?/;
 
-/** Formatters that cannot name a station alone. */
+/** Words that cannot name a station alone. */
 const GENERIC =
   /주유소|셀프|self|\bIC(?![가-힣])|직영|알뜰|본점|지점|산업|판매|제?\d+호?점?|\(.*\)|\s/gi;
 
@@ -76,18 +78,22 @@ function withoutChain(name: string): string {
   return isDistinctive(branch, 2) ? branch : name;
 }
 
+/** A station's own name without its company, for rows. Blank only for a blank name. */
+export const stationName = memoize((registeredName: string): string => {
+  const words = withoutChain(wordsOutsideCompany(tidy(registeredName)).join(' '))
+    .split(' ')
+    .map((word) => word.replace(/^직영/, ''))
+    .filter((word) => word !== '' && word !== '지점');
+  return (
+    withoutUnmarkedCompany(words).replace('직영주유소', STATION).trim() || registeredName.trim()
+  );
+});
+
 /**
  * The part of a station's name that tells it from its neighbours, for a map label. It drops the
  * company and 주유소, and keeps 셀프 and an expressway's direction. Blank only for a blank name.
  */
-export function shortName(name: string): string {
-  const words = withoutChain(wordsOutsideCompany(tidy(name)).join(' '))
-    .split(' ')
-    .map((word) => word.replace(/^직영/, ''))
-    .filter((word) => word !== '' && word !== '지점');
-  const kept = withoutUnmarkedCompany(words)
-    .replace(/(?:직영)?주유소/g, '')
-    .split(' ');
-  const short = [...new Set(kept)].join(' ').trim();
-  return short || name.trim();
-}
+export const shortName = memoize((registeredName: string): string => {
+  const words = stationName(registeredName).replaceAll(STATION, '').split(' ');
+  return [...new Set(words)].join(' ').trim() || registeredName.trim();
+});

@@ -2,7 +2,15 @@ import { isInKoreaBox, metresBetween, type LatLng } from '../geo';
 import { DISTRICTS, type District } from './areas';
 import { outlineOf } from './outlines';
 import { boundsOf, centreOf } from './places';
-import { METRES_PER_DEGREE, metresPerDegreeEast, metresToEdge, ringsHold } from './rings';
+import {
+  METRES_PER_DEGREE,
+  metresPerDegreeEast,
+  metresToEdge,
+  partNearerTo,
+  ringsHold,
+  type Ring,
+} from './rings';
+import { SHARES_OUTLINE_WITH } from './undrawnDistricts';
 
 /** Bridges, harbours and reclaimed land lie outside every outline, but not far outside. */
 const REACH_M = 5_000;
@@ -50,4 +58,23 @@ export function districtAt(position: LatLng): District | null {
   if (!isInKoreaBox(position)) return null;
   const metresToCentre = (code: string) => metresBetween(centreOf(code), position);
   return nearest(candidatesAt(position), metresToCentre)[0] ?? null;
+}
+
+/** Of an outline that two districts share, each gets the part nearer its own centre. */
+function landOf(code: string): readonly Ring[] {
+  const twin = SHARES_OUTLINE_WITH.get(code);
+  const rings = outlineOf(code);
+  return twin ? partNearerTo(rings, centreOf(code), centreOf(twin)) : rings;
+}
+
+/** The districts within `metres` of a position: its own first, then the nearest. */
+export function districtsNear(position: LatLng, metres: number): District[] {
+  const own = districtAt(position);
+  if (!own) return [];
+  const others = districtsAround(position, metres)
+    .filter((district) => district !== own)
+    .map((district) => ({ district, distance: metresToEdge(landOf(district.code), position) }))
+    .filter(({ distance }) => distance <= metres)
+    .sort((a, b) => a.distance - b.distance);
+  return [own, ...others.map(({ district }) => district)];
 }

@@ -48,3 +48,28 @@ export function metresToEdge(rings: readonly Ring[], { lat, lng }: LatLng): numb
   }
   return Math.sqrt(leastSquared);
 }
+
+/** Cuts rings along the line midway between two points, and keeps the side of `near`. */
+export function partNearerTo(rings: readonly Ring[], near: LatLng, far: LatLng): Ring[] {
+  const eastWeight = (metresPerDegreeEast(near.lat) / METRES_PER_DEGREE) ** 2;
+  const side = ({ lat, lng }: LatLng): number =>
+    (lat - (near.lat + far.lat) / 2) * (near.lat - far.lat) +
+    (lng - (near.lng + far.lng) / 2) * (near.lng - far.lng) * eastWeight;
+
+  return rings.map((ring) => {
+    const kept: LatLng[] = [];
+    let from: LatLng | undefined;
+    for (const to of ring) {
+      if (from && side(from) >= 0 !== side(to) >= 0) {
+        const along = side(from) / (side(from) - side(to));
+        kept.push({
+          lat: from.lat + along * (to.lat - from.lat),
+          lng: from.lng + along * (to.lng - from.lng),
+        });
+      }
+      if (side(to) >= 0) kept.push(to);
+      from = to;
+    }
+    return [...kept, ...kept.slice(0, 1)];
+  });
+}

@@ -10,3 +10,9 @@ export const UNDRAWN_CENTRES: ReadonlyMap<string, LatLng> = new Map([
   ['1513', { lat: 37.539, lng: 126.647 }], // 서해구
   ['1514', { lat: 37.601, lng: 126.661 }], // 검단구
 ]);
+
+/** 서해구 and 검단구 both have the outline of the former 서구. */
+export const SHARES_OUTLINE_WITH: ReadonlyMap<string, string> = new Map([
+  ['1513', '1514'],
+  ['1514', '1513'],
+]);

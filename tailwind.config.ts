@@ -1,6 +1,6 @@
 import type { Config } from 'tailwindcss';
 
-import { FONT_FAMILY, TOUCH_SIZE, TYPE_SCALE, MAX_COLUMN_WIDTH } from './src/theme/metrics';
+import { FONT_FAMILY, MAX_COLUMN_WIDTH, RADIUS, TOUCH_SIZE, TYPE_SCALE } from './src/theme/metrics';
 import { PALETTE } from './src/theme/palette';
 
 const mapValues = <Value, Mapped>(
@@ -30,7 +30,7 @@ export default {
       px: '1px',
       touch: `${TOUCH_SIZE}px`,
     },
-    borderRadius: { tile: '8px', card: '12px', sheet: '16px', full: '999px' },
+    borderRadius: mapValues(RADIUS, (radius) => `${radius}px`),
     extend: { maxWidth: { column: `${MAX_COLUMN_WIDTH}px` } },
   },
 } satisfies Config;

@@ -14,6 +14,8 @@ export const FONT_FAMILY = { regular: 'Pretendard-Regular', strong: 'Pretendard-
 /** How far text may grow where it lies on the map or in a bar of fixed height. */
 export const MAX_CONTROL_TEXT_SCALE = 1.3;
 
+export const RADIUS = { tile: 8, card: 12, sheet: 16, full: 999 };
+
 export const TOUCH_SIZE = 44;
 export const GUTTER = 16;
 /** Sheets, lists and the tab bar grow no wider on a tablet. */

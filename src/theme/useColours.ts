@@ -1,8 +1,11 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 import { PALETTE, type Colours } from './palette';
 
-/** For icons, maps and library components, which take no class names. */
+/** Set by ThemedRoot. A context spares each text and icon a subscription to the colour scheme. */
+export const ColoursContext = createContext<Colours>(PALETTE.light);
+
+/** The theme's colours, for styles and for components that take no class names. */
 export function useColours(): Colours {
-  return PALETTE[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return use(ColoursContext);
 }

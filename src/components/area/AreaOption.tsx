@@ -25,6 +25,7 @@ export function AreaOption(props: AreaOptionProps): ReactElement {
       testID={testID}
       aria-label={isCurrent ? t('area.current', { area }) : area}
       onPress={onPress}
+      guardDoubleTap
       className={`mb-1.5 flex-row items-center gap-1 rounded-card px-3 py-1 ${isHalf ? 'w-[49%]' : 'w-full'} ${isCurrent ? 'bg-accent' : 'bg-card'}`}
     >
       <AppText tone={isCurrent ? 'onAccent' : 'ink'} bold={isCurrent} className="shrink grow">

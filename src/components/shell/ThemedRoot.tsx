@@ -3,15 +3,16 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { vars } from 'nativewind';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 
-import { useColours } from '@/theme/useColours';
+import { PALETTE } from '@/theme/palette';
+import { ColoursContext } from '@/theme/useColours';
 
 type ThemedRootProps = { children: ReactNode };
 
-/** Gives the class names below it their colours. */
+/** Provides the theme's colours, to class names and to `useColours`. */
 export function ThemedRoot({ children }: ThemedRootProps): ReactElement {
-  const colours = useColours();
+  const colours = PALETTE[useColorScheme() === 'dark' ? 'dark' : 'light'];
   const variables = useMemo(() => vars(colours), [colours]);
   // Only the browser has `lang`; it chooses the screen reader's voice.
   const browserProps = { lang: useTranslation().i18n.language };
@@ -23,7 +24,9 @@ export function ThemedRoot({ children }: ThemedRootProps): ReactElement {
   return (
     <View role="main" className="flex-1" style={variables} {...browserProps}>
       <StatusBar style="auto" />
-      <View className="flex-1 overflow-hidden bg-screen">{children}</View>
+      <View className="flex-1 overflow-hidden bg-screen">
+        <ColoursContext value={colours}>{children}</ColoursContext>
+      </View>
     </View>
   );
 }

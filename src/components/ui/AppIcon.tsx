@@ -1,19 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { ColourName } from '@/theme/palette';
 import { useColours } from '@/theme/useColours';
 
 type AppIconProps = { icon: LucideIcon; size?: number; colour?: ColourName; fill?: ColourName };
 
-export function AppIcon({
-  icon: Drawing,
-  size = 20,
-  colour = 'ink',
-  fill,
-}: AppIconProps): ReactElement {
+/** Memoised, because an SVG parses its colours and props again on each render. */
+export const AppIcon = memo(function AppIcon(props: AppIconProps): ReactElement {
+  const { icon: Icon, size = 20, colour = 'ink', fill } = props;
   const colours = useColours();
   return (
-    <Drawing size={size} color={colours[colour]} fill={fill ? colours[fill] : 'none'} aria-hidden />
+    <Icon size={size} color={colours[colour]} fill={fill ? colours[fill] : 'none'} aria-hidden />
   );
-}
+});

@@ -1,20 +1,50 @@
-import { useId, type ReactElement, type Ref } from 'react';
-import { Pressable, type PressableProps, type View } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
-import { isStrayTap } from './doubleTap';
+import { TOUCH_SIZE } from '@/theme/metrics';
 
-export type AppPressableProps = PressableProps & { ref?: Ref<View> };
+import { countTaps } from './doubleTap';
 
-/** Anything that can be pressed: at least 44 dp each way, and dimmed under the finger. */
-export function AppPressable({ className, onPress, ...rest }: AppPressableProps): ReactElement {
-  // With the testID, because a list reuses one control for several rows.
-  const control = `${useId()} ${rest.testID}`;
-  return (
-    <Pressable
-      role="button"
-      className={`min-h-touch min-w-touch active:opacity-70 ${className ?? ''}`}
-      onPress={(event) => isStrayTap(control, event) || onPress?.(event)}
-      {...rest}
-    />
-  );
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE },
+  pressed: { opacity: 0.7 },
+});
+
+export type AppPressableProps = Omit<PressableProps, 'style'> & {
+  ref?: Ref<View>;
+  style?: StyleProp<ViewStyle>;
+  /**
+   * Ignores the second half of a double tap, wherever the first half landed. For a control that
+   * must not act twice, or that can slide under the finger between the two.
+   */
+  guardDoubleTap?: boolean;
+};
+
+/**
+ * Anything that can be pressed: at least 44 dp each way, and dimmed under the finger. Like AppView,
+ * it is cheapest without a `className`.
+ */
+export function AppPressable(props: AppPressableProps): ReactElement {
+  const { className, style, guardDoubleTap, onPress, ...rest } = props;
+  const press = (event: GestureResponderEvent): void => {
+    const isRepeat = countTaps(event) > 1;
+    if (!(guardDoubleTap && isRepeat)) onPress?.(event);
+  };
+  // NativeWind drops a style that is a function, so each way has its own pressed state.
+  const styling: PressableProps =
+    className === undefined
+      ? {
+          cssInterop: false,
+          style: ({ pressed }) => [styles.target, style, pressed && styles.pressed],
+        }
+      : { className: `min-h-touch min-w-touch active:opacity-70 ${className}`, style };
+  return <Pressable role="button" onPress={press} {...styling} {...rest} />;
 }

@@ -1,29 +1,34 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
-import { MAX_CONTROL_TEXT_SCALE, TYPE_SCALE, type TypeSize } from '@/theme/metrics';
+import { FONT_FAMILY, MAX_CONTROL_TEXT_SCALE, TYPE_SCALE, type TypeSize } from '@/theme/metrics';
+import { useColours } from '@/theme/useColours';
 
-const SIZES: Record<TypeSize, string> = {
-  title: 'text-title',
-  heading: 'text-heading',
-  body: 'text-body',
-  small: 'text-small',
-  tiny: 'text-tiny',
-};
+export type Tone =
+  'ink' | 'muted' | 'accent' | 'onAccent' | 'onMarker' | 'cheapest' | 'warning' | 'danger';
 
-const TONES = {
-  ink: 'text-ink',
-  muted: 'text-muted',
-  accent: 'text-accent',
-  onAccent: 'text-onAccent',
-  onMarker: 'text-onMarker',
-  cheapest: 'text-cheapest',
-  danger: 'text-danger',
-};
+function sizeStyles(toLength: (dp: number) => number | string): Record<TypeSize, TextStyle> {
+  const styles = Object.entries(TYPE_SCALE).map(([size, [fontSize, lineHeight]]) => [
+    size,
+    { fontSize: toLength(fontSize), lineHeight: toLength(lineHeight) },
+  ]);
+  return StyleSheet.create(Object.fromEntries(styles) as Record<TypeSize, TextStyle>);
+}
 
-export type Tone = keyof typeof TONES;
+const FIXED_SIZES = sizeStyles((dp) => dp);
+// In rem, a browser's text size acts like a phone's.
+const SCALING_SIZES = Platform.OS === 'web' ? sizeStyles((dp) => `${dp / 16}rem`) : FIXED_SIZES;
 
-type AppTextProps = Omit<TextProps, 'style'> & {
+// Keeps Korean words whole in a browser, as `lineBreakStrategyIOS` does on an iPhone.
+const wholeWords = Platform.select({ web: { wordBreak: 'keep-all' } });
+
+const styles = StyleSheet.create({
+  regular: { fontFamily: FONT_FAMILY.regular, ...wholeWords },
+  bold: { fontFamily: FONT_FAMILY.strong, ...wholeWords },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
+
+type AppTextProps = TextProps & {
   size?: TypeSize;
   tone?: Tone;
   bold?: boolean;
@@ -33,14 +38,20 @@ type AppTextProps = Omit<TextProps, 'style'> & {
   limitScale?: boolean;
 };
 
+/** Text in the theme's type and colours. Like AppView, it is cheapest without a `className`. */
 export function AppText(props: AppTextProps): ReactElement {
-  const { size = 'body', tone = 'ink', bold, tabular, limitScale, className, ...rest } = props;
-  const [fontSize, lineHeight] = TYPE_SCALE[size];
-  const face = bold ? 'font-strong' : 'font-regular';
+  const { size = 'body', tone = 'ink', bold, tabular, limitScale, style, ...rest } = props;
+  const colours = useColours();
   return (
     <Text
-      className={`${SIZES[size]} ${TONES[tone]} ${face} web:break-keep ${className ?? ''}`}
-      style={[tabular && { fontVariant: ['tabular-nums'] }, limitScale && { fontSize, lineHeight }]}
+      cssInterop={rest.className === undefined ? false : undefined}
+      style={[
+        (limitScale ? FIXED_SIZES : SCALING_SIZES)[size],
+        bold ? styles.bold : styles.regular,
+        tabular && styles.tabular,
+        { color: colours[tone] },
+        style,
+      ]}
       maxFontSizeMultiplier={limitScale ? MAX_CONTROL_TEXT_SCALE : undefined}
       lineBreakStrategyIOS="hangul-word"
       {...rest}

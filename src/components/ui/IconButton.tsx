@@ -1,33 +1,37 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { FLOATING_SHADOW } from '@/theme/metrics';
+import { FLOATING_SHADOW, RADIUS, TOUCH_SIZE } from '@/theme/metrics';
 import type { ColourName } from '@/theme/palette';
 import { useColours } from '@/theme/useColours';
 
 import { AppIcon } from './AppIcon';
 import { AppPressable, type AppPressableProps } from './AppPressable';
 
-const SHAPES = { bare: '', tile: 'rounded-card bg-card', floating: 'rounded-full bg-raised' };
+const styles = StyleSheet.create({
+  button: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  tile: { borderRadius: RADIUS.card },
+  floating: { borderRadius: RADIUS.full, ...FLOATING_SHADOW },
+});
 
-export type IconButtonProps = Omit<AppPressableProps, 'children' | 'style'> & {
+export type IconButtonProps = Omit<AppPressableProps, 'children'> & {
   icon: LucideIcon;
   label: string;
-  shape?: keyof typeof SHAPES;
+  shape?: 'bare' | 'tile' | 'floating';
   colour?: ColourName;
   fill?: ColourName;
   isSpinning?: boolean;
 };
 
 export function IconButton(props: IconButtonProps): ReactElement {
-  const { icon, label, shape = 'bare', colour = 'ink', fill, isSpinning, ...rest } = props;
+  const { icon, label, shape = 'bare', colour = 'ink', fill, isSpinning, style, ...rest } = props;
   const colours = useColours();
+  const backgroundColor = shape === 'tile' ? colours.card : colours.raised;
   return (
     <AppPressable
       aria-label={label}
-      className={`h-touch w-touch items-center justify-center ${SHAPES[shape]}`}
-      style={shape === 'floating' ? FLOATING_SHADOW : undefined}
+      style={[styles.button, shape !== 'bare' && [styles[shape], { backgroundColor }], style]}
       {...rest}
     >
       {isSpinning ? (

@@ -3,26 +3,19 @@ import { Platform, type GestureResponderEvent } from 'react-native';
 const DOUBLE_TAP_MS = 350;
 const FINGER_WIDTH = 24;
 
-type Press = { control: unknown; at: number; x: number; y: number };
-
-let last: Press | null = null;
-
-function repeats(press: Press, before: Press, event: GestureResponderEvent): boolean {
-  // A browser counts the clicks itself.
-  if (Platform.OS === 'web') return (event as unknown as MouseEvent).detail > 1;
-  const distance = Math.hypot(press.x - before.x, press.y - before.y);
-  return press.at - before.at < DOUBLE_TAP_MS && distance < FINGER_WIDTH;
-}
+let first = { at: -Infinity, x: 0, y: 0, count: 0 };
 
 /**
- * Whether a press is the second half of a double tap, landing on a control that has only just slid
- * under the finger: the next row's Delete, say, or the opening sheet's star.
+ * Records a press and gives its place in a burst on one spot: 1 for a single tap, 2 for the second
+ * half of a double tap. It must see every press, since the halves may land on different controls.
  */
-export function isStrayTap(control: unknown, event: GestureResponderEvent | undefined): boolean {
-  if (!event?.nativeEvent) return false;
+export function countTaps(event: GestureResponderEvent | undefined): number {
+  if (!event?.nativeEvent) return 1;
+  // A browser counts clicks itself, and gives a key press none.
+  if (Platform.OS === 'web') return (event as unknown as MouseEvent).detail || 1;
   const { timestamp: at, pageX: x, pageY: y } = event.nativeEvent;
-  const press = { control, at, x, y };
-  if (last && last.control !== control && repeats(press, last, event)) return true;
-  last = press;
-  return false;
+  const isRepeat =
+    at - first.at < DOUBLE_TAP_MS && Math.hypot(x - first.x, y - first.y) < FINGER_WIDTH;
+  first = isRepeat ? { ...first, count: first.count + 1 } : { at, x, y, count: 1 };
+  return first.count;
 }

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { isLargeText, rowPitch, TOUCH_SIZE } from '@/theme/metrics';
 
+import { overlaps } from './geometry';
 import { mapScreenLayout } from './screenLayout';
 
 const PHONE = {
@@ -24,11 +25,14 @@ const anyScreen = fc.record({
   textScale: fc.constantFrom(0.82, 1, 1.15, 1.3, 1.5, 2, 3.1),
   hasArea: fc.boolean(),
   stationSheet: fc.constantFrom(0, 280, 360),
+  hasMessage: fc.boolean(),
 });
 
 test.each([
   ['a usual phone', PHONE, 3],
-  ['a small phone', SMALL_PHONE, 2],
+  ['a 375×667 phone', { ...SMALL_PHONE, view: { width: 375, height: 667 }, top: 20 }, 2],
+  ['a small phone', SMALL_PHONE, 1],
+  ['a small phone with a message', { ...SMALL_PHONE, hasMessage: true }, 2],
   ['a small phone at 200% text', { ...SMALL_PHONE, textScale: 2 }, 1],
 ])('the resting sheet of %s shows whole rows', (_, screen, count) => {
   const { rest, full, rowsAtRest } = mapScreenLayout(screen).ranked;
@@ -42,14 +46,14 @@ test.each([
 test.each([
   [390, 844],
   [360, 740],
-])('%i×%i leaves 270 dp for the labels', (width, height) => {
+])('%i×%i leaves 290 dp for the labels', (width, height) => {
   const { space } = mapScreenLayout({ ...SMALL_PHONE, view: { width, height } });
-  expect(space.free.height).toBeGreaterThanOrEqual(270);
+  expect(space.free.height).toBeGreaterThanOrEqual(290);
 });
 
-test('on a tablet the full sheet is no taller than its ten rows', () => {
+test('on a tablet the full sheet is no taller than its ten rows and the line about ties', () => {
   const { ranked } = mapScreenLayout({ ...PHONE, view: { width: 820, height: 1180 } });
-  expect(ranked.full - ranked.rest).toBe((10 - ranked.rowsAtRest) * rowPitch(1));
+  expect(ranked.full - ranked.rest).toBe((11 - ranked.rowsAtRest) * rowPitch(1));
 });
 
 test('the map is covered by the prompt, the list or a taller station sheet', () => {
@@ -71,11 +75,37 @@ test('the ten are fitted above a station sheet, unless it leaves too little room
   expect(tall.space.free.height).toBeLessThan(low.space.free.height);
 });
 
-test("labels are kept off the zoom button and Google's logo", () => {
-  const { space, covered } = mapScreenLayout(PHONE);
-  const [button, logo] = space.obstacles;
-  expect(button).toMatchObject({ x: 0, y: space.free.y });
+test("labels are kept off Google's logo and the locate button", () => {
+  const { space, covered, buttons } = mapScreenLayout(PHONE);
+  const [logo, locate] = space.obstacles;
   expect([logo.x, logo.y + logo.height]).toEqual([0, PHONE.view.height - covered]);
+  expect(locate).toEqual(buttons.locate);
+});
+
+test('no button or toast covers the logo, and no toast covers a button at the bottom', () => {
+  fc.assert(
+    fc.property(anyScreen, (screen) => {
+      const { space, covered, buttons, toastBottom } = mapScreenLayout(screen);
+      const [logo] = space.obstacles;
+      const bottomRow = buttons ? [buttons.showAll, buttons.locate] : [];
+      expect(bottomRow.filter((button) => overlaps(button, logo))).toEqual([]);
+      expect(toastBottom).toBeGreaterThanOrEqual(covered + logo.height);
+      for (const { y } of bottomRow)
+        expect(screen.view.height - toastBottom).toBeLessThanOrEqual(y);
+    }),
+  );
+});
+
+test('the open list leaves the logo a strip below the controls, and moves no label', () => {
+  fc.assert(
+    fc.property(anyScreen, (screen) => {
+      const open = mapScreenLayout({ ...screen, isListExpanded: true });
+      const logoTop = screen.view.height - open.covered - open.space.obstacles[0].height;
+      expect(open.covered).toBe(open.ranked.full);
+      expect(logoTop).toBeGreaterThan(open.controlsTop + 2 * TOUCH_SIZE);
+      expect(open.space).toEqual(mapScreenLayout(screen).space);
+    }),
+  );
 });
 
 test('rows are stacked only above 130% text, and are never too low to tap', () => {

@@ -1,18 +1,31 @@
-import { SHEET_HANDLE_HEIGHT, GUTTER, isLargeText, rowPitch, TOUCH_SIZE } from '@/theme/metrics';
+import {
+  isLargeText,
+  MAX_CONTROL_TEXT_SCALE,
+  rowPitch,
+  SHEET_HANDLE_HEIGHT,
+  TOUCH_SIZE,
+} from '@/theme/metrics';
 
 import { RANKING_LENGTH } from '../ranking';
-import { clamp, type MapSpace, type Size } from './geometry';
+import { clamp, type MapSpace, type Rect, type Size } from './geometry';
 
 export const CONTROL_GAP = 8;
+/** From the screen's sides to the map's controls. */
+export const CONTROL_MARGIN = 12;
 
-/** Ten full labels fit in this height on a 360 dp phone. */
-const LABEL_ROOM = 270;
+/** Ten full labels fit in this height on a 360 dp phone, at 100% text. */
+const LABEL_ROOM = 290;
 /** With less than this above the station sheet, fitting all ten would leave none readable. */
 const MIN_LABEL_ROOM = 240;
 const WELCOME_HEIGHT = 164;
+const MAX_ROWS_AT_REST = 3;
+/** A message and its Retry button are as tall as this many rows. */
+const MESSAGE_ROWS = 2;
 const EDGE = 4;
-/** Google's terms keep its logo uncovered. */
+/** Google's terms keep its logo uncovered. The map draws it at the bottom left of its padding. */
 const LOGO: Size = { width: 76, height: 30 };
+/** At 100% text. */
+const BUTTON_WIDTH = { showAll: 140, searchHere: 200 };
 
 type Screen = {
   view: Size;
@@ -22,60 +35,110 @@ type Screen = {
   hasArea: boolean;
   /** The open station sheet's height, or 0. */
   stationSheet: number;
+  /** The ranked sheet shows a message in place of rows. */
+  hasMessage?: boolean;
+  /** The ranked sheet is open and in view. */
+  isListExpanded?: boolean;
 };
 
+export type MapButtonFrames = { locate: Rect; showAll: Rect; searchHere: Rect };
+
 export type MapScreenLayout = {
+  /** Where labels may go. Opening the list does not change it. */
   space: MapSpace;
   /** Where the camera fits the ten. It may reach under a tall station sheet. */
   fitSpace: MapSpace;
   controlsTop: number;
+  /** Null if a sheet leaves them no room. */
+  buttons: MapButtonFrames | null;
   /** How much of the map's bottom lies under a sheet. */
   covered: number;
-  /** The ranked sheet's heights: at rest, opened, and with the first-run prompt. */
+  /** A toast above this height covers neither Google's logo nor a button at the map's bottom. */
+  toastBottom: number;
+  /** The ranked sheet's heights: at rest (with rows or a message), open, and on a first run. */
   ranked: { rest: number; full: number; welcome: number; rowsAtRest: number };
 };
 
+/** How far the text of labels and map buttons grows. */
+export function mapTextScale(textScale: number): number {
+  return clamp(textScale, 1, MAX_CONTROL_TEXT_SCALE);
+}
+
 /** Shares the screen's height between the controls, the labels and the sheet. */
 export function mapScreenLayout(screen: Screen): MapScreenLayout {
-  const { view, top, aboveTabs, textScale, hasArea, stationSheet } = screen;
-  const step = TOUCH_SIZE + CONTROL_GAP;
+  const { view, top, aboveTabs, textScale, hasArea, stationSheet, isListExpanded } = screen;
   const controlsTop = top + CONTROL_GAP;
-  const freeTop = controlsTop + 2 * step - EDGE;
+  const controlsBottom = controlsTop + 2 * TOUCH_SIZE + CONTROL_GAP;
+  const freeTop = controlsBottom + EDGE;
+  const ranked = rankedSheetHeights(screen, controlsBottom);
 
-  const pitch = rowPitch(textScale);
-  const header = isLargeText(textScale) ? Math.ceil(TOUCH_SIZE * textScale) : TOUCH_SIZE;
-  const frame = SHEET_HANDLE_HEIGHT + header + aboveTabs;
-  const spare = view.height - freeTop - EDGE - LABEL_ROOM - frame;
-  const rowsAtRest = clamp(Math.floor(spare / pitch), isLargeText(textScale) ? 1 : 2, 3);
-  const tallest = view.height - freeTop;
-  const rest = Math.min(frame + rowsAtRest * pitch, tallest - 1);
-
-  const welcome = Math.min(
-    SHEET_HANDLE_HEIGHT + WELCOME_HEIGHT * Math.max(textScale, 1) + aboveTabs,
-    tallest,
-  );
+  const buttonsAbove = (sheet: number): MapButtonFrames | null =>
+    buttonFrames(view.width, freeTop + EDGE, view.height - sheet - CONTROL_GAP, textScale);
 
   const spaceAbove = (sheet: number): MapSpace => {
     const bottom = Math.max(view.height - sheet - EDGE, freeTop);
     const free = { x: EDGE, y: freeTop, width: view.width - 2 * EDGE, height: bottom - freeTop };
-    const zoomOut = { x: 0, y: freeTop, width: GUTTER + TOUCH_SIZE + EDGE, height: step };
     const logo = { x: 0, y: bottom + EDGE - LOGO.height, ...LOGO };
-    return { view, free, obstacles: [zoomOut, logo] };
+    const locate = buttonsAbove(sheet)?.locate;
+    return { view, free, obstacles: locate ? [logo, locate] : [logo] };
   };
-  const resting = hasArea ? rest : welcome;
-  const covered = Math.max(resting, stationSheet);
-  const space = spaceAbove(covered);
+
+  const resting = hasArea ? ranked.rest : ranked.welcome;
+  const belowLabels = Math.max(resting, stationSheet);
+  const space = spaceAbove(belowLabels);
+  const buttons = isListExpanded ? null : buttonsAbove(belowLabels);
 
   return {
     space,
     fitSpace: space.free.height >= MIN_LABEL_ROOM ? space : spaceAbove(resting),
     controlsTop,
-    covered,
-    ranked: {
-      rest,
-      full: clamp(frame + RANKING_LENGTH * pitch, rest + 1, tallest),
-      welcome,
-      rowsAtRest,
-    },
+    buttons,
+    covered: isListExpanded ? ranked.full : belowLabels,
+    toastBottom: isListExpanded
+      ? aboveTabs
+      : belowLabels + (buttons ? CONTROL_GAP + TOUCH_SIZE : LOGO.height),
+    ranked,
+  };
+}
+
+function rankedSheetHeights(screen: Screen, controlsBottom: number): MapScreenLayout['ranked'] {
+  const { view, aboveTabs, textScale, hasMessage } = screen;
+  const pitch = rowPitch(textScale);
+  const header = isLargeText(textScale) ? Math.ceil(TOUCH_SIZE * textScale) : TOUCH_SIZE;
+  const frame = SHEET_HANDLE_HEIGHT + header + aboveTabs;
+  const belowControls = view.height - controlsBottom;
+  // The open list stops short of the controls, so that the logo shows between them.
+  const tallest = belowControls - LOGO.height;
+
+  const spare = belowControls - 2 * EDGE - LABEL_ROOM * mapTextScale(textScale) - frame;
+  const minRows = hasMessage ? MESSAGE_ROWS : 1;
+  const rowsAtRest = clamp(Math.floor(spare / pitch), minRows, MAX_ROWS_AT_REST);
+  const rest = Math.min(frame + rowsAtRest * pitch, tallest - 1);
+  const welcome = SHEET_HANDLE_HEIGHT + WELCOME_HEIGHT * Math.max(textScale, 1) + aboveTabs;
+  // The extra row holds the line about ties beyond tenth place.
+  const full = clamp(frame + (RANKING_LENGTH + 1) * pitch, rest + 1, tallest);
+  return { rest, full, welcome: Math.min(welcome, tallest), rowsAtRest };
+}
+
+/** "Search here" is centred at the top. "Show the stations" lies between the logo and "Locate me". */
+function buttonFrames(
+  viewWidth: number,
+  top: number,
+  bottom: number,
+  textScale: number,
+): MapButtonFrames | null {
+  const height = TOUCH_SIZE;
+  if (bottom - top < height) return null;
+
+  const scale = mapTextScale(textScale);
+  const y = bottom - height;
+  const locate = { x: viewWidth - CONTROL_MARGIN - TOUCH_SIZE, y, width: TOUCH_SIZE, height };
+  const showAllRight = locate.x - CONTROL_GAP;
+  const showAllWidth = Math.min(BUTTON_WIDTH.showAll * scale, showAllRight - LOGO.width);
+  const searchWidth = Math.min(BUTTON_WIDTH.searchHere * scale, viewWidth - 2 * CONTROL_MARGIN);
+  return {
+    locate,
+    showAll: { x: showAllRight - showAllWidth, y, width: showAllWidth, height },
+    searchHere: { x: (viewWidth - searchWidth) / 2, y: top, width: searchWidth, height },
   };
 }

@@ -1,28 +1,50 @@
 import { memoize } from '@/utils/memoize';
 
-/** Ltd., LLC and the like. NFKC has already turned ㈜ into (주). */
-const LEGAL_FORM = /\((?:주|유|유한|합|합자|사|재)\)|(?:주식|유한|합자|합명)회사/g;
+/** Ltd., LLC and the like, some with a bracket missing. NFKC has already turned ㈜ into (주). */
+const LEGAL_FORM =
+  /\((?:주|유|유한|합|합자|사|재)\)|^\s*[주유]\)|(?:주식|유한(?:책임)?|합자|합명)회사|농업회사법인/g;
 
-/** Stands in for any legal form. */
+/** Every legal form is rewritten as this one. */
 const MARK = '㈜';
 
 const STATION = '주유소';
 
+/** A word with one of these in it names a station, not a company. */
+const STATION_WORD = /주유소|셀프|self|스테이션/i;
+
+/** A branch's name, such as 동부지점, says little without its company's. */
+const BRANCH = /..(?:점|사업소)$/;
+
+const REFINER = /^(?:SK에너지|(?:지에스|GS)칼텍스|(?:HD)?현대오일뱅크|에쓰오일|S-?OIL|SK|GS)$/i;
+
 /** Endings that mark a word as a company's name rather than a station's. */
 const TRADES = '에너지|석유|유업|유화|유통|상사|홀딩스|개발|도로공사|오일뱅크|칼텍스|직영';
-const COMPANY = new RegExp(`(?:${TRADES})$|^(?:SK|GS|S-?OIL|에쓰오일)$`, 'i');
-const JOINED_COMPANY = new RegExp(`^.+(?:${TRADES})|^(?:SK|GS)(?=[가-힣])`);
+const COMPANY = new RegExp(`.(?:${TRADES})$|${REFINER.source}`, 'i');
+const JOINED_COMPANY = new RegExp(`^.+(?:${TRADES})`);
 
-/** Chains that put their own name before a branch's, often with no legal form to mark it. */
+/** Chains that put their own name first, with no legal form to mark it. */
 const CHAIN =
   /^(?:구도일|디오티디|피트인 ?하이웨이|피트인|좋은기름나라|오일필드|케이피에스|풀무원푸드앤컬처|에너지 ?플러스 ?허브|SK행복충전)(?:주유소)? ?/;
 
+const BRAND_PREFIX = /^(?:SK|GS)(?=[가-힣])/i;
+
 /** Words that cannot name a station alone. */
 const GENERIC =
-  /주유소|셀프|self|\bIC(?![가-힣])|직영|알뜰|본점|지점|산업|판매|제?\d+호?점?|\(.*\)|\s/gi;
+  /주유소|셀프|self|\bIC(?![가-힣])|직영|알뜰|본점|지점|산업|판매|^오일뱅크|제?\d+호?점?|\(.*\)|\s/gi;
+
+/** Without 주유소 these would read as the brand or a rank, and 현대주유소 may well sell GS. */
+const BRAND_OR_NUMBER =
+  /^(?:SK|GS|LG|S-?OIL|NH|에스케이|지에스|에쓰오일|현대|(?:현대)?오일뱅크|알뜰|농협|셀프|제?\d+호?)$/i;
+
+/** 원 or 신평 alone would not read as a station in a row. */
+const MIN_LETTERS_WITHOUT_STATION = 4;
 
 function isDistinctive(text: string, letters = 1): boolean {
   return text.replace(GENERIC, '').length >= letters;
+}
+
+function wordsOf(text: string): string[] {
+  return text.split(/\s+/).filter(Boolean);
 }
 
 /** Gives the many spellings of one thing a single form, and drops what says nothing. */
@@ -32,61 +54,88 @@ function tidy(name: string): string {
     .replace(LEGAL_FORM, MARK)
     .replace(/\((?:SK|GS|S-?OIL)\)/gi, '')
     .replace(/셀프\s*\(?self\)?/gi, '셀프')
-    .replace(/주유소?[/,]?\S*충전소|충전소주유소|주유소지점/g, STATION)
+    .replace(/주유소?[/,]?\S*충전소|충전소[/,]?주유소|주유소\s?지점/g, STATION)
     .replace(/\s(?:LPG|수소)?충전소,?/g, ' ')
     .replace(/\s(?:P-OIL|\S+고속(?=\())/g, '') // 망향주유소 경부고속(부산방향)
     .replace(/농업협동조합/g, '농협')
+    .replace(/주유소\([^()]+지점\)/g, STATION) // 신암로주유소(금강개발대구지점)
     .replace(/\(([^()]+(?:주유소|셀프))\)/g, ' $1') // 대득에너지(금천셀프주유소)
+    .replace(/\s([^\s()]+방향)\s*$/, '($1)') // 정읍주유소 천안방향
     .replace(/\s+(?=주유소|\()/g, '');
+}
+
+/** A name that is only a company and its branch, such as ㈜한영 동부지점, or else null. */
+function companyAndBranch(name: string): string[] | null {
+  if (STATION_WORD.test(name)) return null;
+  const words = wordsOf(name.replaceAll(MARK, ' ')).filter((word) => !REFINER.test(word));
+  const branch = words.findIndex((word) => BRANCH.test(word));
+  return branch < 0 ? null : words.slice(0, branch + 1);
 }
 
 /** The legal form is written against the company's name, on either side of it. */
 function wordsOutsideCompany(name: string): string[] {
   const [before = '', ...rest] = name.split(MARK);
-  const leading = before.split(/\s+/).filter(Boolean);
-  const trailing = rest.join(' ').split(/\s+/).filter(Boolean);
+  const leading = wordsOf(before);
+  const trailing = wordsOf(rest.join(' '));
   if (rest.length === 0) return leading;
 
   // ㈜서울에너지 궁동주유소, but not ㈜백운주유소 인천점
-  if (leading.length === 0) {
-    const [first = '', ...others] = trailing;
-    return !first.includes(STATION) && isDistinctive(others.join(' ')) ? others : trailing;
+  const [first = '', ...others] = trailing;
+  const afterCompany = !first.includes(STATION) && isDistinctive(others.join(' ')) ? others : [];
+  if (leading.length === 0) return afterCompany.length > 0 ? afterCompany : trailing;
+  // 구도일주유소 ㈜디오티디 인천킹크랩
+  if (before.includes(STATION) && before.replace(CHAIN, '') === '') {
+    return [...leading, ...afterCompany];
   }
   // 대신석유㈜대우주유소, but not 파주경인 ㈜곡송
-  if (leading.length === 1 && !before.includes(STATION) && isDistinctive(trailing.join(''))) {
+  const after = trailing.join('');
+  if (leading.length === 1 && !STATION_WORD.test(before) && isDistinctive(after)) {
     return /\s$/.test(before) && !name.includes(STATION) ? leading : trailing;
   }
-  // 두바이주유소 도안씨티㈜, but not 풍경주유소 ㈜풍경에너지
+  // 두바이주유소 도안씨티㈜, but not 풍경주유소 ㈜풍경에너지 or 솔주유소 효천점(유)
+  const last = leading[leading.length - 1] ?? '';
   const endsInCompany = leading.length > 1 && !/\s$/.test(before);
-  if (endsInCompany && !leading[leading.length - 1]?.includes(STATION)) leading.pop();
-  const after = trailing.join('');
+  if (endsInCompany && !STATION_WORD.test(last) && !BRANCH.test(last)) leading.pop();
   const stationFollows = !before.includes(STATION) && after.includes(STATION);
   return stationFollows && isDistinctive(after) ? trailing : leading;
 }
 
-/** Some names carry their company with no legal form: 천년에너지 광명주유소, SK큰나무셀프주유소. */
-function withoutUnmarkedCompany(words: readonly string[]): string {
-  const others = words.filter((word) => !COMPANY.test(word));
-  const name = (isDistinctive(others.join(' ')) ? others : words).join(' ');
-  const rest = name.replace(JOINED_COMPANY, '');
+/** The name without what `pattern` matches, unless too little would be left. */
+function without(pattern: RegExp, name: string): string {
+  const rest = name.replace(pattern, '');
   const [head = ''] = rest.split(STATION);
   return !head.startsWith(' ') && isDistinctive(head, 2) ? rest : name;
 }
 
-function withoutChain(name: string): string {
-  const branch = name.replace(CHAIN, '');
-  return isDistinctive(branch, 2) ? branch : name;
+/** Some names carry their company with no legal form: 천년에너지 광명주유소, ㈜경상석유마창주유소. */
+function ownName(name: string): string {
+  const outside = wordsOutsideCompany(name);
+  const words = outside.map((word) => word.replace(/^직영/, '')).filter((word) => word !== '지점');
+  const own = words.filter((word, index) => {
+    const next = words[index + 1];
+    const isRepeatedOrBranch =
+      next?.includes(STATION) && (next.startsWith(word) || word.endsWith('지점'));
+    return !COMPANY.test(word) && !isRepeatedOrBranch;
+  });
+  const joined = (isDistinctive(own.join(' ')) ? own : words).join(' ').trim();
+  // 디오티디 아산부엉이주유소 has a name of its own, but 구도일주유소 두꺼비 needs its chain's.
+  const afterChain = without(CHAIN, joined);
+  if (afterChain !== joined) return afterChain.includes(STATION) ? afterChain : joined;
+  // Once a company before it is gone, 에너지 in 그린에너지프라자주유소 belongs to the station.
+  const isFirstWord = name.replace(/^[㈜\s]+/, '').startsWith(outside[0] ?? '');
+  return isFirstWord ? without(JOINED_COMPANY, joined) : joined;
 }
 
-/** A station's own name without its company, for rows. Blank only for a blank name. */
+/** A station's own name, with 주유소 and without its company, for rows. Blank only for a blank name. */
 export const stationName = memoize((registeredName: string): string => {
-  const words = withoutChain(wordsOutsideCompany(tidy(registeredName)).join(' '))
-    .split(' ')
-    .map((word) => word.replace(/^직영/, ''))
-    .filter((word) => word !== '' && word !== '지점');
-  return (
-    withoutUnmarkedCompany(words).replace('직영주유소', STATION).trim() || registeredName.trim()
+  const tidied = tidy(registeredName);
+  const name = (companyAndBranch(tidied)?.join(' ') ?? ownName(tidied)).replace(
+    /\s*(?:직영)?주유소/g,
+    STATION,
   );
+  if (name === '') return registeredName.trim();
+  const needsStation = tidied.includes(STATION) || name.length < MIN_LETTERS_WITHOUT_STATION;
+  return needsStation && !name.includes(STATION) ? name + STATION : name;
 });
 
 /**
@@ -94,6 +143,11 @@ export const stationName = memoize((registeredName: string): string => {
  * company and 주유소, and keeps 셀프 and an expressway's direction. Blank only for a blank name.
  */
 export const shortName = memoize((registeredName: string): string => {
-  const words = stationName(registeredName).replaceAll(STATION, '').split(' ');
-  return [...new Set(words)].join(' ').trim() || registeredName.trim();
+  const own = stationName(registeredName);
+  const branch = companyAndBranch(own)?.pop();
+  const name = branch
+    ? without(JOINED_COMPANY, branch)
+    : without(BRAND_PREFIX, without(CHAIN, own));
+  const short = wordsOf(name.replaceAll(STATION, '')).join(' ');
+  return short === '' || BRAND_OR_NUMBER.test(short) ? name : short;
 });

@@ -1,3 +1,10 @@
+/** Pure logic, which runs once in plain Node. Every other test runs as both phones. */
+const LOGIC_TESTS = [
+  '/src/(model|api|store|utils|theme)/.*\\.test\\.ts$',
+  '/(scripts|tests/faults)/.*\\.test\\.ts$',
+  '/tests/[^/]*\\.test\\.ts$',
+];
+
 const UNCOMPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -11,16 +18,34 @@ const UNCOMPILED_PACKAGES = [
   'yocto-queue',
 ];
 
+const shared = {
+  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dist/'],
+  setupFiles: ['<rootDir>/tests/support/seed.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  // Looking up a global is slow in Jest's sandbox, and the geometry tests do it millions of times.
+  sandboxInjectedGlobals: ['Math'],
+};
+
+const logic = {
+  ...shared,
+  displayName: 'logic',
+  testRegex: LOGIC_TESTS,
+  globals: { __DEV__: true },
+  // Compiled as for a phone, so that the tests run the code that ships.
+  transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
+  transformIgnorePatterns: ['/node_modules/(?!p-limit|yocto-queue|expo/virtual)'],
+};
+
 const phone = (platform) => ({
+  ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/{src,scripts,tests}/**/*.test.{ts,tsx}'],
-  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dist/'],
+  testMatch: ['<rootDir>/{src,tests}/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: LOGIC_TESTS,
   resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['<rootDir>/tests/support/seed.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
   moduleNameMapper: {
-    '^@/(.*)$': '<rootDir>/src/$1',
+    ...shared.moduleNameMapper,
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
@@ -29,5 +54,8 @@ const phone = (platform) => ({
   },
 });
 
-// A cold run compiles React Native inside the first test of each file.
-module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [logic, phone('ios'), phone('android')],
+  // A cold run compiles React Native inside the first test of each file.
+  testTimeout: 120_000,
+};

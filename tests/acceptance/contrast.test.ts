@@ -3,12 +3,12 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { StyleSheet } from 'react-native';
 
-import { fake, HOUR, launch, leaveFor, serveAsBuilt, tap, wait } from '../../tests/support/app';
-import { storeFavourites } from '../../tests/support/favourites';
-import { GURO, stationNamed } from '../../tests/support/fixedStations';
-import { phone } from '../../tests/support/phone';
+import { PALETTE } from '@/theme/palette';
 
-import { PALETTE } from './palette';
+import { fake, HOUR, launch, leaveFor, serveAsBuilt, tap, wait } from '../support/app';
+import { storeFavourites } from '../support/favourites';
+import { GURO, stationNamed } from '../support/fixedStations';
+import { phone } from '../support/phone';
 
 function luminance(hex) {
   const [red, green, blue] = hex.match(/\w\w/g).map((digits) => {

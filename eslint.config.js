@@ -32,6 +32,12 @@ const missingInHermes = [
   { object: 'AbortSignal', property: 'any' },
 ].map((banned) => ({ ...banned, message: 'Node has this, but phones do not.' }));
 
+/** NativeWind sees only the `className` of React Native's core components (see src/theme/jsx). */
+const ignoredClassNames = [
+  'JSXAttribute[name.name=/ClassName$/]',
+  'JSXOpeningElement:matches([name.object.name="Animated"], [name.name=/^(BottomSheet|FlashList|GestureHandler)/]) > JSXAttribute[name.name="className"]',
+].map((selector) => ({ selector, message: 'These class names would be ignored. Use a style.' }));
+
 module.exports = defineConfig([
   { ignores: ['dist', 'build', 'android', 'ios', '.expo', 'test-results', 'expo-env.d.ts'] },
   expo,
@@ -64,6 +70,7 @@ module.exports = defineConfig([
           'newlines-between': 'always',
         },
       ],
+      'no-restricted-syntax': ['error', ...ignoredClassNames],
       'no-restricted-properties': ['error', ...missingInHermes],
       '@typescript-eslint/no-restricted-imports': [
         'error',

@@ -57,6 +57,8 @@ export default function appConfig(): ExpoConfig {
     android: {
       package: appId,
       versionCode: buildNumber,
+      // Favourites and recent areas show where a driver goes, so they stay out of the cloud.
+      allowBackup: false,
       googleServicesFile: firebase.android,
       adaptiveIcon: {
         foregroundImage: './assets/images/adaptive-icon.png',

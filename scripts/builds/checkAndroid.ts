@@ -57,6 +57,7 @@ export async function checkAndroid({
       application['android:usesCleartextTraffic'] === 'false' &&
       !application['android:networkSecurityConfig'] &&
       !has('android/app/src/release/AndroidManifest.xml'),
+    'nothing is backed up to the cloud': application['android:allowBackup'] === 'false',
     'the fonts are included': FONTS.every((font) => has(`${MAIN}/assets/fonts/${font}`)),
     'the name is localised': Object.entries(locales).every(([language, { android }]) =>
       read(`${MAIN}/res/values-b+${language}/strings.xml`).includes(android.app_name),

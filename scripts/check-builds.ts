@@ -4,7 +4,13 @@ import { checkAndroid } from './builds/checkAndroid';
 import { checkBundle } from './builds/checkBundle';
 import { checkIos } from './builds/checkIos';
 import type { Checks } from './builds/expectations';
-import { androidBytecodeSize, bundledModules, BYTECODE_LIMIT } from './builds/exportBundles';
+import {
+  androidSize,
+  bundledModules,
+  describeSize,
+  MAX_SIZE_RATIO,
+  SIPHON_BYTES,
+} from './builds/exportBundles';
 import { type Phone, PHONES } from './builds/plan';
 import { prebuild } from './builds/prebuild';
 import {
@@ -56,11 +62,11 @@ async function checkBundles(): Promise<void> {
 }
 
 async function checkSize(): Promise<void> {
-  const size = await androidBytecodeSize();
-  if (size === undefined)
-    return console.log('skip android bytecode: no Hermes compiler for this CPU');
-  report(`android bytecode: ${size.toLocaleString('en')} bytes`, {
-    [`at most ${BYTECODE_LIMIT.toLocaleString('en')} bytes`]: size <= BYTECODE_LIMIT,
+  const size = await androidSize();
+  if (!size) return console.log('skip android size: no Hermes compiler for this CPU');
+  const maxBytes = Math.floor(MAX_SIZE_RATIO * SIPHON_BYTES);
+  report(`android size, ${describeSize(size)}`, {
+    [`at most ${maxBytes.toLocaleString('en')} bytes`]: size.total <= maxBytes,
   });
 }
 

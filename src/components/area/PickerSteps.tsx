@@ -40,10 +40,7 @@ export function PickerSteps({ heading, isOpen }: PickerStepsProps): ReactElement
 
   const matches = useMemo(() => {
     if (query.trim() === '') return null;
-    const found = searchAreas(query);
-    // At step 2, that region's own matches lead.
-    const nearby = found.filter((area) => area.region === region);
-    return [...nearby, ...found.filter((area) => area.region !== region)];
+    return searchAreas(query, region).map(({ area }) => area);
   }, [query, region]);
 
   const goTo = useCallback(

@@ -12,7 +12,7 @@ const TOWN =
 function districtsStarting(text: string, among: readonly District[]): District[] {
   return among.filter(
     ({ code, name }) =>
-      text.startsWith(name) || FORMER_NAMES[code]?.some((former) => text.startsWith(former)),
+      text.startsWith(name) || FORMER_NAMES[code]?.some(([former]) => text.startsWith(former)),
   );
 }
 

@@ -3,9 +3,9 @@ import * as fc from 'fast-check';
 
 import { DISTRICTS, REGIONS, districtsOf, findArea } from './areas';
 import { FORMER_NAMES, REGION_NAMES, WARDS } from './otherNames';
-import { searchAreas } from './search';
+import { searchAreas, unambiguousArea } from './search';
 
-const codes = (query: string) => searchAreas(query).map(({ code }) => code);
+const codes = (query: string) => searchAreas(query).map(({ area }) => area.code);
 
 /** What the field shows after each key of a two-set keyboard. */
 function asTyped(text: string): string[] {
@@ -83,6 +83,75 @@ test.each([
   expect(codes(query).slice(0, expected.length)).toEqual(expected);
 });
 
+test.each([
+  ['제주시 구좌읍', '1101'],
+  ['서울 구로구 구로동', '0116'],
+  ['서울구로구구로동', '0116'],
+  ['부산 해운대구 우동', '1009'],
+  ['(04524) 대한민국 서울특별시 중구 세종대로 110', '0102'],
+  ['110, Sejong-daero, Jung-gu, Seoul, Republic of Korea', '0102'],
+  ['경상북도 포항시 남구 대송로 290', '0801'],
+  ['세종특별자치시 조치원읍 세종로 2654', '1901'],
+  [`서울 구로구 ${'가'.repeat(1e6)}`, '0116'],
+  ['Jeju City', '1101'],
+  ['Gangnam District', '0113'],
+  ['Gapyeong County', '0231'],
+  ['Jung District, Busan', '1001'],
+  ['울릉도', '0844'],
+  ['강화도', '1531'],
+  ['rkdska', '0113'],
+  ['Rkdska', '0113'],
+  ['tjdnf rnfhrn rnfhehd', '0116'],
+  ['\u115F강남', '0113'],
+  ['강\u3164남\u200E', '0113'],
+])('forgives query %#', (query, code) => {
+  expect(codes(query)).toEqual([code]);
+});
+
+test('finds every district in a full address', () => {
+  const lost = DISTRICTS.filter(({ code, name, regionCode }) => {
+    const region = findArea(regionCode)!.region.name;
+    return codes(`${region} ${name} 중앙로 12 (신흥동)`)[0] !== code;
+  });
+  expect(lost).toEqual([]);
+});
+
+test('says which former name or ward found a district', () => {
+  const aliases = (query: string) =>
+    searchAreas(query).flatMap(({ area, alias }) => (alias ? [[area.code, alias]] : []));
+  const jung = { kind: 'former', name: '중구', nameEn: 'Jung-gu' };
+
+  expect(aliases('중구')).toEqual([
+    ['1512', jung],
+    ['1511', jung],
+  ]);
+  expect(aliases('bundang')).toEqual([
+    ['0202', { kind: 'ward', name: '분당구', nameEn: 'Bundang-gu' }],
+  ]);
+  expect(['영종', '인천', '인ㅊ', '성남'].flatMap(aliases)).toEqual([]);
+});
+
+test("leads with the given region's matches", () => {
+  const found = searchAreas('중구', findArea('10')!.region).map(({ area }) => area.code);
+  expect(found.slice(0, 3)).toEqual(['1001', '0102', '1401']);
+});
+
+test.each([
+  ['Yangju-si', null, '0221'],
+  ['양주', null, '0221'],
+  ['해운', null, '1009'],
+  ['서울', null, '01'],
+  ['중구', null, undefined],
+  ['중구', '10', '1001'],
+  ['중구', '15', undefined],
+  ['동구', '01', undefined],
+  ['ㄱㄴ', null, undefined],
+  ['tokyo', null, undefined],
+])('the search key on %s, in region %s, chooses %s', (query, regionCode, code) => {
+  const region = findArea(regionCode)?.region;
+  expect(unambiguousArea(searchAreas(query, region), region)?.code).toBe(code);
+});
+
 test('the merged city gives both of its regions', () => {
   expect(codes('전남광주').slice(0, 2)).toEqual(['16', '07']);
 });
@@ -94,7 +163,7 @@ test('ranks exact names, then former names, then the rest', () => {
   expect(codes('인천 서구')).toEqual(['1514', '1513']);
 });
 
-test.each(['', '  ', '-', 'ㆍ', 'tokyo', '강남1', '.*', '[', 'constructor', '강'.repeat(1e6)])(
+test.each(['', '  ', '-', 'ㆍ', 'tokyo', '\u115F', '.*', '[', 'constructor', '강'.repeat(1e6)])(
   'finds nothing for query %#',
   (query) => expect(searchAreas(query)).toEqual([]),
 );
@@ -103,7 +172,7 @@ test('never throws or lists an area twice', () => {
   const hangul = fc.string({ unit: fc.constantFrom(...'ㄱㅅㅏ서구경남 ㆍ'), maxLength: 4 });
   fc.assert(
     fc.property(fc.oneof(hangul, fc.string({ unit: 'binary' })), (query) => {
-      const found = searchAreas(query);
+      const found = codes(query);
       return new Set(found).size === found.length;
     }),
   );

@@ -1,104 +1,81 @@
-import type { Area } from './areas';
-import { keystrokesOf } from './keystrokes';
-import { buildSearchIndex, type DistrictEntry, type RegionEntry } from './searchIndex';
+import { convertQwertyToAlphabet } from 'es-hangul';
 
-/** Well over the longest region and district in English, or in decomposed Hangul. */
-const MAX_QUERY_LENGTH = 100;
+import type { Area, Region } from './areas';
+import { isInitials, keystrokesOf } from './keystrokes';
+import { buildSearchIndex, type SearchIndex } from './searchIndex';
+import { Rank, rankAreas, type AreaMatch } from './searchRank';
 
-/** Results are listed in this order, and in the picker's order within each. */
-enum Match {
-  /** 광주시 is a city in Gyeonggi before it is a loose name for Gwangju. */
-  OfficialName,
-  Region,
-  InRegion,
-  Own,
-  Borrowed,
-  RegionPrefix,
-  OwnPrefix,
-  BorrowedPrefix,
-  InRegionPrefix,
-  Inside,
-  None,
-}
+/** A whole address fits, even in English. The rest of a longer query is ignored. */
+const MAX_QUERY_LENGTH = 120;
 
-/** Initials are never an exact match: ㄱㄴ is as likely to mean 강남 as 경남. */
-const INITIALS = /^[ㄱ-ㅎ]+$/;
+/** An address names its region and district among its first few place names. */
+const MAX_NAMES = 4;
 
-/** Enough to look for in the middle of a name: a whole syllable, or three Latin letters. */
-const FRAGMENT = /^(?:[ㄱ-ㅎ][ㅏ-ㅣ]|[a-z]{3})/;
+const EXACT_RANKS = [Rank.OfficialName, Rank.Region, Rank.Name, Rank.Alias];
 
-type Typed = { keys: string; canBeExact: boolean; isFragment: boolean };
+let index: SearchIndex | undefined;
 
-let index: readonly RegionEntry[] | undefined;
-
-function typed(keys: string): Typed {
-  return { keys, canBeExact: !INITIALS.test(keys), isFragment: FRAGMENT.test(keys) };
-}
-
-function equalsAny(names: readonly string[], { keys, canBeExact }: Typed): boolean {
-  return canBeExact && names.includes(keys);
-}
-
-function beginsAny(names: readonly string[], keys: string): boolean {
-  return names.some((name) => name.startsWith(keys));
-}
-
-/** What is left of the query after each of the region's names that it starts with. */
-function afterRegion(keys: string, { names }: RegionEntry): Typed[] {
-  return names
-    .filter((name) => name.length < keys.length && keys.startsWith(name))
-    .map((name) => typed(keys.slice(name.length)));
-}
-
-function matchName({ own, borrowed }: DistrictEntry, query: Typed): Match {
-  if (equalsAny(own, query)) return Match.Own;
-  if (equalsAny(borrowed, query)) return Match.Borrowed;
-  if (beginsAny(own, query.keys)) return Match.OwnPrefix;
-  if (beginsAny(borrowed, query.keys)) return Match.BorrowedPrefix;
-  if (query.isFragment && own.some((name) => name.includes(query.keys))) return Match.Inside;
-  return Match.None;
-}
-
-/** English addresses put the region last: "Jung-gu, Busan". */
-function beforeRegion(keys: string, { names }: RegionEntry): string[] {
-  const heads: string[] = [];
-  for (let cut = 1; cut < keys.length; cut++) {
-    if (beginsAny(names, keys.slice(cut))) heads.push(keys.slice(0, cut));
+/** The place names in a text, as keystrokes. Each starts a word or follows another name. */
+function namesIn(text: string, known: ReadonlySet<string>): string[] {
+  const letters = [...text.normalize('NFC')].map(keystrokesOf);
+  const names: string[] = [];
+  let start = 0;
+  while (start < letters.length && names.length < MAX_NAMES) {
+    let keys = '';
+    let nameEnd = 0;
+    for (let end = start + 1; end <= letters.length; end++) {
+      keys += letters[end - 1];
+      if (known.has(keys) && !isInitials(keys)) nameEnd = end;
+    }
+    if (nameEnd > 0) names.push(letters.slice(start, nameEnd).join(''));
+    // Spacing and punctuation have no keystrokes, so they end a word.
+    start = nameEnd || letters.indexOf('', start) + 1 || letters.length;
   }
-  return heads;
+  return names;
 }
 
-function matchBeforeRegion({ own, borrowed }: DistrictEntry, keys: string): Match {
-  if (own.includes(keys)) return Match.OwnPrefix;
-  return borrowed.includes(keys) ? Match.BorrowedPrefix : Match.None;
-}
-
-function matchRegion({ names }: RegionEntry, query: Typed): [region: Match, districts: Match] {
-  if (equalsAny(names, query)) return [Match.Region, Match.InRegion];
-  if (beginsAny(names, query.keys)) return [Match.RegionPrefix, Match.InRegionPrefix];
-  return [Match.None, Match.None];
+/** Ways to read a query, as keystrokes, from the most literal to the most forgiving. */
+function* readingsOf(query: string, known: ReadonlySet<string>): Generator<string> {
+  // The second is Korean typed in Latin mode: rkdska is 강남.
+  const texts = new Set([query, convertQwertyToAlphabet(query.toLowerCase())]);
+  for (const text of texts) yield keystrokesOf(text);
+  // Only the names count: 부산 and 해운대구 in an address, or 울릉 in 울릉도.
+  for (const text of texts) {
+    const names = namesIn(text, known);
+    yield* names.slice(1).map((name, previous) => names[previous] + name);
+    yield* names.slice(0, 1);
+  }
 }
 
 /** Regions and districts that match what has been typed so far, best first. */
-export function searchAreas(query: string): readonly Area[] {
-  if (query.length > MAX_QUERY_LENGTH) return [];
-  const whole = typed(keystrokesOf(query));
-  if (whole.keys === '') return [];
+export function searchAreas(query: string, leadingRegion: Region | null = null): AreaMatch[] {
+  const text = query.slice(0, MAX_QUERY_LENGTH);
+  if (keystrokesOf(text) === '') return [];
   index ??= buildSearchIndex();
 
-  const byMatch = Array.from({ length: Match.None }, (): Area[] => []);
-  for (const region of index) {
-    const [regionMatch, inherited] = matchRegion(region, whole);
-    byMatch[regionMatch]?.push(region.area);
-
-    const readings = [whole, ...afterRegion(whole.keys, region)];
-    const heads = beforeRegion(whole.keys, region);
-    for (const district of region.districts) {
-      let match = equalsAny(district.official, whole) ? Match.OfficialName : inherited;
-      for (const reading of readings) match = Math.min(match, matchName(district, reading));
-      for (const head of heads) match = Math.min(match, matchBeforeRegion(district, head));
-      byMatch[match]?.push(district.area);
-    }
+  for (const keys of readingsOf(text, index.names)) {
+    const matches = rankAreas(index.regions, keys);
+    if (matches.length === 0) continue;
+    const leading = matches.filter(({ area }) => area.region === leadingRegion);
+    return [...new Set([...leading, ...matches])];
   }
-  return byMatch.flat();
+  return [];
+}
+
+/**
+ * The area that the search key chooses: the only match, or the only one with exactly that name.
+ * Of several called 중구, it is the one in `leadingRegion`.
+ */
+export function unambiguousArea(
+  matches: readonly AreaMatch[],
+  leadingRegion: Region | null = null,
+): Area | null {
+  const exact = matches.filter(({ rank }) => EXACT_RANKS.includes(rank));
+  // Exact matches are in order of rank within the leading region, and within the rest.
+  const [first, second] = exact.length > 0 ? exact : matches;
+  if (!first || !second) return first?.area ?? null;
+  const isAlone =
+    first.rank !== second.rank ||
+    (first.area.region === leadingRegion && second.area.region !== leadingRegion);
+  return exact.length > 0 && isAlone ? first.area : null;
 }

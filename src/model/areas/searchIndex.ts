@@ -1,15 +1,18 @@
 import { getChoseong } from 'es-hangul';
 
-import { REGIONS, districtsOf, findArea, type Area, type District } from './areas';
+import { AREAS_BY_REGION, type Area, type District } from './areas';
 import { keystrokesOf } from './keystrokes';
-import { FORMER_NAMES, REGION_NAMES, WARDS } from './otherNames';
+import { FORMER_NAMES, REGION_NAMES, WARDS, type NamePair } from './otherNames';
 
-/** Every string here is in keystrokes. */
+/** A name that finds a district without being its own. */
+export type Alias = { kind: 'former' | 'ward'; name: string; nameEn: string };
+
+/** A district under its own name or under one alias. `official` and `names` are in keystrokes. */
 export type DistrictEntry = {
   area: Area;
+  alias: Alias | null;
   official: readonly string[];
-  own: readonly string[];
-  borrowed: readonly string[];
+  names: readonly string[];
 };
 
 export type RegionEntry = {
@@ -18,46 +21,64 @@ export type RegionEntry = {
   districts: readonly DistrictEntry[];
 };
 
-/** 강남구 is also 강남, but 중구 is never 중: nor is Seo-gu "seo", which is on the way to Seoul. */
+export type SearchIndex = {
+  regions: readonly RegionEntry[];
+  /** Every spelling of every region and district. */
+  names: ReadonlySet<string>;
+};
+
+/** 강남구 may drop its suffix. 중구 and Seo-gu may not: "seo" is more likely the start of Seoul. */
 const SUFFIX = /^(.{2,})[시군구]$|^(?!(?:Jung|Dong|Seo|Nam|Buk)-)(.+)-(?:si|gun|gu)$/;
 
 function withStem(name: string): string[] {
   return [name, name.replace(SUFFIX, '$1$2')];
 }
 
+function translateSuffix(name: string): string {
+  return name.replace(/-si$/, ' City').replace(/-gun$/, ' County').replace(/-gu$/, ' District');
+}
+
 function isKorean(name: string): boolean {
   return /^[가-힣]/.test(name);
 }
 
-/** Each name in full, and a Korean one as its initial consonants too. */
+/** Each name in full, a Korean one as its initials too, and an English one as "Jeju City" too. */
 function spellings(names: readonly string[]): string[] {
-  const distinct = [...new Set(names)];
-  const initials = distinct.filter(isKorean).map((name) => getChoseong(name));
-  return [...new Set([...distinct, ...initials].map(keystrokesOf))];
-}
-
-function districtEntry(area: Area, { code, name, nameEn }: District): DistrictEntry {
-  const own = [name, nameEn].flatMap(withStem);
-  const wards = (WARDS[code] ?? []).flatMap(withStem);
-  const addresses = own.flatMap((city) =>
-    wards.filter((ward) => isKorean(ward) === isKorean(city)).map((ward) => city + ward),
+  const variants = names.map((name) =>
+    isKorean(name) ? getChoseong(name) : translateSuffix(name),
   );
-  return {
-    area,
-    official: [name, nameEn].map(keystrokesOf),
-    own: spellings(own),
-    borrowed: spellings([...wards, ...addresses, ...(FORMER_NAMES[code] ?? [])]),
-  };
+  return [...new Set([...names, ...variants])].map(keystrokesOf);
 }
 
-export function buildSearchIndex(): readonly RegionEntry[] {
-  return REGIONS.flatMap(({ code, name, nameEn }) => {
-    const districts = districtsOf(code).flatMap((district) => {
-      const area = findArea(district.code);
-      return area ? [districtEntry(area, district)] : [];
-    });
-    const names = spellings([name, nameEn, ...(REGION_NAMES[code] ?? [])]);
-    const area = findArea(code);
-    return area ? [{ area, names, districts }] : [];
+function districtEntries(area: Area, { code, name, nameEn }: District): DistrictEntry[] {
+  const own = [name, nameEn].flatMap(withStem);
+
+  function aliasEntry(kind: Alias['kind'], pair: NamePair): DistrictEntry {
+    const names = pair.flatMap(withStem);
+    // An address names a ward after its city: 성남시 분당구.
+    const afterCity = (kind === 'ward' ? own : []).flatMap((city) =>
+      names.filter((ward) => isKorean(ward) === isKorean(city)).map((ward) => city + ward),
+    );
+    const alias = { kind, name: pair[0], nameEn: pair[1] };
+    return { area, alias, official: [], names: spellings([...names, ...afterCity]) };
+  }
+
+  return [
+    { area, alias: null, official: [name, nameEn].map(keystrokesOf), names: spellings(own) },
+    ...(WARDS[code] ?? []).map((pair) => aliasEntry('ward', pair)),
+    ...(FORMER_NAMES[code] ?? []).map((pair) => aliasEntry('former', pair)),
+  ];
+}
+
+export function buildSearchIndex(): SearchIndex {
+  const regions = AREAS_BY_REGION.map(([area, ...districts]): RegionEntry => {
+    const { code, name, nameEn } = area.region;
+    return {
+      area,
+      names: spellings([name, nameEn, ...(REGION_NAMES[code] ?? [])]),
+      districts: districts.flatMap((each) => districtEntries(each, each.district)),
+    };
   });
+  const entries = regions.flatMap((region) => [region, ...region.districts]);
+  return { regions, names: new Set(entries.flatMap(({ names }) => names)) };
 }

@@ -24,6 +24,8 @@ export const MAX_COLUMN_WIDTH = 560;
 export const TAB_PILL = { height: 60, side: 14, lift: 8 };
 export const SAMPLE_BANNER_HEIGHT = 24;
 export const SHEET_HANDLE_HEIGHT = 12;
+/** How long a sheet takes to move. */
+export const SLIDE_MS = 220;
 
 /** The pale ring does the shadow's job on a dark ground. */
 export const FLOATING_SHADOW = {

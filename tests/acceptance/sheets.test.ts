@@ -47,7 +47,7 @@ test.each([
   ['area-picker', 'area-chip'],
 ])('%s can be dragged away, and opened again', async (sheet, opener) => {
   await tap(opener);
-  fireEvent(screen.getByTestId(sheet), 'dragDown');
+  fireEvent(screen.getByTestId(sheet), 'dragTo', -1);
   await settle();
   expect(isMounted(sheet)).toBe(false);
   await tap(opener);

@@ -1,4 +1,5 @@
 import { expect, GURO, test } from './driver';
+import { strandedSheets } from './sheetChecks';
 
 test('the station sheet closes by button, Escape and drag, and costs one call', async ({
   app,
@@ -101,4 +102,74 @@ test('a favourite from another area opens unranked, and the area stays', async (
   await expect(app.get('area-chip')).toHaveText('Jeju');
   await app.tap('station-close');
   await app.expectTen('11');
+});
+
+for (const [sheet, opener] of [
+  ['area-picker', 'area-chip'],
+  ['station-sheet', 'rank-row-1'],
+]) {
+  test(`${sheet} swiped while it rises ends up either open or closed`, async ({ app, page }) => {
+    await app.openOn(GURO);
+    for (const delayMs of [40, 60, 80, 100, 120, 140, 160, 200]) {
+      await app.settle();
+      await app.tap(opener);
+      await page.waitForTimeout(delayMs);
+      await page.mouse.move(195, 640);
+      await page.mouse.down();
+      await page.mouse.move(195, 840, { steps: 4 });
+      await page.mouse.up();
+      await app.settle();
+      await expect.poll(() => strandedSheets(page)).toEqual([]);
+      await page.keyboard.press('Escape');
+      await expect(app.get(sheet)).toHaveCount(0);
+    }
+  });
+
+  test(`${sheet} closes when dragged all the way down and let go`, async ({ app }) => {
+    await app.openOn(GURO);
+    await app.tap(opener);
+    await app.settle();
+    const { y } = await app.get(sheet).boundingBox();
+    await app.drag({ x: 195, y: y - 4 }, { x: 0, y: 1000 });
+    await expect(app.get(sheet)).toHaveCount(0);
+  });
+}
+
+test('the list toggle can be tapped in the frame in which it appears', async ({ app, page }) => {
+  await app.open();
+  await page.evaluate(() => {
+    new MutationObserver((_, observer) => {
+      const toggle = document.querySelector('[data-testid="list-toggle"]');
+      if (!toggle) return;
+      observer.disconnect();
+      toggle.click();
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await app.choose(GURO);
+  await expect(app.get('rank-row-10')).toBeInViewport();
+});
+
+test('the list is where its toggle says, however quickly that is tapped', async ({ app, page }) => {
+  await app.openOn(GURO);
+  for (const gapMs of [0, 10, 30, 100]) {
+    await app.settle();
+    await app.get('list-toggle').evaluate(async (toggle, gapMs) => {
+      toggle.click();
+      await new Promise((resume) => setTimeout(resume, gapMs));
+      toggle.click();
+    }, gapMs);
+    await app.settle();
+    await expect(app.get('list-toggle')).toHaveAttribute('aria-expanded', 'false');
+    expect(await strandedSheets(page)).toEqual([]);
+  }
+});
+
+test('a list dragged to its very top counts as open', async ({ app, page }) => {
+  await app.openOn(GURO);
+  await app.settle();
+  const { y } = await app.get('list-toggle').boundingBox();
+  await app.drag({ x: 195, y: y - 4 }, { x: 0, y: -y });
+  await expect(app.get('list-toggle')).toHaveAttribute('aria-expanded', 'true');
+  await page.keyboard.press('Escape');
+  await expect(app.get('rank-row-10')).not.toBeInViewport();
 });

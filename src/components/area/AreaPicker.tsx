@@ -1,5 +1,7 @@
-import { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useAppActions } from '@/hooks/useAppActions';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -8,21 +10,33 @@ import { useSheetFocus } from '@/hooks/useSheetFocus';
 
 import { PickerSteps } from './PickerSteps';
 import { ModalSheet } from '../shell/ModalSheet';
+import { AppPressable } from '../ui/AppPressable';
 
 const FULL_HEIGHT = ['100%'];
 const MAP_GLIMPSE = 12;
+const BACKDROP_OPACITY = 0.5;
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: 'black' },
+  closeArea: { flex: 1 },
+});
+
+/** The library's backdrop would close the sheet without telling the store. */
+function Backdrop({ animatedIndex, style }: BottomSheetBackdropProps): ReactElement {
+  const { closePicker } = useAppActions();
+  const fade = useAnimatedStyle(() => ({ opacity: (animatedIndex.get() + 1) * BACKDROP_OPACITY }));
   return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      // Screen readers have the Close button.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-    />
+    <Animated.View style={[style, styles.backdrop, fade]}>
+      {/* Screen readers and keyboards have the Close button. */}
+      <AppPressable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        guardDoubleTap
+        onPress={closePicker}
+        style={styles.closeArea}
+      />
+    </Animated.View>
   );
 }
 

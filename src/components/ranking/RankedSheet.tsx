@@ -55,8 +55,7 @@ export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): R
         reduceMotion={reduceMotion}
         snapPoints={snapPoints}
         index={isExpanded ? 1 : 0}
-        animateOnMount={false}
-        onChange={(index) => setExpanded(index === 1)}
+        onDragEnd={(index) => setExpanded(index === 1)}
       >
         <View className="flex-1" style={{ paddingBottom: aboveTabs }}>
           {hasArea ? (

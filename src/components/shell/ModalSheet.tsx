@@ -1,69 +1,78 @@
-import type BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  Fragment,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet } from 'react-native';
 
 import { addBackHandler } from '@/device/backButton';
 import { useAppStore } from '@/hooks/useAppStore';
+import { SLIDE_MS } from '@/theme/metrics';
 
 import { InertView } from '../ui/InertView';
-import { SheetFrame, type SheetFrameProps } from '../ui/SheetFrame';
+import { SheetFrame, type SheetLayoutProps } from '../ui/SheetFrame';
+import { CLOSED } from '../ui/sheetControl';
 
-/** A little longer than the slide. */
-const LEAVING_MS = 250;
+/** A slide starts a frame or two after the render that asks for it. */
+const SETTLE_MS = SLIDE_MS + 30;
 
-type ModalSheetProps = Omit<SheetFrameProps, 'reduceMotion' | 'ref'> & {
+type ModalSheetProps = SheetLayoutProps & {
   isOpen: boolean;
   /** The driver dragged it away or went back. */
   onDismiss: () => void;
+  /** It has finished opening. */
   onArrive: () => void;
+  children: ReactNode;
 };
 
 /**
- * A sheet that is mounted only while it is open or sliding away. Each opening gets a new one,
- * because the library ignores a sheet that is opened while it closes.
+ * A sheet that opens and closes with `isOpen`. The frame is costly to mount, so it stays after its
+ * first use. The children are mounted afresh for each opening, and leave once it has slid away.
  */
 export function ModalSheet(props: ModalSheetProps): ReactElement | null {
-  const { isOpen, onDismiss, onArrive, ...rest } = props;
-  const reduceMotion = useAppStore('session', ({ reduceMotion }) => reduceMotion);
-  const sheet = useRef<BottomSheet>(null);
-  const [visit, setVisit] = useState({ serial: 0, isOpen, isMounted: isOpen });
-  if (isOpen !== visit.isOpen) {
-    setVisit({ serial: visit.serial + Number(isOpen), isOpen, isMounted: isOpen || !reduceMotion });
+  const { isOpen, onDismiss, onArrive, children, ...layout } = props;
+  const reduceMotion = useAppStore('session', (session) => session.reduceMotion);
+  const [phase, setPhase] = useState<'open' | 'closing' | 'closed'>('closed');
+  const [openings, setOpenings] = useState(0);
+  if (isOpen && phase !== 'open') {
+    setPhase('open');
+    setOpenings(openings + 1);
+  } else if (!isOpen && phase === 'open') {
+    setPhase(reduceMotion ? 'closed' : 'closing');
   }
 
-  useEffect(() => (isOpen ? addBackHandler(onDismiss) : undefined), [isOpen, onDismiss]);
-
-  // The sheet of an earlier visit may still report that it closed.
-  const current = useRef(visit);
+  const settle = useEffectEvent(() => (isOpen ? onArrive() : setPhase('closed')));
   useEffect(() => {
-    current.current = visit;
-    if (visit.isOpen || !visit.isMounted) return;
-    sheet.current?.close();
-    const leaving = setTimeout(() => setVisit({ ...visit, isMounted: false }), LEAVING_MS);
-    return () => clearTimeout(leaving);
-  }, [visit]);
+    if (phase === 'closed') return;
+    const timer = setTimeout(settle, SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [phase]);
 
-  const dismissIfCurrent = (): void => {
-    if (current.current.isOpen && current.current.serial === visit.serial) onDismiss();
-  };
+  useEffect(() => (isOpen ? addBackHandler(onDismiss) : undefined), [isOpen, onDismiss]);
+  const onDragEnd = useCallback((index: number) => index === CLOSED && onDismiss(), [onDismiss]);
 
-  if (!visit.isMounted) return null;
+  if (openings === 0) return null;
   return (
     <InertView
       isInert={!isOpen}
       pointerEvents={isOpen ? 'box-none' : 'none'}
-      style={StyleSheet.absoluteFill}
+      // A closed sheet's shadow would show at the screen's edge.
+      style={[StyleSheet.absoluteFill, { opacity: phase === 'closed' ? 0 : 1 }]}
       onAccessibilityEscape={onDismiss}
     >
       <SheetFrame
-        key={visit.serial}
-        ref={sheet}
+        index={isOpen ? 0 : CLOSED}
+        onDragEnd={onDragEnd}
+        isClosable
         reduceMotion={reduceMotion}
-        enablePanDownToClose
-        onAnimate={(_, toIndex) => toIndex === -1 && dismissIfCurrent()}
-        onChange={(index) => (index === -1 ? dismissIfCurrent() : onArrive())}
-        {...rest}
-      />
+        {...layout}
+      >
+        {phase !== 'closed' && <Fragment key={openings}>{children}</Fragment>}
+      </SheetFrame>
     </InertView>
   );
 }

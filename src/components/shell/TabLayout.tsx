@@ -10,13 +10,14 @@ import {
 import MapIcon from 'lucide-react-native/icons/map';
 import Cog from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '@/hooks/useAppStore';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
-import { FLOATING_SHADOW, TAB_PILL } from '@/theme/metrics';
+import { FLOATING_SHADOW, MAX_COLUMN_WIDTH, RADIUS, TAB_PILL } from '@/theme/metrics';
+import { useColours } from '@/theme/useColours';
 
 import { AppIcon } from '../ui/AppIcon';
 import { AppPressable } from '../ui/AppPressable';
@@ -29,21 +30,44 @@ const DESTINATIONS = [
   { name: 'settings', href: '/settings', icon: Cog },
 ] as const;
 
+const styles = StyleSheet.create({
+  band: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    maxWidth: MAX_COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingTop: TAB_PILL.lift,
+    paddingHorizontal: TAB_PILL.side,
+  },
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: RADIUS.full,
+  },
+  hiddenTab: { opacity: 0, ...Platform.select({ web: { visibility: 'hidden' } }) },
+});
+
 type TabButtonProps = (typeof DESTINATIONS)[number];
 
 function TabButton({ name, icon }: TabButtonProps): ReactElement {
   const { t } = useTranslation();
+  const { tint } = useColours();
   const { triggerProps, switchTab } = useTabTrigger({ name });
   const { isFocused } = triggerProps;
-  const tone = isFocused ? 'onAccent' : 'muted';
+  const tone = isFocused ? 'onTint' : 'muted';
   return (
     <AppPressable
       // VoiceOver has no trait for a tab, and would read it as plain text.
       role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={isFocused}
       testID={`tab-${name}`}
+      // A closing sheet uncovers the tabs.
+      guardDoubleTap
       onPress={() => switchTab(name, {})}
-      className={`flex-1 items-center justify-center gap-0.5 rounded-full ${isFocused ? 'bg-accent' : ''}`}
+      style={[styles.button, isFocused && { backgroundColor: tint }]}
     >
       <AppIcon icon={icon} colour={tone} />
       <AppText size="tiny" tone={tone} bold={isFocused} limitScale>
@@ -53,25 +77,31 @@ function TabButton({ name, icon }: TabButtonProps): ReactElement {
   );
 }
 
+const TabPill = memo(function TabPill(): ReactElement {
+  return (
+    <View
+      role="tablist"
+      className="flex-row rounded-full bg-raised p-1"
+      style={[FLOATING_SHADOW, { height: TAB_PILL.height }]}
+    >
+      {DESTINATIONS.map((destination) => (
+        <TabButton key={destination.name} {...destination} />
+      ))}
+    </View>
+  );
+});
+
+/** The pill lies on an opaque band, so that no list shows or takes taps in the gap around it. */
 function TabBar(): ReactElement {
-  const { bottom } = useScreenEdges();
+  const { aboveTabs } = useScreenEdges();
+  const { screen } = useColours();
   const hasOpenSheet = useAppStore('session', ({ activeStation }) => activeStation !== null);
   return (
     <InertView
       isInert={hasOpenSheet}
-      pointerEvents="box-none"
-      className="absolute bottom-0 w-full max-w-column self-center"
-      style={{ paddingBottom: bottom + TAB_PILL.lift, paddingHorizontal: TAB_PILL.side }}
+      style={[styles.band, { height: aboveTabs, backgroundColor: screen }]}
     >
-      <View
-        role="tablist"
-        className="flex-row rounded-full bg-raised p-1"
-        style={[FLOATING_SHADOW, { height: TAB_PILL.height }]}
-      >
-        {DESTINATIONS.map((destination) => (
-          <TabButton key={destination.name} {...destination} />
-        ))}
-      </View>
+      <TabPill />
     </InertView>
   );
 }
@@ -84,8 +114,7 @@ function renderTab(tab: TabsDescriptor, state: TabsSlotRenderOptions): ReactElem
     <InertView
       isInert={!isFocused}
       pointerEvents={isFocused ? 'auto' : 'none'}
-      className={isFocused ? 'opacity-100' : 'opacity-0 web:invisible'}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, !isFocused && styles.hiddenTab]}
     >
       {tab.render()}
     </InertView>

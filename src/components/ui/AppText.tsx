@@ -5,7 +5,15 @@ import { FONT_FAMILY, MAX_CONTROL_TEXT_SCALE, TYPE_SCALE, type TypeSize } from '
 import { useColours } from '@/theme/useColours';
 
 export type Tone =
-  'ink' | 'muted' | 'accent' | 'onAccent' | 'onMarker' | 'cheapest' | 'warning' | 'danger';
+  | 'ink'
+  | 'muted'
+  | 'accent'
+  | 'onAccent'
+  | 'onTint'
+  | 'onMarker'
+  | 'cheapest'
+  | 'warning'
+  | 'danger';
 
 function sizeStyles(toLength: (dp: number) => number | string): Record<TypeSize, TextStyle> {
   const styles = Object.entries(TYPE_SCALE).map(([size, [fontSize, lineHeight]]) => [

@@ -29,8 +29,8 @@ export type AppPressableProps = Omit<PressableProps, 'style'> & {
 };
 
 /**
- * Anything that can be pressed: at least 44 dp each way, and dimmed under the finger. Like AppView,
- * it is cheapest without a `className`.
+ * Anything that can be pressed: at least 44 dp each way, and dimmed under the finger. It is cheapest
+ * without a `className`.
  */
 export function AppPressable(props: AppPressableProps): ReactElement {
   const { className, style, guardDoubleTap, onPress, ...rest } = props;
@@ -42,7 +42,6 @@ export function AppPressable(props: AppPressableProps): ReactElement {
   const styling: PressableProps =
     className === undefined
       ? {
-          cssInterop: false,
           style: ({ pressed }) => [styles.target, style, pressed && styles.pressed],
         }
       : { className: `min-h-touch min-w-touch active:opacity-70 ${className}`, style };

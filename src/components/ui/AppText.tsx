@@ -46,13 +46,12 @@ type AppTextProps = TextProps & {
   limitScale?: boolean;
 };
 
-/** Text in the theme's type and colours. Like AppView, it is cheapest without a `className`. */
+/** Text in the theme's type and colours. It is cheapest without a `className`. */
 export function AppText(props: AppTextProps): ReactElement {
   const { size = 'body', tone = 'ink', bold, tabular, limitScale, style, ...rest } = props;
   const colours = useColours();
   return (
     <Text
-      cssInterop={rest.className === undefined ? false : undefined}
       style={[
         (limitScale ? FIXED_SIZES : SCALING_SIZES)[size],
         bold ? styles.bold : styles.regular,

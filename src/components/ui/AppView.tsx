@@ -8,5 +8,5 @@ type AppViewProps = Omit<ViewProps, 'className'> & { ref?: Ref<View> };
  * every View in a component of its own, with or without class names.
  */
 export function AppView(props: AppViewProps): ReactElement {
-  return <View cssInterop={false} {...props} />;
+  return <View {...props} />;
 }

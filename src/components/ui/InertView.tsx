@@ -8,13 +8,5 @@ export function InertView({ isInert, ...rest }: InertViewProps): ReactElement {
   // Only the browser has `inert`, so React Native's types lack it.
   const browserProps = { inert: isInert };
   // Not collapsable, or a change would rebuild the native views within, the map among them.
-  return (
-    <View
-      cssInterop={rest.className === undefined ? false : undefined}
-      aria-hidden={isInert}
-      collapsable={false}
-      {...browserProps}
-      {...rest}
-    />
-  );
+  return <View aria-hidden={isInert} collapsable={false} {...browserProps} {...rest} />;
 }

@@ -3,13 +3,12 @@ import BottomSheet, {
   type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
 
 import { columnMargin, RADIUS, SHEET_HANDLE_HEIGHT, SLIDE_MS } from '@/theme/metrics';
 import { useColours } from '@/theme/useColours';
 
-import { AppView } from './AppView';
 import { CLOSED, SheetControlContext, type SheetControl } from './sheetControl';
 import { useControlledSheet } from './useControlledSheet';
 
@@ -30,15 +29,15 @@ const styles = StyleSheet.create({
 function SheetHandle(): ReactElement {
   const backgroundColor = useColours().grip;
   return (
-    <AppView style={styles.handle}>
-      <AppView style={[styles.grip, { backgroundColor }]} />
-    </AppView>
+    <View style={styles.handle}>
+      <View style={[styles.grip, { backgroundColor }]} />
+    </View>
   );
 }
 
 function SheetSurface({ style }: BottomSheetBackgroundProps): ReactElement {
   const backgroundColor = useColours().screen;
-  return <AppView pointerEvents="none" style={[style, styles.surface, { backgroundColor }]} />;
+  return <View pointerEvents="none" style={[style, styles.surface, { backgroundColor }]} />;
 }
 
 // Children go by context, because as a prop each change would render the whole BottomSheet again.

@@ -3,9 +3,10 @@ import * as v from 'valibot';
 import { SourceError, type SourceErrorKind } from '../src/api/fuelSource';
 import { opinetAreaCode } from '../src/api/opinet/areaCodes';
 import type { OpinetClient } from '../src/api/opinet/client';
-import { confirmAnswering, createOpinetSource } from '../src/api/opinet/opinetSource';
+import { controlCall, createOpinetSource } from '../src/api/opinet/opinetSource';
 import { DISTRICTS, REGIONS } from '../src/model/areas/areas';
-import { RANKING_LENGTH, rankStations } from '../src/model/ranking';
+import { addList, EMPTY_BOOK, listKey } from '../src/model/priceBook';
+import { RANKING_LENGTH, rankList } from '../src/model/ranking';
 import { cleanText } from '../src/utils/cleanText';
 import { parseEach } from '../src/utils/parseEach';
 
@@ -31,8 +32,12 @@ const AreaRow = v.object({ AREA_CD: AreaText, AREA_NM: AreaText });
 
 async function tryPrices(call: OpinetClient, { ok, differs }: Report): Promise<void> {
   const source = createOpinetSource(call);
-  const { rows } = await source.topTen(SEOUL, 'GASOLINE');
-  const ten = rankStations(rows);
+  const query = { areaCode: SEOUL, fuel: 'GASOLINE' } as const;
+  const reply = await source.topTen(query.areaCode, query.fuel);
+  if (!reply) throw new SourceError('failed');
+  const { rows } = reply;
+  const book = addList(EMPTY_BOOK, query, reply, Date.now());
+  const ten = rankList(book, listKey(query), Date.now())?.items ?? [];
   const summary = `Seoul's gasoline list has ${rows.length} readable rows and ${ten.length} ranked.`;
   (ten.length === RANKING_LENGTH ? ok : differs)(summary);
   for (const { station } of ten) {
@@ -53,7 +58,7 @@ async function tryPrices(call: OpinetClient, { ok, differs }: Report): Promise<v
 /** Compares the regions, or one region's districts. Resolves to the codes that both sides have. */
 async function compareAreas(call: OpinetClient, report: Report, region = ''): Promise<string[]> {
   const rows = await call('areaCode', region ? { area: region } : {});
-  if (rows.length === 0) await confirmAnswering(call);
+  if (rows.length === 0) await controlCall(call);
   const theirs = new Map(parseEach(AreaRow, rows).map((row) => [row.AREA_CD, row.AREA_NM]));
   if (theirs.size === 0 && rows.length > 0) throw new SourceError('failed');
 
@@ -100,7 +105,7 @@ export async function checkOpinet(
   };
 
   try {
-    await confirmAnswering(call);
+    await controlCall(call);
     report.ok('Opinet accepts the key.');
     await tryPrices(call, report);
     const regions = await compareAreas(call, report);

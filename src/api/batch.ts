@@ -1,15 +1,17 @@
 import { SourceError } from './fuelSource';
 
-const CALLS_AT_ONCE = 3;
+const MAX_CONCURRENT_CALLS = 3;
+/** After a control call has passed, this many times more empties in a row bring the next. */
+const EMPTY_RUN_GROWTH = 4;
 
-type Batch<Question, Answer> = {
+type Batch<Reply> = {
   /** Resolves to null for an empty reply. */
-  ask: (question: Question) => Promise<Answer | null>;
-  /** Rejects unless the source is answering in earnest. */
-  confirmAnswering: () => Promise<void>;
-  onAnswer: (question: Question, answer: Answer | null) => void;
-  /** How many bad replies in a row end the batch. A refusal or no reply ends it at once. */
-  patience: number;
+  request: (id: string) => Promise<Reply | null>;
+  /** Rejects if the source is refusing calls. */
+  controlCall: () => Promise<void>;
+  onReply: (id: string, reply: Reply | null) => void;
+  /** How many bad replies in a row end the batch. Any other error ends it at once. */
+  maxBadReplies: number;
 };
 
 function isBadReply(error: unknown): boolean {
@@ -17,64 +19,64 @@ function isBadReply(error: unknown): boolean {
 }
 
 /**
- * Asks three questions at a time, and rejects if any went unanswered.
+ * Requests three ids at a time, and rejects if any went unanswered.
  *
- * A refusal looks like an empty reply, so empties are held back until a control call made after
- * them succeeds; an earlier one proves nothing, since the quota may have run out in between. That
- * call closes the batch. The first run of three empties brings one forward, to stop at a refusal.
+ * A refusal looks like an empty reply. So an empty is reported only after the source has shown that
+ * it answers, and after the same request, made alone, is empty again. A run of empties brings the
+ * control call forward, so that a refused batch stops early.
  */
-export async function askInBatch<Question, Answer>(
-  questions: readonly Question[],
-  { ask, confirmAnswering, onAnswer, patience }: Batch<Question, Answer>,
+export async function requestInBatch<Reply>(
+  ids: readonly string[],
+  { request, controlCall, onReply, maxBadReplies }: Batch<Reply>,
 ): Promise<void> {
-  const unconfirmed: Question[] = [];
-  let failure: unknown = null;
-  let emptiesInARow = 0;
-  let failuresInARow = 0;
+  const waiting = [...ids];
+  const empties: string[] = [];
+  let error: unknown = null;
   let isStopped = false;
-  let earlyControl: Promise<void> | null = null;
+  let badReplies = 0;
+  let emptyRun = 0;
+  let maxEmptyRun = MAX_CONCURRENT_CALLS;
+  /** How many of the empties came before a call that brought rows. */
+  let provenEmpties = 0;
+  let hasControlPassed = false;
 
-  /** The failure that ends the batch is the one told, whatever befalls the calls still open. */
-  function fail(error: unknown, isFinal: boolean): void {
-    if (isStopped) return;
-    failure = error;
-    isStopped = isFinal;
-  }
-
-  async function confirmEmpties(): Promise<void> {
-    const empties = unconfirmed.splice(0);
+  async function attempt(id: string, isRepeat: boolean): Promise<void> {
+    const earlierEmpties = empties.length;
     try {
-      await confirmAnswering();
-      empties.forEach((question) => onAnswer(question, null));
-    } catch (error) {
-      fail(error, true);
-    }
-  }
-
-  async function askOne(question: Question): Promise<void> {
-    if (earlyControl) await earlyControl;
-    if (isStopped) return;
-    try {
-      const answer = await ask(question);
-      failuresInARow = 0;
-      if (answer !== null) {
-        emptiesInARow = 0;
-        onAnswer(question, answer);
+      const reply = await request(id);
+      badReplies = 0;
+      if (reply === null && !isRepeat) {
+        empties.push(id);
+        emptyRun += 1;
         return;
       }
-      unconfirmed.push(question);
-      if (++emptiesInARow >= CALLS_AT_ONCE && !isStopped) await (earlyControl ??= confirmEmpties());
-    } catch (error) {
-      fail(error, ++failuresInARow >= patience || !isBadReply(error));
+      emptyRun = 0;
+      if (hasControlPassed) provenEmpties = Math.max(provenEmpties, earlierEmpties);
+      onReply(id, reply);
+    } catch (thrown) {
+      if (isStopped) return;
+      error = thrown;
+      isStopped = ++badReplies >= maxBadReplies || !isBadReply(thrown);
     }
   }
 
-  // Each lane starts within this call, so the first requests leave before React draws the wait.
-  const waiting = questions.values();
-  async function lane(): Promise<void> {
-    for (const question of waiting) await askOne(question);
+  async function worker(): Promise<void> {
+    while (!isStopped && emptyRun < maxEmptyRun) {
+      const id = waiting.shift();
+      if (id === undefined) return;
+      await attempt(id, false);
+    }
   }
-  await Promise.all(Array.from({ length: CALLS_AT_ONCE }, lane));
-  if (!isStopped && unconfirmed.length > 0) await confirmEmpties();
-  if (failure !== null) throw failure;
+
+  while (!isStopped && waiting.length > 0) {
+    await Promise.all(Array.from({ length: MAX_CONCURRENT_CALLS }, worker));
+    if (isStopped || provenEmpties === empties.length) continue;
+    await controlCall();
+    hasControlPassed = true;
+    provenEmpties = empties.length;
+    emptyRun = 0;
+    maxEmptyRun *= EMPTY_RUN_GROWTH;
+  }
+  for (const id of empties) if (!isStopped) await attempt(id, true);
+  if (error !== null) throw error;
 }

@@ -1,25 +1,31 @@
 import type { FuelType } from '@/model/fuel';
-import type { Timestamp, PricedStation, StationDetail } from '@/model/station';
+import type { DetailReply, ListReply } from '@/model/station';
 
-export type Progress = { done: number; total: number };
-
-export type ListOptions = {
-  signal?: AbortSignal;
-  /** Called for areas that take several calls. */
-  onProgress?: (progress: Progress) => void;
-};
-
-/** Candidates for a ranking, unsorted and unchecked, with the time of the oldest. */
-export type Listing = { rows: readonly PricedStation[]; fetchedAt: Timestamp };
+export type ListListener = (areaCode: string, reply: ListReply) => void;
 
 /** A null detail means that the source truly has no such station. */
-export type DetailListener = (stationId: string, detail: StationDetail | null) => void;
+export type DetailListener = (stationId: string, detail: DetailReply | null) => void;
 
+/** The one way to prices. Every method rejects with a SourceError when it gets no true answer. */
 export interface FuelSource {
-  topTen(areaCode: string, fuel: FuelType, options?: ListOptions): Promise<Listing>;
-  detail(stationId: string): Promise<StationDetail | null>;
-  /** Reports each station as it arrives, and rejects if any could not be checked. */
-  details(stationIds: readonly string[], onDetail: DetailListener): Promise<void>;
+  /** Whether a region's list may have to be merged from its districts' lists. */
+  isMergedRegion(areaCode: string): boolean;
+  /** Null for a merged region whose cheapest cannot be had in one call. */
+  topTen(areaCode: string, fuel: FuelType, signal?: AbortSignal): Promise<ListReply | null>;
+  /** Reports each district as it arrives, and rejects if any is missing. */
+  topTens(
+    districtCodes: readonly string[],
+    fuel: FuelType,
+    onList: ListListener,
+    signal?: AbortSignal,
+  ): Promise<void>;
+  detail(stationId: string, signal?: AbortSignal): Promise<DetailReply | null>;
+  /** Reports each station as it arrives, and rejects if any is missing. */
+  details(
+    stationIds: readonly string[],
+    onDetail: DetailListener,
+    signal?: AbortSignal,
+  ): Promise<void>;
 }
 
 export type SourceErrorKind = 'unreachable' | 'timeout' | 'failed' | 'oversized' | 'refused';

@@ -7,12 +7,14 @@ import {
 } from 'expo-haptics';
 
 const FEEDBACK = {
-  tap: () => impactAsync(ImpactFeedbackStyle.Light),
-  tick: () => selectionAsync(),
+  impact: () => impactAsync(ImpactFeedbackStyle.Light),
+  selection: () => selectionAsync(),
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
 };
 
-export function triggerHaptic(kind: keyof typeof FEEDBACK): void {
+export type HapticKind = keyof typeof FEEDBACK;
+
+export function triggerHaptic(kind: HapticKind): void {
   // Not every device has a motor.
   FEEDBACK[kind]().catch(() => undefined);
 }

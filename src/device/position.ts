@@ -6,7 +6,7 @@ import {
 } from 'expo-location';
 import { Platform } from 'react-native';
 
-import { FIX_TIMEOUT_MS, type PositionReading } from './positionReading';
+import { FIX_TIMEOUT_MS, toPositionFix, type PositionReading } from './positionReading';
 
 async function takeFix(): Promise<PositionReading> {
   // iOS holds back a coarse fix for about 10 s while it tries for High, which outlasts our deadline.
@@ -15,7 +15,7 @@ async function takeFix(): Promise<PositionReading> {
   // Google's "improve accuracy" dialog would turn a refusal into a failed reading.
   const options = { accuracy, mayShowUserSettingsDialog: false };
   const { coords } = await getCurrentPositionAsync(options);
-  return { position: { lat: coords.latitude, lng: coords.longitude } };
+  return toPositionFix(coords);
 }
 
 /** Asks for permission, then takes one reading. Never rejects. */

@@ -1,42 +1,44 @@
 import { useMemo } from 'react';
 
-import type { StationQuote } from '@/model/favourite';
-import { sightingOfRow } from '@/model/ranking';
-import type { StationDetail } from '@/model/station';
-import { latestQuote } from '@/model/stationPrices';
-import type { DetailLookup } from '@/store/detailsStore';
+import type { FuelType } from '@/model/fuel';
+import type { Station } from '@/model/station';
+import { selectTopTen } from '@/store/selectors';
 
 import { useAppStore } from './useAppStore';
-import { useTopTen } from './useTopTen';
+import { useListKey } from './useTopTen';
 
-export type ActiveStation = StationQuote & {
-  /** Null outside the current ten. */
+export type ActiveStation = {
+  station: Station;
+  /** The fuel that it was opened on, which may not be the map's. */
+  fuel: FuelType;
+  priceKrw: number | null;
+  /** Its place among the ten on the map. */
   rank: number | null;
-  lookup: DetailLookup | undefined;
-  detail: StationDetail | null;
+  isFromFavourites: boolean;
 };
 
-/** The open station as its row has it now, or with its newest known price if it has no row. */
+/** The station whose sheet is open, as the map needs it. */
 export function useActiveStation(): ActiveStation | null {
-  const activeStation = useAppStore('session', (session) => session.activeStation);
-  const lookup = useAppStore('details', ({ lookups }) =>
-    lookups.get(activeStation?.station.id ?? ''),
+  const active = useAppStore('session', ({ activeStation }) => activeStation);
+  const id = active?.stationId ?? '';
+  const key = useListKey();
+  const station = useAppStore('book', ({ stations }) => stations.get(id)?.station);
+  const priceKrw = useAppStore(
+    'book',
+    ({ stations }) => (active && stations.get(id)?.quotes[active.fuel]?.priceKrw) ?? null,
   );
-  const result = useTopTen();
-
+  const rank = useAppStore(
+    'book',
+    (book) => selectTopTen(book, key)?.items.find((item) => item.station.id === id)?.rank ?? null,
+  );
   return useMemo(() => {
-    if (!activeStation) return null;
-    const detail = lookup?.status === 'answered' ? lookup.detail : null;
-    const row = result?.items.find(({ station }) => station.id === activeStation.station.id);
-    if (!result || !row) {
-      return {
-        ...activeStation,
-        quote: latestQuote(activeStation.quote, detail),
-        rank: null,
-        lookup,
-        detail,
-      };
-    }
-    return { ...sightingOfRow(result, row), rank: row.rank, lookup, detail };
-  }, [activeStation, lookup, result]);
+    if (!active || !station) return null;
+    return {
+      station,
+      fuel: active.fuel,
+      priceKrw,
+      rank,
+      isFromFavourites: active.isFromFavourites,
+    };
+  }, [active, station, priceKrw, rank]);
 }

@@ -1,32 +1,49 @@
 import { useLocales } from 'expo-localization';
+import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { configuredSource } from '@/api/configuredSource';
+import { copyText } from '@/device/clipboard';
 import { loadFonts } from '@/device/fonts';
 import { watchForeground } from '@/device/foreground';
+import { triggerHaptic } from '@/device/haptics';
+import { openLink } from '@/device/links';
 import { watchReducedMotion } from '@/device/motion';
 import { watchNetwork } from '@/device/network';
+import { readPosition } from '@/device/position';
+import { announce } from '@/device/screenReader';
 import { undoStrayScrolls } from '@/device/strayScroll';
 import { i18n, languageFor } from '@/i18n';
-import { changeNetwork, returnToForeground, start } from '@/store/lifecycle';
+import { createActions } from '@/store/actions';
+import type { Device } from '@/store/actions/context';
+import { createAppStorage } from '@/store/storage/appStorage';
 import { openDeviceStorage } from '@/store/storage/deviceStorage';
 import { createStores } from '@/store/stores';
 
-import type { Runtime } from './useAppStore';
+import type { AppContextValue } from './useAppStore';
 
-function createRuntime(): Runtime | null {
+const device: Device = {
+  t: i18n.t,
+  triggerHaptic,
+  announce,
+  readPosition,
+  openLink,
+  copyText,
+  showMapTab: () => router.navigate('/'),
+};
+
+function createApp(): AppContextValue | null {
   const configured = configuredSource();
   if (!configured) return null;
   const { source, isSample } = configured;
-  return {
-    stores: createStores(source, openDeviceStorage(isSample ? 'sample' : 'live')),
-    isSample,
-  };
+  const storage = createAppStorage(openDeviceStorage(isSample ? 'sample' : 'live'));
+  const stores = createStores(storage);
+  return { stores, actions: createActions(stores, { source, storage, device }), isSample };
 }
 
 /** Builds the stores and connects them to the device. Null if the build has no source of prices. */
-export function useStartUp(): Runtime | null {
-  const [runtime] = useState(createRuntime);
+export function useStartUp(): AppContextValue | null {
+  const [app] = useState(createApp);
   const language = languageFor(useLocales());
 
   useEffect(() => {
@@ -35,17 +52,17 @@ export function useStartUp(): Runtime | null {
 
   useEffect(() => {
     void loadFonts();
-    if (!runtime) return;
-    const { stores } = runtime;
+    if (!app) return;
+    const { actions } = app;
     const watchers = [
-      watchNetwork((isOnline) => changeNetwork(stores, isOnline)),
-      watchForeground(() => returnToForeground(stores)),
-      watchReducedMotion((reduceMotion) => stores.session.setState({ reduceMotion })),
+      watchNetwork(actions.setOnline),
+      watchForeground(actions.returnToForeground),
+      watchReducedMotion(actions.setReduceMotion),
       undoStrayScrolls(),
     ];
-    void start(stores);
+    void actions.start();
     return () => watchers.forEach((stop) => stop());
-  }, [runtime]);
+  }, [app]);
 
-  return runtime;
+  return app;
 }

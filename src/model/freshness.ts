@@ -1,16 +1,29 @@
 import type { Timestamp } from './station';
 
 const FRESH_FOR_MS = 30 * 60_000;
+const OLD_REPORT_MS = 30 * 24 * 60 * 60_000;
 
 /** A time in the future means that the clock was changed, so the true age is unknown. */
-export function isFresh(fetchedAt: Timestamp, now: number): boolean {
-  const age = now - Date.parse(fetchedAt);
-  return age >= 0 && age < FRESH_FOR_MS;
+export function isWithin(at: Timestamp, ms: number, now: number): boolean {
+  const age = now - Date.parse(at);
+  return age >= 0 && age < ms;
 }
 
-/** Whether what was fetched at `incoming` should replace what was fetched at `held`. */
-export function supersedes(incoming: Timestamp, held: Timestamp | null, now: number): boolean {
-  if (held === null) return true;
+export function isFresh(fetchedAt: Timestamp | null | undefined, now: number): boolean {
+  return Boolean(fetchedAt && isWithin(fetchedAt, FRESH_FOR_MS, now));
+}
+
+export function isOldReport(reportedAt: Timestamp | null | undefined, now: number): boolean {
+  return Boolean(reportedAt && now - Date.parse(reportedAt) > OLD_REPORT_MS);
+}
+
+/** Replies can arrive out of order. A held time in the future always gives way. */
+export function supersedes(
+  incoming: Timestamp,
+  held: Timestamp | null | undefined,
+  now: number,
+): boolean {
+  if (!held) return true;
   const heldAt = Date.parse(held);
   return Date.parse(incoming) >= heldAt || heldAt > now;
 }

@@ -23,11 +23,17 @@ export function systemMapsLink({ lat, lng }: Destination, platform: string): str
 }
 
 /** Google Maps has no driving routes in Korea, so drivers use one of these. */
-export function navigatorLink(app: KoreanNavigator, to: Destination, appId: string): string {
+export function navigatorLink(
+  app: KoreanNavigator,
+  to: Destination,
+  { appId, platform }: { appId: string; platform: string },
+): string {
   const { lat, lng } = to;
   const name = encodeFully(to.name);
+  // Other apps disagree on the names that TMAP reads on iOS, so both sets are sent.
+  const tmapIos = platform === 'ios' ? `&rGoName=${name}&rGoX=${lng}&rGoY=${lat}` : '';
   return {
-    tmap: `tmap://route?goalname=${name}&goalx=${lng}&goaly=${lat}`,
+    tmap: `tmap://route?goalname=${name}&goalx=${lng}&goaly=${lat}${tmapIos}`,
     naver: `nmap://route/car?dlat=${lat}&dlng=${lng}&dname=${name}&appname=${encodeFully(appId)}`,
     kakao: `kakaomap://route?ep=${lat},${lng}&by=car`,
   }[app];

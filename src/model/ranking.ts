@@ -1,51 +1,80 @@
-import type { StationQuote } from './favourite';
-import type { FuelType } from './fuel';
-import { isValidPrice } from './price';
-import type { Timestamp, PricedStation } from './station';
+import { isOldReport } from './freshness';
+import { metresBetween, type LatLng } from './geo';
+import { unusualBelow } from './price';
+import { listKey, sortedRows, type ListQuery, type PriceBook } from './priceBook';
+import type { StationQuote } from './station';
 
 export const RANKING_LENGTH = 10;
-const MIN_MEDIAN_ROWS = 5;
+export const TANK_LITRES = 50;
 
-export type RankedStation = PricedStation & { rank: number };
-
-export type TopTenResult = {
-  key: string;
-  areaCode: string;
-  fuel: FuelType;
-  items: readonly RankedStation[];
-  fetchedAt: Timestamp;
+export type RankedStation = StationQuote & {
+  rank: number;
+  isLowest: boolean;
+  isUnusual: boolean;
+  isOldReport: boolean;
+  isNotFound: boolean;
 };
 
-export function resultKey(areaCode: string, fuel: FuelType): string {
-  return `${areaCode}|${fuel}`;
+/** The stations beyond tenth place that share its price. */
+export type Tie = {
+  count: number;
+  priceKrw: number;
+  /** The tie runs to the end of the reply, so there may be more. */
+  isOpenEnded: boolean;
+};
+
+export type TopTen = ListQuery & { key: string; items: readonly RankedStation[]; tie: Tie | null };
+
+/** Undefined if no list is saved, or if newer prices have left nothing of a cut-off one. */
+export function rankList(book: PriceBook, key: string, now: number): TopTen | undefined {
+  const list = book.lists.get(key);
+  if (!list) return undefined;
+  const { areaCode, fuel, cutoffKrw } = list;
+  const rows = sortedRows(book, list);
+  if (rows.length === 0 && cutoffKrw !== null) return undefined;
+
+  const ten = rows.slice(0, RANKING_LENGTH);
+  const prices = ten.map(({ priceKrw }) => priceKrw);
+  const unusualKrw = unusualBelow(prices);
+  const items = ten.map((row, index): RankedStation => {
+    const record = book.stations.get(row.station.id);
+    return {
+      ...row,
+      rank: index + 1,
+      isLowest: row.priceKrw === prices[0],
+      isUnusual: row.priceKrw < unusualKrw,
+      isOldReport: isOldReport(record?.quotes[fuel]?.reportedAt, now),
+      isNotFound: record?.notFound ?? false,
+    };
+  });
+
+  const priceKrw = prices.at(-1) ?? 0;
+  const count = rows.slice(RANKING_LENGTH).filter((row) => row.priceKrw === priceKrw).length;
+  const tie = count > 0 ? { count, priceKrw, isOpenEnded: priceKrw === cutoffKrw } : null;
+  return { key: listKey(list), areaCode, fuel, items, tie };
 }
 
-function byPriceThenId(a: PricedStation, b: PricedStation): number {
-  return a.priceKrw - b.priceKrw || (a.station.id < b.station.id ? -1 : 1);
+export type Caution = 'notFound' | 'unusual' | 'oldReport';
+
+/** The main reason, if any, to doubt a ranked price. */
+export function cautionOf(item: RankedStation): Caution | null {
+  if (item.isNotFound) return 'notFound';
+  if (item.isUnusual) return 'unusual';
+  return item.isOldReport ? 'oldReport' : null;
 }
 
-/** A real 199-won typing slip once led the national list, and would send drivers to a false first. */
-function withoutSlips(sorted: PricedStation[]): PricedStation[] {
-  if (sorted.length < MIN_MEDIAN_ROWS) return sorted;
-  const priceAt = (index: number): number => sorted[index]?.priceKrw ?? 0;
-  const middle = (sorted.length - 1) / 2;
-  const median = (priceAt(Math.floor(middle)) + priceAt(Math.ceil(middle))) / 2;
-  return sorted.filter(({ priceKrw }) => priceKrw >= median / 2);
+/** The price to advertise for an area: its lowest that is not in doubt. */
+export function lowestTrustedPrice({ items }: TopTen): number | null {
+  return items.find((item) => cautionOf(item) === null)?.priceKrw ?? null;
 }
 
-/** The ten cheapest valid rows. Of rows that repeat an id, the first valid one counts. */
-export function rankStations(rows: readonly PricedStation[]): RankedStation[] {
-  const unique = new Map<string, PricedStation>();
-  for (const row of rows) {
-    if (isValidPrice(row.priceKrw) && !unique.has(row.station.id)) unique.set(row.station.id, row);
-  }
-  return withoutSlips([...unique.values()].sort(byPriceThenId))
-    .slice(0, RANKING_LENGTH)
-    .map((row, index) => ({ ...row, rank: index + 1 }));
+export function nearestOf(items: TopTen['items'], position: LatLng): RankedStation | undefined {
+  const distances = items.map(({ station }) => metresBetween(position, station));
+  return items[distances.indexOf(Math.min(...distances))];
 }
 
-export function sightingOfRow(result: TopTenResult, row: RankedStation): StationQuote {
-  const { fuel, fetchedAt } = result;
-  const { station, priceKrw } = row;
-  return { station, quote: { stationId: station.id, fuel, priceKrw, fetchedAt } };
+/** What a tank saves against the nearest of the ten. Null if nothing, or if a price is in doubt. */
+export function tankSaving(item: RankedStation, nearest: RankedStation): number | null {
+  const savingKrw = (nearest.priceKrw - item.priceKrw) * TANK_LITRES;
+  return savingKrw > 0 && !cautionOf(item) && !cautionOf(nearest) ? savingKrw : null;
 }

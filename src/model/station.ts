@@ -15,13 +15,13 @@ export type Station = {
   lng: number;
 };
 
-export type PricedStation = { station: Station; priceKrw: number };
+export type StationQuote = { station: Station; priceKrw: number };
 
-/** What one fuel cost at a station at a known time. A null price means that it was not reported. */
-export type PriceQuote = {
-  stationId: string;
-  fuel: FuelType;
-  priceKrw: number | null;
+/** An area's cheapest stations as the source gave them: unsorted, and with prices not yet judged. */
+export type ListReply = {
+  rows: readonly StationQuote[];
+  /** The price at which a full reply was cut off. Null when it holds the area's every station. */
+  cutoffKrw: number | null;
   fetchedAt: Timestamp;
 };
 
@@ -31,7 +31,8 @@ export type Facility = (typeof FACILITIES)[number];
 
 export type ReportedPrice = { priceKrw: number; reportedAt: Timestamp | null };
 
-export type StationDetail = {
+/** One station as the source gave it, with prices not yet judged. A fuel not sold is left out. */
+export type DetailReply = {
   station: Station;
   prices: Partial<Record<FuelType, ReportedPrice>>;
   phone: string | null;
@@ -39,14 +40,6 @@ export type StationDetail = {
   fetchedAt: Timestamp;
 };
 
-/** A null detail is a station that the source no longer has. */
-export type DetailAnswer = { detail: StationDetail | null; fetchedAt: Timestamp };
-
 export function addressOf(station: Station): string | null {
   return station.roadAddress || station.lotAddress;
-}
-
-export function quoteFromDetail(detail: StationDetail, fuel: FuelType): PriceQuote {
-  const { station, prices, fetchedAt } = detail;
-  return { stationId: station.id, fuel, priceKrw: prices[fuel]?.priceKrw ?? null, fetchedAt };
 }

@@ -1,27 +1,49 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { StationQuote } from '@/model/favourite';
 import type { FuelType } from '@/model/fuel';
 import type { LatLng } from '@/model/geo';
 import type { Timestamp } from '@/model/station';
 
+export type UserPosition = {
+  position: LatLng;
+  /** Good enough to pick a district, but not to show distances. */
+  isApproximate: boolean;
+  /** The districts around it, its own first. */
+  nearbyCodes: readonly string[];
+  readAt: Timestamp;
+};
+
+export type Toast = {
+  text: string;
+  /** What it speaks of, so that it can be taken away when it is no longer true. */
+  topic?: 'list' | 'favourites' | 'locate' | 'save';
+  offersPicker?: boolean;
+};
+
 /** What belongs to this run alone. None of it is ever stored, the position least of all. */
 export type SessionState = {
-  /** Prefs and saved lists have been read. */
+  /** Storage has been read. */
   isReady: boolean;
   isOnline: boolean;
   /** True until the device says otherwise. */
   reduceMotion: boolean;
   isMapInFront: boolean;
-  /** Chosen on the map; null follows the default fuel. */
-  fuel: FuelType | null;
   isPickerOpen: boolean;
-  /** The station whose sheet is open, as it was when tapped. */
-  activeStation: StationQuote | null;
-  userPosition: { position: LatLng; readAt: Timestamp } | null;
+  isListExpanded: boolean;
+  /** The station whose sheet is open. */
+  activeStation: {
+    stationId: string;
+    fuel: FuelType;
+    /** Its price when it was tapped, so that the sheet can say what changed. */
+    openedAtKrw: number | null;
+    isFromFavourites: boolean;
+  } | null;
+  stationSheetHeight: number;
+  userPosition: UserPosition | null;
   isLocating: boolean;
   /** The serial grows with each choice, even of the same area. */
-  areaChoice: { serial: number; by: 'picker' | 'locate' };
+  areaChoice: { serial: number; includesUser: boolean };
+  toast: Toast | null;
 };
 
 export function createSessionStore(): StoreApi<SessionState> {
@@ -30,11 +52,13 @@ export function createSessionStore(): StoreApi<SessionState> {
     isOnline: true,
     reduceMotion: true,
     isMapInFront: false,
-    fuel: null,
     isPickerOpen: false,
+    isListExpanded: false,
     activeStation: null,
+    stationSheetHeight: 0,
     userPosition: null,
     isLocating: false,
-    areaChoice: { serial: 0, by: 'picker' },
+    areaChoice: { serial: 0, includesUser: false },
+    toast: null,
   }));
 }

@@ -1,78 +1,44 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { FuelSource } from '@/api/fuelSource';
-import { findArea } from '@/model/areas/areas';
-import { areaCodeOf } from '@/model/prefs';
-import { sightingOfRow } from '@/model/ranking';
+import type { Backoff } from '@/model/backoff';
+import { FIRST_RUN_PREFS, type Prefs } from '@/model/prefs';
+import { EMPTY_BOOK, type PriceBook } from '@/model/priceBook';
 
-import { createDetailsStore, freshAnswerIn, type DetailsState } from './detailsStore';
 import { createFavouritesStore, type FavouritesState } from './favouritesStore';
-import { createPrefsStore, type PrefsState } from './prefsStore';
-import { createSavedListsStore, type SavedListsState } from './savedListsStore';
+import type { FetchError } from './fetchError';
 import { createSessionStore, type SessionState } from './sessionStore';
-import type { TextStorage } from './storage/deviceStorage';
-import { createTopTenStore, keyOf, type TopTenState } from './topTenStore';
+import type { AppStorage } from './storage/appStorage';
+
+export type Progress = { done: number; total: number };
+
+/** By request key: a list's key, a station's key, or `FAVOURITES_REQUEST`. */
+export type RequestsState = {
+  /** The running requests, with the progress of those that take several calls. */
+  pending: ReadonlyMap<string, Progress | null>;
+  /** An error lasts until a reply for its key arrives. */
+  errors: ReadonlyMap<string, FetchError>;
+  backoff: Backoff | null;
+};
 
 export type Stores = {
   session: StoreApi<SessionState>;
-  prefs: StoreApi<PrefsState>;
-  savedLists: StoreApi<SavedListsState>;
-  topTen: StoreApi<TopTenState>;
-  details: StoreApi<DetailsState>;
+  prefs: StoreApi<Prefs>;
+  book: StoreApi<PriceBook>;
+  requests: StoreApi<RequestsState>;
   favourites: StoreApi<FavouritesState>;
 };
 
-/** Keeps the query on the chosen area and fuel, and asks for prices only while the map is in front. */
-function followControls({ session, prefs, topTen }: Stores): void {
-  let watchedKey = '';
-  const follow = (): void => {
-    const { isReady, isMapInFront, fuel } = session.getState();
-    const chosen = prefs.getState().prefs;
-    const area = findArea(areaCodeOf(chosen));
-    const query = area && { areaCode: area.code, fuel: fuel ?? chosen.fuel };
-    topTen.getState().select(query);
-
-    const wasWatched = watchedKey;
-    watchedKey = isReady && isMapInFront ? keyOf(query) : '';
-    if (watchedKey && watchedKey !== wasWatched) topTen.getState().ensureFresh();
+export function createStores(storage: AppStorage): Stores {
+  const book = createStore<PriceBook>(() => EMPTY_BOOK);
+  return {
+    session: createSessionStore(),
+    prefs: createStore<Prefs>(() => FIRST_RUN_PREFS),
+    book,
+    requests: createStore<RequestsState>(() => ({
+      pending: new Map(),
+      errors: new Map(),
+      backoff: null,
+    })),
+    favourites: createFavouritesStore((next) => storage.saveFavourites(next, book.getState())),
   };
-  session.subscribe(follow);
-  prefs.subscribe(follow);
-}
-
-/** Builds the stores and passes each reply to those that it concerns. Reads and asks nothing yet. */
-export function createStores(source: FuelSource, storage: TextStorage): Stores {
-  const session = createSessionStore();
-  const savedLists = createSavedListsStore(storage);
-  const isOnline = (): boolean => session.getState().isOnline;
-
-  const favourites = createFavouritesStore({
-    source,
-    storage,
-    isOnline,
-    onDetail: (stationId, detail) => details.getState().remember(stationId, detail),
-    freshAnswer: (stationId) => freshAnswerIn(details.getState().lookups.get(stationId)),
-  });
-
-  const details: Stores['details'] = createDetailsStore({
-    source,
-    isOnline,
-    onAnswer: (stationId, answer) => favourites.getState().takeAnswer(stationId, answer),
-  });
-
-  const topTen = createTopTenStore({
-    source,
-    isOnline,
-    savedList: (key) => savedLists.getState().lists.get(key),
-    onResult(result) {
-      savedLists.getState().keep(result);
-      const { takePrices } = favourites.getState();
-      takePrices(result.items.map((row) => sightingOfRow(result, row)));
-    },
-  });
-
-  const prefs = createPrefsStore(storage);
-  const stores = { session, prefs, savedLists, topTen, details, favourites };
-  followControls(stores);
-  return stores;
 }

@@ -3,9 +3,9 @@
 const SPACING = /[\s\p{Cc}]+/gu;
 const INVISIBLE = /[\p{Cf}\p{Cs}]/gu;
 
-/** Outside text as one trimmed line of at most `longest` characters. */
-export function cleanText(text: string, longest: number): string {
+/** Outside text as one trimmed line of at most `maxLength` characters. */
+export function cleanText(text: string, maxLength: number): string {
   const line = text.replace(INVISIBLE, '').replace(SPACING, ' ').trim().normalize('NFC');
   const characters = [...line];
-  return characters.length <= longest ? line : `${characters.slice(0, longest - 1).join('')}…`;
+  return characters.length <= maxLength ? line : `${characters.slice(0, maxLength - 1).join('')}…`;
 }

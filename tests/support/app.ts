@@ -17,7 +17,9 @@ const LAUNCH_TIME = Date.parse('2027-01-05T14:05:00+09:00');
 /** What the fake source holds and how it answers. A test may change it at any time. */
 export const fake = {};
 /** Every call that reaches the source is recorded here. */
-export const source = { topTen: jest.fn(), detail: jest.fn(), details: jest.fn() };
+export const source = Object.fromEntries(
+  Object.keys(createFakeSource(fake)).map((method) => [method, jest.fn()]),
+);
 
 let mockConfigured;
 jest.mock('@/api/configuredSource', () => ({ configuredSource: () => mockConfigured() }));

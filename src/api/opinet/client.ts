@@ -25,7 +25,10 @@ export function createOpinetClient(access: OpinetAccess): OpinetClient {
     responseType: 'text',
     // In a browser, axios would first wait for a cookie that Opinet has no use for.
     withXSRFToken: false,
+    // Phones send and keep cookies unless told not to.
+    withCredentials: false,
   });
+  let lastNonce = 0;
 
   return async (endpoint, params, signal) => {
     if (signal?.aborted) throw new SourceError('unreachable');
@@ -40,9 +43,13 @@ export function createOpinetClient(access: OpinetAccess): OpinetClient {
     // One deadline for the whole reply: axios's own lets a trickling body run on under Node.
     const deadline = setTimeout(() => stop('timeout'), timeoutMs);
 
+    // Phones cache replies by address, which would show old prices under a new time. A no-cache
+    // header would also bypass an owner's cache, which can instead ignore this parameter.
+    lastNonce = Math.max(lastNonce + 1, Date.now());
+
     try {
       const { data } = await http.get<string>(`${endpoint}.do`, {
-        params,
+        params: { ...params, _: lastNonce },
         signal: call.signal,
         // Phones and browsers ignore axios's maxContentLength.
         onDownloadProgress: ({ loaded, total = 0 }) => {

@@ -3,14 +3,13 @@ import * as v from 'valibot';
 import { FUEL_TYPES } from '@/model/fuel';
 import { isInKoreaBox } from '@/model/geo';
 import { katecToLatLng } from '@/model/katec';
-import { isValidPrice, lacksADigit } from '@/model/price';
 import {
   FACILITIES,
   type Facility,
   type Timestamp,
-  type PricedStation,
+  type StationQuote,
   type Station,
-  type StationDetail,
+  type DetailReply,
 } from '@/model/station';
 import { cleanText } from '@/utils/cleanText';
 import { parseEach } from '@/utils/parseEach';
@@ -18,7 +17,7 @@ import { parseEach } from '@/utils/parseEach';
 import { SourceError } from '../fuelSource';
 import { brandFromCode, PRODUCT_CODES } from './productCodes';
 
-// The longest real name has 24 characters. The limits keep 100 stored lists under Android's 2 MB.
+// The longest real name has 24 characters. The limits bound what a bad reply can store.
 const MAX_NAME_LENGTH = 80;
 const MAX_ADDRESS_LENGTH = 120;
 const MAX_CODE_LENGTH = 30;
@@ -31,13 +30,13 @@ const FACILITY_FLAGS = {
 } as const satisfies Record<Facility, string>;
 
 /** Text that a row can do without: anything else in its place reads as blank. */
-const textUpTo = (longest: number): v.GenericSchema<unknown, string> =>
+const textUpTo = (maxLength: number): v.GenericSchema<unknown, string> =>
   v.pipe(
     v.fallback(v.union([v.string(), v.number()]), ''),
-    v.transform((value) => cleanText(String(value), longest)),
+    v.transform((value) => cleanText(String(value), maxLength)),
   );
-const optionalText = (longest: number): v.GenericSchema<unknown, string> =>
-  v.optional(textUpTo(longest), '');
+const optionalText = (maxLength: number): v.GenericSchema<unknown, string> =>
+  v.optional(textUpTo(maxLength), '');
 const Code = optionalText(MAX_CODE_LENGTH);
 
 const Numeric = v.union([
@@ -79,7 +78,9 @@ const PriceEntries = v.pipe(
 
 const DetailRow = v.object({
   ...STATION_FIELDS,
+  // Replies name the brand POLL_DIV_CO, and Opinet's guide POLL_DIV_CD.
   POLL_DIV_CO: Code,
+  POLL_DIV_CD: Code,
   TEL: Code,
   CAR_WASH_YN: Code,
   CVS_YN: Code,
@@ -108,7 +109,7 @@ function toStation(row: StationFields, brandCode: string): Station {
 }
 
 /** Report times are in Korean time, whatever the device's zone. */
-function toInstant(date: string, time: string): Timestamp | null {
+function toTimestamp(date: string, time: string): Timestamp | null {
   const digits = /^(\d{4})(\d\d)(\d\d) (\d\d)(\d\d)(\d\d)$/;
   const stamp = `${date} ${time && time.padStart(6, '0')}`;
   if (!digits.test(stamp)) return null;
@@ -118,18 +119,17 @@ function toInstant(date: string, time: string): Timestamp | null {
   return exists ? new Date(`${wallClock}+09:00`).toISOString() : null;
 }
 
-function toPrices(entries: readonly unknown[]): StationDetail['prices'] {
-  const valid = parseEach(DetailPrice, entries).filter(({ PRICE }) => isValidPrice(PRICE));
-  const highest = Math.max(...valid.map(({ PRICE }) => PRICE));
-  const prices: StationDetail['prices'] = {};
+function toPrices(entries: readonly unknown[]): DetailReply['prices'] {
+  // A price of 0 stands for a fuel that is not sold.
+  const reported = parseEach(DetailPrice, entries).filter(({ PRICE }) => PRICE > 0);
+  const prices: DetailReply['prices'] = {};
   for (const fuel of FUEL_TYPES) {
-    const entry = valid.find(({ PRODCD }) => PRODCD === PRODUCT_CODES[fuel]);
-    if (entry && !lacksADigit(entry.PRICE, highest)) {
-      prices[fuel] = {
-        priceKrw: entry.PRICE,
-        reportedAt: toInstant(entry.TRADE_DT, entry.TRADE_TM),
-      };
-    }
+    const entry = reported.find(({ PRODCD }) => PRODCD === PRODUCT_CODES[fuel]);
+    if (!entry) continue;
+    prices[fuel] = {
+      priceKrw: entry.PRICE,
+      reportedAt: toTimestamp(entry.TRADE_DT, entry.TRADE_TM),
+    };
   }
   return prices;
 }
@@ -141,7 +141,7 @@ export function readEnvelope(body: string): unknown[] {
 }
 
 /** Skips unreadable rows. If none is left, the format has changed or the reply is damaged. */
-export function readListRows(rows: readonly unknown[]): PricedStation[] {
+export function readListRows(rows: readonly unknown[]): StationQuote[] {
   const priced = parseEach(ListRow, rows)
     .map((row) => ({ station: toStation(row, row.POLL_DIV_CD), priceKrw: row.PRICE }))
     .filter(({ station }) => isInKoreaBox(station));
@@ -153,9 +153,9 @@ export function readDetail(
   rows: readonly unknown[],
   stationId: string,
   fetchedAt: Timestamp,
-): StationDetail {
+): DetailReply {
   const row = parseEach(DetailRow, rows).find(({ UNI_ID }) => UNI_ID === stationId);
-  const station = row && toStation(row, row.POLL_DIV_CO);
+  const station = row && toStation(row, row.POLL_DIV_CO || row.POLL_DIV_CD);
   if (!station || !isInKoreaBox(station)) throw new SourceError('failed');
   return {
     station,

@@ -1,6 +1,7 @@
 import { districtsOf } from '@/model/areas/areas';
-import { RANKING_LENGTH, rankStations } from '@/model/ranking';
-import type { PricedStation, Station } from '@/model/station';
+import { isInPriceRange, isValidPrice, median } from '@/model/price';
+import { RANKING_LENGTH } from '@/model/ranking';
+import type { ListReply, Station } from '@/model/station';
 
 // Opinet has one code for these two regions, so neither has a call of its own.
 export const GWANGJU = '16';
@@ -12,14 +13,15 @@ function isAddressedIn(regionCode: string, { roadAddress, lotAddress }: Station)
   return districtsOf(regionCode).some(({ name }) => words.includes(name));
 }
 
-/** Gwangju's rows among the shared region's cheapest, or null if its ten cannot be told from them. */
-export function gwangjuRowsAmong(
-  rows: readonly PricedStation[],
-  isCutOff: boolean,
-): PricedStation[] | null {
-  const inGwangju = rows.filter(({ station }) => isAddressedIn(GWANGJU, station));
-  const inSouthJeolla = rows.filter(({ station }) => isAddressedIn(SOUTH_JEOLLA, station));
-  const areAllPlaced = inGwangju.length + inSouthJeolla.length === rows.length;
-  const areEnough = !isCutOff || rankStations(inGwangju).length === RANKING_LENGTH;
-  return areAllPlaced && areEnough ? inGwangju : null;
+/** Gwangju's rows of the shared list, or null if its ten cannot be told from them. */
+export function gwangjuPartOf(shared: ListReply): ListReply | null {
+  const rows = shared.rows.filter(({ station }) => isAddressedIn(GWANGJU, station));
+  const others = shared.rows.filter(({ station }) => isAddressedIn(SOUTH_JEOLLA, station));
+  const areAllPlaced = rows.length + others.length === shared.rows.length;
+
+  const medianKrw = median(rows.map(({ priceKrw }) => priceKrw).filter(isInPriceRange));
+  const valid = rows.filter(({ priceKrw }) => isValidPrice(priceKrw, medianKrw));
+  const validCount = new Set(valid.map(({ station }) => station.id)).size;
+  const areEnough = shared.cutoffKrw === null || validCount >= RANKING_LENGTH;
+  return areAllPlaced && areEnough ? { ...shared, rows } : null;
 }

@@ -30,7 +30,7 @@ function spotIn(district: District, random: () => number): LatLng {
 
 function inventStations(district: District): FakeStation[] {
   const random = seededRandom(Number(district.code));
-  const upTo = (most: number): number => Math.floor(random() * most);
+  const upTo = (max: number): number => Math.floor(random() * max);
   return NAMES.map((name, index) => {
     const gasoline = 1599 + upTo(20) * 10 + upTo(2) * 6;
     return {
@@ -66,6 +66,7 @@ export function createSampleSource(): FuelSource {
   const inventAround = (stationId: string): void => invent(stationId.split('-')[1]);
 
   return {
+    ...fake,
     topTen(areaCode, fuel) {
       invent(areaCode);
       return fake.topTen(areaCode, fuel);
@@ -74,9 +75,9 @@ export function createSampleSource(): FuelSource {
       inventAround(stationId);
       return fake.detail(stationId);
     },
-    details(stationIds, onDetail) {
+    details(stationIds, onDetail, signal) {
       stationIds.forEach(inventAround);
-      return fake.details(stationIds, onDetail);
+      return fake.details(stationIds, onDetail, signal);
     },
   };
 }

@@ -21,7 +21,7 @@ export const AreaChoice = memo(function AreaChoice(props: AreaChoiceProps): Reac
   const { code, region, district } = area;
   const { t, placeName } = useFormatters();
   const { chooseArea } = useAppActions();
-  const isCurrent = useAppStore('prefs', ({ prefs }) => areaCodeOf(prefs) === code);
+  const isCurrent = useAppStore('prefs', (prefs) => areaCodeOf(prefs) === code);
 
   const wording = district
     ? {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTextScale } from '@/device/textScale';
-import { useChosenArea } from '@/hooks/useAppActions';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useChosenArea } from '@/hooks/useSelection';
 import { districtsOf, findArea, REGIONS, type Region } from '@/model/areas/areas';
 import { isLargeText } from '@/theme/metrics';
 

@@ -1,127 +1,114 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { memo, useCallback, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useTextScale } from '@/device/textScale';
-import type { FavouriteActions } from '@/hooks/useFavouriteActions';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useTimeText } from '@/hooks/useTimeText';
+import { useAppActions } from '@/hooks/useAppActions';
+import { useAppStore } from '@/hooks/useAppStore';
+import type { Formatters } from '@/hooks/useFormatters';
+import { formatDeviceTime, joinFacts } from '@/i18n/formats';
+import { districtOf } from '@/model/areas/address';
+import { findArea } from '@/model/areas/areas';
 import type { Favourite } from '@/model/favourite';
-import { isLargeText } from '@/theme/metrics';
+import { isOldReport } from '@/model/freshness';
+import { stationName } from '@/model/shortName';
+import { isUnreported } from '@/model/stationRecord';
+import { GUTTER, RADIUS, ROW_GAP } from '@/theme/metrics';
+import { useColours } from '@/theme/useColours';
 
-import { BrandLine } from '../station/BrandLine';
+import { SwipeToDelete } from './SwipeToDelete';
 import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
+import { AppView } from '../ui/AppView';
 import { IconButton } from '../ui/IconButton';
 
-const SWIPE_TO_DELETE = 80;
-const CLICK_LAG_MS = 100;
+type FavouriteRowProps = {
+  favourite: Favourite;
+  formatters: Formatters;
+  now: number;
+  /** Puts the price under the name. */
+  isStacked: boolean;
+};
 
-function DeleteStrip(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View aria-hidden className="flex-1 items-end justify-center rounded-card bg-danger pr-4">
-      <AppText tone="onAccent" bold>
-        {t('favourites.delete')}
-      </AppText>
-    </View>
-  );
-}
+export const FavouriteRow = memo(function FavouriteRow(
+  props: FavouriteRowProps,
+): ReactElement | null {
+  const { favourite, formatters, now, isStacked } = props;
+  const { stationId, fuel } = favourite;
+  const { t, price, spokenPrice, brandName, areaName } = formatters;
+  const colours = useColours();
+  const { openFavourite, removeFavourite } = useAppActions();
+  const record = useAppStore('book', ({ stations }) => stations.get(stationId));
+  const remove = useCallback(() => removeFavourite(stationId), [removeFavourite, stationId]);
+  if (!record) return null;
 
-const renderDeleteStrip = (): ReactElement => <DeleteStrip />;
+  const { station, notFound } = record;
+  const quote = record.quotes[fuel];
+  const name = stationName(station.name);
+  const area = findArea(districtOf(station)?.code ?? null);
+  const facts = [brandName(station.brand), area && areaName(area)];
+  const fuelName = t(`fuel.${fuel}`);
+  const isWithdrawn = isUnreported(record, fuel);
+  const noPrice = quote ? '' : t(isWithdrawn ? 'station.notReported' : 'station.unknown');
+  const time = formatDeviceTime(t, quote?.fetchedAt ?? record.fetchedAt, now);
+  const updated = t('time.updated', { time });
+  const caution =
+    (notFound && t('caution.notFound')) ||
+    (quote && isWithdrawn && t('caution.withdrawn')) ||
+    (isOldReport(quote?.reportedAt, now) && t('caution.oldReport'));
+  const spokenAmount = quote ? spokenPrice(quote.priceKrw) : noPrice;
+  const spoken = [name, caution, ...facts, fuelName, spokenAmount, updated];
 
-type FavouriteRowProps = { favourite: Favourite; actions: FavouriteActions };
-
-export const FavouriteRow = memo(function FavouriteRow({
-  favourite,
-  actions: { remove, showOnMap },
-}: FavouriteRowProps): ReactElement {
-  const { stationId, station, fuel, lastPriceKrw, lastCheckedAt, notFound } = favourite;
-  const { t, price, spokenPrice } = useFormatters();
-  const timeText = useTimeText();
-  const isTall = isLargeText(useTextScale());
-  const swipe = useRef<SwipeableMethods>(null);
-  // In a browser the press that began a swipe still ends as a click.
-  const isSwiping = useRef(false);
-  const endSwipe = (): void => void setTimeout(() => (isSwiping.current = false), CLICK_LAG_MS);
-
-  // The list reuses rows, and a swiped one must not pass its offset on to the next station.
-  useLayoutEffect(() => {
-    const row = swipe.current;
-    return () => row?.reset();
-  }, [stationId]);
-
-  const noPrice = t(lastCheckedAt ? 'station.notReported' : 'station.unknown');
-  const updated = lastCheckedAt && t('time.updated', { time: timeText(lastCheckedAt) });
-  const spoken = [
-    station.name,
-    notFound && t('favourites.notFound'),
-    t(`brand.${station.brand}`),
-    t(`fuel.${fuel}`),
-    lastPriceKrw ? spokenPrice(lastPriceKrw) : noPrice,
-    updated,
-  ];
-
-  return (
-    <View className="mx-4 mb-1.5">
-      <Swipeable
-        ref={swipe}
-        rightThreshold={SWIPE_TO_DELETE}
-        renderRightActions={renderDeleteStrip}
-        onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-        onSwipeableWillClose={endSwipe}
-        onSwipeableWillOpen={() => {
-          endSwipe();
-          // A row that could not be removed slides back.
-          void remove(stationId).then(() => swipe.current?.close());
-        }}
+  const renderCard = (isSwiping: boolean): ReactElement => (
+    <AppView style={[styles.card, { backgroundColor: colours.card }]}>
+      <AppPressable
+        testID={`favourite-${stationId}`}
+        aria-label={spoken.filter(Boolean).join(', ')}
+        onPress={() => isSwiping || openFavourite(favourite)}
+        style={[styles.content, !isStacked && styles.sideBySide]}
       >
-        <View className="flex-row items-center rounded-card bg-card">
-          <AppPressable
-            testID={`favourite-${stationId}`}
-            aria-label={spoken.filter(Boolean).join(', ')}
-            onPress={() => isSwiping.current || showOnMap(favourite)}
-            className={`flex-1 gap-x-2 py-2 pl-3 ${isTall ? '' : 'flex-row items-center'}`}
-          >
-            <View className={isTall ? '' : 'flex-1 gap-0.5'}>
-              <AppText bold numberOfLines={2}>
-                {station.name}
-              </AppText>
-              <BrandLine brand={station.brand} />
-              <AppText size="small" tone="muted">
-                {updated}
-              </AppText>
-            </View>
-            <View className={isTall ? '' : 'items-end'}>
-              <AppText
-                size={lastPriceKrw ? 'heading' : 'small'}
-                tone={notFound ? 'muted' : 'ink'}
-                bold
-                tabular
-              >
-                {lastPriceKrw ? price(lastPriceKrw) : noPrice}
-              </AppText>
-              <AppText size="small" tone="muted">
-                {t(`fuel.${fuel}`)}
-              </AppText>
-              {notFound && (
-                <AppText size="small" tone="danger" bold>
-                  {t('favourites.notFound')}
-                </AppText>
-              )}
-            </View>
-          </AppPressable>
-          <IconButton
-            testID={`delete-${stationId}`}
-            icon={Trash}
-            colour="muted"
-            label={`${t('favourites.delete')} ${station.name}`}
-            onPress={() => remove(stationId)}
-          />
-        </View>
-      </Swipeable>
-    </View>
+        <AppView style={!isStacked && styles.fill}>
+          <AppText bold>{name}</AppText>
+          <AppText size="small" tone="muted">
+            {`${joinFacts(facts)}\n${updated}`}
+          </AppText>
+        </AppView>
+        <AppView style={!isStacked && styles.alignEnd}>
+          <AppText size={quote ? 'heading' : 'small'} tone={caution ? 'muted' : 'ink'} bold tabular>
+            {quote ? price(quote.priceKrw) : noPrice}
+          </AppText>
+          <AppText size="small" tone="muted">
+            {fuelName}
+          </AppText>
+          {caution && (
+            <AppText size="small" tone={notFound ? 'danger' : 'warning'} bold>
+              {caution}
+            </AppText>
+          )}
+        </AppView>
+      </AppPressable>
+      <IconButton
+        testID={`delete-${stationId}`}
+        guardDoubleTap
+        icon={Trash}
+        colour="muted"
+        label={`${t('favourites.delete')} ${name}`}
+        onPress={remove}
+      />
+    </AppView>
   );
+
+  return (
+    <AppView style={styles.row}>
+      <SwipeToDelete onDelete={remove}>{renderCard}</SwipeToDelete>
+    </AppView>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: GUTTER, marginBottom: ROW_GAP },
+  card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.card },
+  content: { flex: 1, columnGap: 8, paddingVertical: 8, paddingLeft: 12 },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  alignEnd: { alignItems: 'flex-end' },
 });

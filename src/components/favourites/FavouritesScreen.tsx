@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -6,82 +5,71 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAppActions } from '@/hooks/useAppActions';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useFavouriteActions } from '@/hooks/useFavouriteActions';
+import { useIsPending } from '@/hooks/useRequest';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
 import { MAX_FAVOURITES } from '@/model/favourite';
+import { FAVOURITES_REQUEST } from '@/store/selectors';
 
-import { FavouriteRow } from './FavouriteRow';
+import { FavouritesList } from './FavouritesList';
 import { BusyButton } from '../shell/BusyButton';
 import { ScreenLayout } from '../shell/ScreenLayout';
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
 
-// Swipeable rows are slow to build, so few are built beyond the screen.
-const DRAW_DISTANCE = 100;
-
 function NoFavourites(): ReactElement {
   const { t } = useTranslation();
   const { aboveTabs } = useScreenEdges();
-  const { reload } = useFavouriteActions();
-  const status = useAppStore('favourites', (state) => state.status);
-  const retry = { text: t('action.retry'), onPress: reload };
+  const { reloadFavourites } = useAppActions();
+  const isUnreadable = useAppStore('favourites', (state) => state.isUnreadable);
+  const retry = { text: t('action.retry'), onPress: reloadFavourites };
   return (
     <View className="flex-1 justify-center" style={{ paddingBottom: aboveTabs }}>
-      {status === 'loading' && <EmptyState text={t('ranking.loading')} />}
-      {status === 'ready' && <EmptyState icon={Star} text={t('favourites.empty')} />}
-      {status === 'unreadable' && (
+      {isUnreadable ? (
         <EmptyState icon={TriangleAlert} text={t('favourites.unreadable')} action={retry} />
+      ) : (
+        <EmptyState icon={Star} text={t('favourites.empty')} />
       )}
+    </View>
+  );
+}
+
+type CountAndRefreshProps = { count: number };
+
+function CountAndRefresh({ count }: CountAndRefreshProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center">
+      <AppText size="small" tone="muted" tabular>
+        {t('favourites.count', { n: count, max: MAX_FAVOURITES })}
+      </AppText>
+      <BusyButton
+        testID="refresh-favourites"
+        icon={RefreshCw}
+        label={t('action.refresh')}
+        isBusy={useIsPending(FAVOURITES_REQUEST)}
+        onPress={useAppActions().refreshFavourites}
+      />
     </View>
   );
 }
 
 export function FavouritesScreen(): ReactElement {
   const { t } = useTranslation();
-  const { aboveTabs } = useScreenEdges();
-  const actions = useFavouriteActions();
-  const { refresh } = actions;
-  const favourites = useAppStore('favourites', (state) => state.favourites);
-  const isRefreshing = useAppStore('favourites', (state) => state.isRefreshing);
-
-  if (favourites.length === 0) {
-    return (
-      <ScreenLayout title={t('tab.favourites')}>
-        <NoFavourites />
-      </ScreenLayout>
-    );
-  }
-
-  const accessory = (
-    <View className="flex-row items-center">
-      <AppText size="small" tone="muted" tabular>
-        {t('favourites.tally', { n: favourites.length, most: MAX_FAVOURITES })}
-      </AppText>
-      <BusyButton
-        testID="refresh-favourites"
-        icon={RefreshCw}
-        label={t('action.refresh')}
-        isBusy={isRefreshing}
-        onPress={refresh}
-      />
-    </View>
-  );
-
+  const count = useAppStore('favourites', ({ favourites }) => favourites.length);
+  const wasDamaged = useAppStore('favourites', (state) => state.wasDamaged);
   return (
-    <ScreenLayout title={t('tab.favourites')} accessory={accessory}>
-      <FlashList
-        testID="favourites-list"
-        data={favourites}
-        keyExtractor={({ stationId }) => stationId}
-        renderItem={({ item }) => <FavouriteRow favourite={item} actions={actions} />}
-        drawDistance={DRAW_DISTANCE}
-        refreshing={isRefreshing}
-        onRefresh={refresh}
-        // Anchoring would hide a row that is added or restored at the top.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: aboveTabs }}
-      />
+    <ScreenLayout
+      title={t('tab.favourites')}
+      accessory={count > 0 && <CountAndRefresh count={count} />}
+    >
+      {wasDamaged && (
+        <AppText size="small" bold className="mx-4 mb-2 rounded-tile bg-caution px-3 py-1">
+          {t('favourites.damaged')}
+        </AppText>
+      )}
+      {count > 0 ? <FavouritesList /> : <NoFavourites />}
     </ScreenLayout>
   );
 }

@@ -1,8 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 
-import { useChosenArea, useAppActions } from '@/hooks/useAppActions';
+import { useAppActions } from '@/hooks/useAppActions';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useChosenArea } from '@/hooks/useSelection';
 import { useFocusReturnRef } from '@/hooks/useSheetFocus';
 import { FLOATING_SHADOW } from '@/theme/metrics';
 

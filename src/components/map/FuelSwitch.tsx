@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useChosenFuel, useAppActions } from '@/hooks/useAppActions';
+import { useAppActions } from '@/hooks/useAppActions';
+import { useChosenFuel } from '@/hooks/useSelection';
 import { FUEL_TYPES } from '@/model/fuel';
 import { FLOATING_SHADOW } from '@/theme/metrics';
 

@@ -1,8 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useChosenArea, useAppActions } from '@/hooks/useAppActions';
+import { useAppActions } from '@/hooks/useAppActions';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useChosenArea } from '@/hooks/useSelection';
 import { hasOwnOutline } from '@/model/areas/outlines';
 import type { MapScreenLayout } from '@/model/map/screenLayout';
 import { useColours } from '@/theme/useColours';
@@ -23,7 +24,7 @@ export function PriceMap({ layout }: PriceMapProps): ReactElement {
   const colours = useColours();
   const area = useChosenArea();
   const { openStation } = useAppActions();
-  const openId = useAppStore('session', ({ activeStation }) => activeStation?.station.id);
+  const openId = useAppStore('session', ({ activeStation }) => activeStation?.stationId);
   const userPosition = useAppStore('session', (session) => session.userPosition);
   const reduceMotion = useAppStore('session', ({ reduceMotion }) => reduceMotion);
   const { camera, onUserMove, zoomBy, refit } = useMapCamera(layout);
@@ -32,7 +33,7 @@ export function PriceMap({ layout }: PriceMapProps): ReactElement {
   const padding = useMemo(() => ({ top: controlsTop, bottom: covered }), [controlsTop, covered]);
   const lines = useMemo(
     () =>
-      pins.flatMap(({ sighting: { station }, text, label }): CanvasLine[] =>
+      pins.flatMap(({ station, text, label }): CanvasLine[] =>
         label ? [{ id: `${text.rank}`, ends: [station, label.lineEnd] }] : [],
       ),
     [pins],

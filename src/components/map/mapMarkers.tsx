@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import type { StationQuote } from '@/model/favourite';
 import type { LatLng } from '@/model/geo';
 import { DOT_RADIUS, USER_DOT_RADIUS } from '@/model/map/labelLayout';
 import type { Colours } from '@/theme/palette';
@@ -35,19 +34,19 @@ export function userMarker(position: LatLng, spoken: string, colours: Colours): 
   };
 }
 
-type PinScene = { openId?: string; colours: Colours; onOpen: (sighting: StationQuote) => void };
+type PinScene = { openId?: string; colours: Colours; onOpen: (stationId: string) => void };
 
 /** A dot on the station itself, and its label nearby. */
 export function pinMarkers(pin: Pin, { openId, colours, onOpen }: PinScene): CanvasMarker[] {
-  const { sighting, text, label, spoken } = pin;
-  const isOpen = sighting.station.id === openId;
-  const onPress = (): void => onOpen(sighting);
+  const { station, text, label, spoken } = pin;
+  const isOpen = station.id === openId;
+  const onPress = (): void => onOpen(station.id);
   // By rank, so that a new list reuses the markers of the last.
   const id = text.rank === null ? 'unranked-marker' : `rank-marker-${text.rank}`;
 
   const dot: CanvasMarker = {
     id: `${id} dot`,
-    position: sighting.station,
+    position: station,
     layer: isOpen ? LAYER.openDot : LAYER.dot,
     onPress,
     ...(isOpen

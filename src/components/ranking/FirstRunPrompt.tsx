@@ -17,19 +17,14 @@ export function FirstRunPrompt(): ReactElement {
       <View className="gap-2 px-4 pt-2">
         <View className="pb-1">
           <AppText role="heading" size="heading" bold>
-            {t('welcome.title')}
+            {t('firstRun.title')}
           </AppText>
           <AppText size="small" tone="muted">
-            {t('welcome.body')}
+            {t('firstRun.body')}
           </AppText>
         </View>
-        <ActionButton text={t('action.chooseRegion')} onPress={openPicker} />
-        <ActionButton
-          kind="tinted"
-          icon={LocateFixed}
-          text={t('action.findNearMe')}
-          onPress={locate}
-        />
+        <ActionButton icon={LocateFixed} text={t('action.findNearMe')} onPress={locate} />
+        <ActionButton kind="tinted" text={t('action.chooseRegion')} onPress={openPicker} />
       </View>
     </BottomSheetScrollView>
   );

@@ -1,70 +1,140 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { useTextScale } from '@/device/textScale';
-import { useDistanceText } from '@/hooks/useDistanceText';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useFocusReturnRef } from '@/hooks/useSheetFocus';
-import { formatAmount } from '@/i18n/formats';
-import type { RankedStation } from '@/model/ranking';
-import { isLargeText, ROW_GAP, rowPitch } from '@/theme/metrics';
+import { GUTTER, isLargeText, RADIUS, ROW_GAP, rowPitch } from '@/theme/metrics';
+import { useColours } from '@/theme/useColours';
 
-import { BrandLine } from '../station/BrandLine';
+import type { RankRowText } from './useRankRows';
+import { AppIcon } from '../ui/AppIcon';
 import { AppPressable } from '../ui/AppPressable';
-import { AppText } from '../ui/AppText';
+import { AppText, type Tone } from '../ui/AppText';
+import { AppView } from '../ui/AppView';
 
-type RankRowProps = {
-  row: RankedStation;
-  lowestKrw: number;
-  onOpen: (row: RankedStation) => void;
-  onFocus: (row: RankedStation) => void;
+const BADGE_SIZE = 28;
+
+const NOTE_TONES: Record<RankRowText['noteKind'], Tone> = {
+  lowest: 'cheapest',
+  dearer: 'muted',
+  caution: 'warning',
+};
+
+type RankRowProps = RankRowText & {
+  textScale: number;
+  onOpen: (stationId: string) => void;
+  onFocus: (rank: number) => void;
 };
 
 export const RankRow = memo(function RankRow(props: RankRowProps): ReactElement {
-  const { row, lowestKrw, onOpen, onFocus } = props;
-  const { rank, station, priceKrw } = row;
-  const { t, price, spokenRow } = useFormatters();
-  const textScale = useTextScale();
-  const isTall = isLargeText(textScale);
-  const distance = useDistanceText(station);
-  const isLowest = priceKrw === lowestKrw;
-  const amount = formatAmount(priceKrw - lowestKrw);
-  const comparison = isLowest ? t('ranking.lowest') : t('ranking.dearer', { amount });
+  const { rank, stationId, name, facts, price, note, noteKind, isStarred, nearestTag } = props;
+  const { spoken, hint, textScale, onOpen, onFocus } = props;
+  const colours = useColours();
+  const isLarge = isLargeText(textScale);
+
+  const nameText = (
+    <AppText bold style={!isLarge && styles.fill}>
+      {name}
+      {isStarred && <AppText style={{ color: colours.starEdge }}>{'\u00a0★'}</AppText>}
+      {nearestTag !== null && (
+        <AppText size="small" tone="accent" bold>{`  ${nearestTag}`}</AppText>
+      )}
+    </AppText>
+  );
+  const priceText = (
+    <AppText size="heading" bold tabular>
+      {price}
+    </AppText>
+  );
+  const factsText = (
+    <AppText size="small" tone="muted" style={!isLarge && styles.fill}>
+      {facts}
+    </AppText>
+  );
+  const sign = noteKind === 'caution' && (
+    <AppIcon icon={TriangleAlert} size={14} colour="warning" />
+  );
+  const noteText = (
+    <AppText size="small" tone={NOTE_TONES[noteKind]} bold={noteKind !== 'dearer'} tabular>
+      {note}
+    </AppText>
+  );
 
   return (
     <AppPressable
-      ref={useFocusReturnRef(station.id)}
+      ref={useFocusReturnRef(stationId)}
       testID={`rank-row-${rank}`}
-      aria-label={spokenRow(row)}
-      accessibilityHint={distance ? `${comparison}, ${distance}` : comparison}
-      onPress={() => onOpen(row)}
-      onFocus={() => onFocus(row)}
-      className="mx-4 flex-row items-center gap-2 rounded-card bg-card py-1 pl-2 pr-3"
-      style={{ minHeight: rowPitch(textScale) - ROW_GAP, marginBottom: ROW_GAP }}
+      aria-label={spoken}
+      accessibilityHint={hint}
+      onPress={() => onOpen(stationId)}
+      onFocus={() => onFocus(rank)}
+      style={[
+        styles.card,
+        { minHeight: rowPitch(textScale) - ROW_GAP, backgroundColor: colours.card },
+      ]}
     >
-      <View
-        className={`h-7 w-7 items-center justify-center rounded-full ${rank === 1 ? 'bg-accent' : ''}`}
-      >
-        <AppText tone={rank === 1 ? 'onAccent' : 'ink'} bold limitScale tabular>
-          {rank}
-        </AppText>
-      </View>
-      <View className={isTall ? 'flex-1' : 'flex-1 flex-row items-center gap-2'}>
-        <View className={isTall ? '' : 'flex-1 gap-0.5'}>
-          <AppText bold numberOfLines={1}>
-            {station.name}
+      <AppView style={styles.rank}>
+        <AppView style={[styles.badge, rank === 1 && { backgroundColor: colours.accent }]}>
+          <AppText tone={rank === 1 ? 'onAccent' : 'ink'} bold limitScale tabular>
+            {rank}
           </AppText>
-          <BrandLine brand={station.brand} facts={[distance]} lines={isTall ? undefined : 2} />
-        </View>
-        <View className={isTall ? 'flex-row flex-wrap items-baseline gap-x-2' : 'items-end'}>
-          <AppText size="heading" bold tabular>
-            {price(priceKrw)}
-          </AppText>
-          <AppText size="small" tone={isLowest ? 'cheapest' : 'muted'} bold={isLowest} tabular>
-            {isLowest ? comparison : `+${amount}`}
-          </AppText>
-        </View>
-      </View>
+        </AppView>
+      </AppView>
+      {isLarge ? (
+        <>
+          {nameText}
+          <AppView style={[styles.line, styles.wrapping]}>
+            {priceText}
+            {sign}
+            {noteText}
+          </AppView>
+          {factsText}
+        </>
+      ) : (
+        <>
+          <AppView style={styles.line}>
+            {nameText}
+            {priceText}
+          </AppView>
+          <AppView style={styles.line}>
+            {factsText}
+            {sign}
+            {noteText}
+          </AppView>
+        </>
+      )}
     </AppPressable>
   );
+});
+
+type SkeletonRowProps = { textScale: number };
+
+/** As tall as the row to come, so that nothing jumps when it does. */
+export const SkeletonRow = memo(function SkeletonRow({ textScale }: SkeletonRowProps) {
+  const backgroundColor = useColours().card;
+  const height = rowPitch(textScale) - ROW_GAP;
+  return <AppView testID="skeleton-row" style={[styles.card, { height, backgroundColor }]} />;
+});
+
+const styles = StyleSheet.create({
+  card: {
+    justifyContent: 'center',
+    marginHorizontal: GUTTER,
+    marginBottom: ROW_GAP,
+    paddingVertical: 4,
+    paddingLeft: BADGE_SIZE + 16,
+    paddingRight: 12,
+    borderRadius: RADIUS.card,
+  },
+  rank: { position: 'absolute', top: 0, bottom: 0, left: 8, justifyContent: 'center' },
+  badge: {
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
+  wrapping: { flexWrap: 'wrap' },
+  fill: { flex: 1 },
 });

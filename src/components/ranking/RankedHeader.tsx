@@ -1,86 +1,121 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { announce } from '@/device/screenReader';
+import { useAppActions } from '@/hooks/useAppActions';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useNow } from '@/hooks/useNow';
-import { useTimeText } from '@/hooks/useTimeText';
-import { useTopTen } from '@/hooks/useTopTen';
-import { isFresh } from '@/model/freshness';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useIsPending } from '@/hooks/useRequest';
+import { useChosenArea, useChosenFuel } from '@/hooks/useSelection';
+import { useListKey, useTopTen } from '@/hooks/useTopTen';
+import { formatAmount } from '@/i18n/formats';
+import { cautionOf } from '@/model/ranking';
+import { GUTTER, TOUCH_SIZE, TYPE_SCALE } from '@/theme/metrics';
 
+import { ListStatus } from './ListStatus';
 import { BusyButton } from '../shell/BusyButton';
 import { AppIcon } from '../ui/AppIcon';
 import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
+import { AppView } from '../ui/AppView';
 
-function Age(): ReactElement {
+function RefreshButton(): ReactElement {
   const { t } = useTranslation();
-  const timeText = useTimeText();
-  const now = useNow();
-  const fetchedAt = useTopTen()?.fetchedAt;
-  const request = useAppStore('topTen', (topTen) => topTen.request);
-  const isOld = fetchedAt !== undefined && !isFresh(fetchedAt, now);
-
   return (
-    <View className="shrink items-end">
-      {fetchedAt && (
-        <View className="flex-row items-center gap-1">
-          {isOld && (
-            <View accessible role="img" aria-label={t('ranking.old')}>
-              <AppIcon icon={ClockAlert} size={14} colour="danger" />
-            </View>
-          )}
-          <AppText size="small" tone={isOld ? 'danger' : 'muted'} className="shrink">
-            {t('time.updated', { time: timeText(fetchedAt) })}
-          </AppText>
-        </View>
-      )}
-      {request && (request.progress || !fetchedAt) && (
-        <AppText size="small" tone="muted" tabular accessibilityLiveRegion="polite">
-          {request.progress ? t('ranking.progress', request.progress) : t('ranking.loading')}
-        </AppText>
-      )}
-    </View>
+    <BusyButton
+      testID="refresh"
+      icon={RefreshCw}
+      label={t('action.refresh')}
+      isBusy={useIsPending(useListKey())}
+      onPress={useAppActions().refreshList}
+    />
   );
+}
+
+/** Tells a screen reader when the ten change. */
+function ListAnnouncer(): null {
+  const { t, areaName } = useFormatters();
+  const area = useChosenArea();
+  const topTen = useTopTen();
+  const isMapInFront = useAppStore('session', (session) => session.isMapInFront);
+  const first = topTen?.items[0];
+  const caution = first && cautionOf(first);
+  const summary =
+    area &&
+    first &&
+    t('ranking.announce', {
+      area: areaName(area),
+      fuel: t(`fuel.${topTen.fuel}`),
+      n: topTen.items.length,
+      amount: formatAmount(first.priceKrw),
+    });
+  const text = summary && caution ? `${summary} ${t(`caution.${caution}`)}` : summary;
+  useEffect(() => {
+    if (text && isMapInFront) announce(text);
+  }, [text, isMapInFront]);
+  return null;
 }
 
 type RankedHeaderProps = { isExpanded: boolean; onToggle: () => void };
 
-export function RankedHeader({ isExpanded, onToggle }: RankedHeaderProps): ReactElement {
+function ListToggle({ isExpanded, onToggle }: RankedHeaderProps): ReactElement {
   const { t } = useTranslation();
   const n = useTopTen()?.items.length;
-  const isBusy = useAppStore('topTen', ({ request }) => request !== null);
-  const refresh = useAppStore('topTen', (topTen) => topTen.refresh);
-  const title = n ? t('ranking.title', { n }) : t('ranking.untitled');
-
+  const fuel = t(`fuel.${useChosenFuel()}`);
+  const title = n ? t('ranking.title', { n, fuel }) : t('ranking.untitled', { fuel });
   return (
-    <View className="flex-row items-center pl-4 pr-2">
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <AppPressable
-          testID="list-toggle"
-          aria-label={t(isExpanded ? 'ranking.collapse' : 'ranking.expand', { title })}
-          aria-expanded={isExpanded}
-          onPress={onToggle}
-          className="max-w-full flex-row items-center gap-1"
-        >
-          <AppText size="heading" bold className="shrink">
-            {title}
-          </AppText>
-          <AppIcon icon={isExpanded ? ChevronDown : ChevronUp} size={18} colour="muted" />
-        </AppPressable>
-        <Age />
-      </View>
-      <BusyButton
-        testID="refresh"
-        icon={RefreshCw}
-        label={t('action.refresh')}
-        isBusy={isBusy}
-        onPress={refresh}
-      />
-    </View>
+    <AppPressable
+      testID="list-toggle"
+      aria-label={t(isExpanded ? 'ranking.collapse' : 'ranking.expand', { title })}
+      aria-expanded={isExpanded}
+      onPress={onToggle}
+      style={styles.toggle}
+    >
+      <AppText size="heading" bold limitScale style={styles.shrink}>
+        {title}
+      </AppText>
+      <AppIcon icon={isExpanded ? ChevronDown : ChevronUp} size={18} colour="muted" />
+    </AppPressable>
   );
 }
+
+export const RankedHeader = memo(function RankedHeader(props: RankedHeaderProps): ReactElement {
+  return (
+    <AppView style={styles.header}>
+      <AppView style={styles.lines}>
+        <ListToggle {...props} />
+        <ListStatus />
+      </AppView>
+      <RefreshButton />
+      <ListAnnouncer />
+    </AppView>
+  );
+});
+
+/** The title's touch target reaches beyond its line, so that a second line fits in the header. */
+const TOGGLE_OVERHANG = (TOUCH_SIZE - TYPE_SCALE.heading[1]) / 2;
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 8 },
+  lines: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    maxWidth: '100%',
+    marginVertical: -TOGGLE_OVERHANG,
+    paddingVertical: TOGGLE_OVERHANG,
+  },
+  shrink: { flexShrink: 1 },
+});

@@ -1,58 +1,114 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 
+import { useTextScale } from '@/device/textScale';
 import { useAppActions } from '@/hooks/useAppActions';
-import { useTopTen } from '@/hooks/useTopTen';
-import { sightingOfRow, type RankedStation } from '@/model/ranking';
+import { useFetchError, useIsPending } from '@/hooks/useRequest';
+import { useListKey, useTopTen } from '@/hooks/useTopTen';
+import { RANKING_LENGTH } from '@/model/ranking';
 
 import { RankedListEmpty } from './RankedListEmpty';
-import { RankRow } from './RankRow';
+import { RankRow, SkeletonRow } from './RankRow';
+import { TieFooter } from './TieFooter';
+import { useRankRows, type RankRowText } from './useRankRows';
 
-const NO_ROWS: readonly RankedStation[] = [];
 /** Far enough for all ten at any text size, so that a screen reader finds them in order. */
 const DRAW_DISTANCE = 3000;
 const NO_ANCHORING = { disabled: true };
 
+type Rows = {
+  /** Undefined while they load. */
+  rows: readonly RankRowText[] | undefined;
+  textScale: number;
+  onOpen: (stationId: string) => void;
+  onFocus: (rank: number) => void;
+};
+
+const RowsContext = createContext<Rows | null>(null);
+
+type RankCellProps = { index: number };
+
+function RankCell({ index }: RankCellProps): ReactElement | null {
+  const context = use(RowsContext);
+  if (!context) return null;
+  const { rows, ...shared } = context;
+  const row = rows?.[index];
+  return row ? <RankRow {...row} {...shared} /> : <SkeletonRow textScale={shared.textScale} />;
+}
+
+const renderCell = ({ item }: { item: number }): ReactElement => <RankCell index={item} />;
+
+type CellListProps = { count: number; hasRoom: boolean; isExpanded: boolean };
+
+/** Knows only how many rows there are, so a new list of ten neither builds nor measures it again. */
+const CellList = memo(function CellList({ count, hasRoom, isExpanded }: CellListProps) {
+  const scrollable = useBottomSheetScrollableCreator();
+  const list = useRef<FlashListRef<number>>(null);
+  const indexes = useMemo(() => Array.from({ length: count }, (_, index) => index), [count]);
+  return (
+    <>
+      <FlashList
+        ref={list}
+        data={indexes}
+        keyExtractor={String}
+        renderItem={renderCell}
+        ListEmptyComponent={<RankedListEmpty hasRoom={hasRoom} />}
+        ListFooterComponent={TieFooter}
+        renderScrollComponent={scrollable}
+        drawDistance={DRAW_DISTANCE}
+        maintainVisibleContentPosition={NO_ANCHORING}
+        showsVerticalScrollIndicator={false}
+      />
+      <ScrollReset list={list} isExpanded={isExpanded} />
+    </>
+  );
+});
+
+type ScrollResetProps = { list: RefObject<FlashListRef<number> | null>; isExpanded: boolean };
+
+/** A new list, and the resting sheet, start at the cheapest. */
+function ScrollReset({ list, isExpanded }: ScrollResetProps): null {
+  const key = useListKey();
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [list, key, isExpanded]);
+  return null;
+}
+
 type RankedListProps = {
   hasRoom: boolean;
   isExpanded: boolean;
-  onRowFocus: (row: RankedStation) => void;
+  onRowFocus: (rank: number) => void;
 };
 
 export const RankedList = memo(function RankedList(props: RankedListProps): ReactElement {
-  const { hasRoom, isExpanded, onRowFocus } = props;
-  const latest = useTopTen();
-  // Rows are slower to build than markers, so at start and after a wait the markers go first.
-  const result = useDeferredValue(latest !== undefined, false) ? latest : undefined;
-  const { openStation } = useAppActions();
-  const scrollable = useBottomSheetScrollableCreator();
-  const list = useRef<FlashListRef<RankedStation>>(null);
+  const { hasRoom, isExpanded, onRowFocus: onFocus } = props;
+  const key = useListKey();
+  const rows = useRankRows(useTopTen());
+  const error = useFetchError(key);
+  const isPending = useIsPending(key);
+  const textScale = useTextScale();
+  const { openStation: onOpen } = useAppActions();
 
-  // The resting sheet must show the cheapest, wherever the open list was scrolled to.
-  useEffect(() => {
-    if (!isExpanded) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [isExpanded]);
-
-  const open = useCallback(
-    (row: RankedStation) => result && openStation(sightingOfRow(result, row)),
-    [result, openStation],
+  const isLoading = error === null || (isPending && error !== 'offline');
+  const count = rows?.length ?? (isLoading ? RANKING_LENGTH : 0);
+  const context = useMemo(
+    () => ({ rows, textScale, onOpen, onFocus }),
+    [rows, textScale, onOpen, onFocus],
   );
-  const lowestKrw = result?.items[0]?.priceKrw ?? 0;
-
   return (
-    <FlashList
-      ref={list}
-      data={result?.items ?? NO_ROWS}
-      keyExtractor={({ rank }) => `${rank}`}
-      renderItem={({ item }) => (
-        <RankRow row={item} lowestKrw={lowestKrw} onOpen={open} onFocus={onRowFocus} />
-      )}
-      ListEmptyComponent={<RankedListEmpty hasRoom={hasRoom} />}
-      renderScrollComponent={scrollable}
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={NO_ANCHORING}
-      showsVerticalScrollIndicator={false}
-    />
+    <RowsContext value={context}>
+      <CellList count={count} hasRoom={hasRoom} isExpanded={isExpanded} />
+    </RowsContext>
   );
 });

@@ -2,48 +2,89 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Fuel from 'lucide-react-native/icons/fuel';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useTextScale } from '@/device/textScale';
 import { useAlertAnnouncement } from '@/hooks/useAlertAnnouncement';
+import { useAppActions } from '@/hooks/useAppActions';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useListError, useTopTen } from '@/hooks/useTopTen';
-import { RANKING_LENGTH } from '@/model/ranking';
-import { ROW_GAP, rowPitch } from '@/theme/metrics';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useFetchError } from '@/hooks/useRequest';
+import { useChosenArea, useChosenFuel } from '@/hooks/useSelection';
+import { useListKey, useTopTen } from '@/hooks/useTopTen';
+import { findArea } from '@/model/areas/areas';
+import { FUEL_TYPES, type FuelType } from '@/model/fuel';
+import { listKey } from '@/model/priceBook';
 
-import { EmptyState } from '../ui/EmptyState';
+import { ActionButton } from '../ui/ActionButton';
+import { AppIcon } from '../ui/AppIcon';
+import { AppText } from '../ui/AppText';
 
-/** As tall as the rows to come, so that nothing jumps when they do. */
-function SkeletonRows(): ReactElement {
-  const style = { height: rowPitch(useTextScale()) - ROW_GAP, marginBottom: ROW_GAP };
-  return (
-    <View aria-hidden testID="waiting-rows" className="px-4">
-      {Array.from({ length: RANKING_LENGTH }, (_, index) => (
-        <View key={index} className="rounded-card bg-card" style={style} />
-      ))}
-    </View>
+function useSavedFuels(areaCode: string): FuelType[] {
+  return useAppStore(
+    'book',
+    useShallow(({ lists }) =>
+      FUEL_TYPES.filter((fuel) => lists.get(listKey({ areaCode, fuel }))?.stationIds.length),
+    ),
   );
 }
 
 type RankedListEmptyProps = { hasRoom: boolean };
 
-/** What stands in for the list while it loads, when it failed, and when it is empty. */
-export function RankedListEmpty({ hasRoom }: RankedListEmptyProps): ReactElement {
-  const { t } = useTranslation();
-  const result = useTopTen();
-  const isEmpty = result?.items.length === 0;
-  const isBusy = useAppStore('topTen', ({ request }) => request !== null);
-  const refresh = useAppStore('topTen', (topTen) => topTen.refresh);
-  const trouble = useListError();
+/** Why there are no rows, and where the driver can go from here. */
+export function RankedListEmpty({ hasRoom }: RankedListEmptyProps): ReactElement | null {
+  const { t, placeName } = useFormatters();
+  const { refreshList, chooseArea, chooseFuel } = useAppActions();
+  const area = useChosenArea();
+  const fuel = useChosenFuel();
+  const isEmpty = useTopTen() !== undefined;
+  const error = useFetchError(useListKey());
+  const savedFuels = useSavedFuels(area?.code ?? '').filter((each) => each !== fuel);
+  const isScaled = useTextScale() > 1;
 
-  const isOffline = trouble === 'offline';
-  const failure = trouble && t(isOffline ? 'ranking.offlineUnsaved' : `fetchError.${trouble}`);
-  const text = isEmpty ? t('ranking.empty') : result || isBusy ? null : failure;
+  const isOffline = error === 'offline';
+  const failure = error && t(isOffline ? 'ranking.offlineUnsaved' : `fetchError.${error}`);
+  const place = area && placeName(area.district ?? area.region);
+  const text = isEmpty ? t('ranking.empty', { place, fuel: t(`fuel.${fuel}`) }) : failure;
   useAlertAnnouncement(text);
+  if (!text) return null;
 
-  if (!text) return <SkeletonRows />;
-  const icon = isEmpty ? Fuel : isOffline ? WifiOff : CloudOff;
-  const action = isEmpty ? undefined : { text: t('action.retry'), onPress: refresh };
-  return <EmptyState icon={hasRoom ? icon : undefined} text={text} action={action} />;
+  const region = isEmpty && area?.district ? findArea(area.region.code) : null;
+  const buttons = (
+    <View className="flex-row flex-wrap justify-center gap-2">
+      {region && (
+        <ActionButton
+          testID="show-region"
+          text={t('ranking.showRegion', { region: placeName(region.region) })}
+          onPress={() => chooseArea(region)}
+        />
+      )}
+      {!isEmpty && <ActionButton testID="retry" text={t('action.retry')} onPress={refreshList} />}
+      {!isEmpty &&
+        savedFuels.map((saved) => (
+          <ActionButton
+            key={saved}
+            kind="tinted"
+            testID={`saved-fuel-${saved}`}
+            text={t('ranking.showSaved', { fuel: t(`fuel.${saved}`) })}
+            onPress={() => chooseFuel(saved)}
+          />
+        ))}
+    </View>
+  );
+  // Where a long message could push the buttons under the tab bar, they come first.
+  const areButtonsFirst = isScaled && !hasRoom;
+  return (
+    <View className="items-center gap-2 px-4 pb-2">
+      {hasRoom && !isScaled && (
+        <AppIcon icon={isEmpty ? Fuel : isOffline ? WifiOff : CloudOff} size={36} colour="muted" />
+      )}
+      {areButtonsFirst && buttons}
+      <AppText role="alert" tone="muted" className="text-center">
+        {text}
+      </AppText>
+      {!areButtonsFirst && buttons}
+    </View>
+  );
 }

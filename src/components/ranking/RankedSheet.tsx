@@ -2,16 +2,14 @@ import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } fr
 import { StyleSheet, View } from 'react-native';
 
 import { addBackHandler } from '@/device/backButton';
-import { useChosenArea } from '@/hooks/useAppActions';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
+import { useChosenArea } from '@/hooks/useSelection';
 import type { MapScreenLayout } from '@/model/map/screenLayout';
-import type { RankedStation } from '@/model/ranking';
 
 import { FirstRunPrompt } from './FirstRunPrompt';
 import { RankedHeader } from './RankedHeader';
 import { RankedList } from './RankedList';
-import { StaleBanner } from './StaleBanner';
 import { InertView } from '../ui/InertView';
 import { SheetFrame } from '../ui/SheetFrame';
 
@@ -36,7 +34,7 @@ export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): R
     [coversMap, isInFront],
   );
   const revealRow = useCallback(
-    ({ rank }: RankedStation) => rank > rowsAtRest && setExpandedFor(choice),
+    (rank: number) => rank > rowsAtRest && setExpandedFor(choice),
     [rowsAtRest, choice],
   );
   const snapPoints = useMemo(
@@ -61,7 +59,6 @@ export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): R
           {hasArea ? (
             <>
               <RankedHeader isExpanded={isExpanded} onToggle={() => setExpanded(!isExpanded)} />
-              <StaleBanner />
               <RankedList
                 hasRoom={isExpanded || rowsAtRest > 2}
                 isExpanded={isExpanded}

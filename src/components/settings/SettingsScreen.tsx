@@ -18,19 +18,19 @@ export function SettingsScreen(): ReactElement {
   const { t, price, priceUnit } = useFormatters();
   const { aboveTabs } = useScreenEdges();
   const { chooseDefaultFuel, choosePriceUnit, clearCache } = useAppActions();
-  const defaultFuel = useAppStore('prefs', ({ prefs }) => prefs.fuel);
-  const n = useAppStore('savedLists', ({ lists }) => lists.size);
+  const defaultFuel = useAppStore('prefs', (prefs) => prefs.defaultFuel);
+  const n = useAppStore('book', ({ lists }) => lists.size);
 
   return (
     <ScreenLayout title={t('tab.settings')}>
       <ScrollView contentContainerStyle={{ paddingBottom: aboveTabs }}>
         <View className="gap-3 px-4 pb-2">
           <Group title={t('settings.defaultFuel')} isChoice>
-            {FUEL_TYPES.map((fuel) => (
+            {[null, ...FUEL_TYPES].map((fuel) => (
               <ChoiceRow
                 key={fuel}
-                testID={`default-fuel-${fuel}`}
-                label={t(`fuel.${fuel}`)}
+                testID={`default-fuel-${fuel ?? 'last-used'}`}
+                label={fuel ? t(`fuel.${fuel}`) : t('settings.lastUsed')}
                 isChosen={fuel === defaultFuel}
                 onPress={() => chooseDefaultFuel(fuel)}
               />

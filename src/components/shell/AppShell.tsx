@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { RuntimeContext, useRuntime, useAppStore } from '@/hooks/useAppStore';
+import { AppContext, useAppContext, useAppStore } from '@/hooks/useAppStore';
 import { useStartUp } from '@/hooks/useStartUp';
 
 import { SampleBanner } from './SampleBanner';
@@ -22,7 +22,7 @@ type AppShellProps = { children: ReactNode };
 
 /** Waits for storage, so that a returning driver never sees the first-run prompt flash by. */
 function Screens({ children }: AppShellProps): ReactElement | null {
-  const { isSample } = useRuntime();
+  const { isSample } = useAppContext();
   const isReady = useAppStore('session', (session) => session.isReady);
   const isPickerOpen = useAppStore('session', (session) => session.isPickerOpen);
 
@@ -55,12 +55,10 @@ function Unconfigured(): ReactElement {
 }
 
 export function AppShell({ children }: AppShellProps): ReactElement {
-  const runtime = useStartUp();
+  const app = useStartUp();
   return (
     <ThemedRoot>
-      <RuntimeContext value={runtime}>
-        {runtime ? <Screens>{children}</Screens> : <Unconfigured />}
-      </RuntimeContext>
+      <AppContext value={app}>{app ? <Screens>{children}</Screens> : <Unconfigured />}</AppContext>
     </ThemedRoot>
   );
 }

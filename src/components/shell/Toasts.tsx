@@ -1,75 +1,80 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import Toast from 'react-native-toast-message';
 
-import type { ToastAction } from '@/hooks/toasts';
+import { useAppActions } from '@/hooks/useAppActions';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useScreenEdges, useSheetHeights } from '@/hooks/useScreenEdges';
-import { FLOATING_SHADOW } from '@/theme/metrics';
+import { useScreenEdges } from '@/hooks/useScreenEdges';
+import { stationName } from '@/model/shortName';
 
-import { AppPressable } from '../ui/AppPressable';
-import { AppText } from '../ui/AppText';
+import { ToastCard } from './ToastCard';
+import { useMapLayout } from '../map/hooks/useMapLayout';
 
-type ToastCardProps = ToastConfigParams<{ action?: ToastAction }>;
+const GAP = 8;
 
-function ToastCard({
-  text1,
-  props: { action },
-  isVisible,
-  hide,
-}: ToastCardProps): ReactElement | null {
-  // The library only fades a hidden toast, which would leave its button to be pressed.
-  if (!isVisible) return null;
+/** Undo has a card of its own, so that no other message can take it away. */
+function ToastStack(): ReactElement {
+  const { t } = useTranslation();
+  const { dismissToast, dismissUndo, undoRemoval, openPicker } = useAppActions();
+  const toast = useAppStore('session', (session) => session.toast);
+  const removal = useAppStore('favourites', ({ lastRemoval }) => lastRemoval);
+  const removedName = useAppStore(
+    'book',
+    ({ stations }) => stations.get(removal?.favourite.stationId ?? '')?.station.name ?? '',
+  );
+  const picker = { label: t('action.chooseRegion'), testID: 'toast-action', onPress: openPicker };
   return (
-    <View pointerEvents="box-none" className="w-full max-w-column items-center px-4">
-      <View
-        pointerEvents={action ? 'auto' : 'none'}
-        className="min-h-touch max-w-full flex-row flex-wrap content-center items-center justify-end rounded-card border border-accent bg-screen"
-        style={FLOATING_SHADOW}
-      >
-        <AppText role="alert" size="small" className="shrink grow px-4 py-2">
-          {text1}
-        </AppText>
-        {action && (
-          <AppPressable
-            className="justify-center px-4"
-            onPress={() => {
-              hide();
-              action.onPress();
-            }}
-          >
-            <AppText size="small" bold tone="accent">
-              {action.label}
-            </AppText>
-          </AppPressable>
-        )}
-      </View>
+    <View pointerEvents="box-none" className="w-full max-w-column items-center gap-2 px-4">
+      {toast && (
+        <ToastCard
+          subject={toast}
+          text={toast.text}
+          action={toast.offersPicker ? picker : undefined}
+          onExpire={dismissToast}
+        />
+      )}
+      {removal && (
+        <ToastCard
+          subject={removal}
+          text={t('favourites.removed', { name: stationName(removedName) })}
+          action={{ label: t('action.undo'), testID: 'toast-undo', onPress: undoRemoval }}
+          onExpire={dismissUndo}
+        />
+      )}
     </View>
   );
 }
 
-const CARDS = { card: (props: ToastCardProps) => <ToastCard {...props} /> };
-const GAP = 8;
+// The library shows one toast at a time, so both cards share it.
+const CONFIG = { stack: () => <ToastStack /> };
 
-/** Toasts float above the sheets and the tab bar, so that they cover no button. */
-export function Toasts(): ReactElement {
+/** Toasts float above the sheets, the map's buttons and the tab bar. */
+function ToastHost(): ReactElement {
   const { aboveTabs } = useScreenEdges();
-  const overMap = useSheetHeights((heights) => heights.overMap);
+  const { toastBottom } = useMapLayout();
   const isOverMap = useAppStore('session', (now) => now.isMapInFront && !now.isPickerOpen);
+  useEffect(() => Toast.show({ autoHide: false }), []);
   return (
     <View
       pointerEvents="box-none"
       className="absolute left-0 right-0 top-0"
-      style={{ bottom: isOverMap ? overMap : aboveTabs }}
+      style={{ bottom: isOverMap ? toastBottom : aboveTabs + GAP }}
     >
       <Toast
-        config={CARDS}
-        type="card"
+        config={CONFIG}
+        type="stack"
         position="bottom"
-        bottomOffset={GAP}
+        bottomOffset={0}
         swipeable={false}
         animationConfig={{ type: 'timing', duration: 0 }}
       />
     </View>
   );
+}
+
+export function Toasts(): ReactElement | null {
+  const hasToast = useAppStore('session', ({ toast }) => toast !== null);
+  const hasUndo = useAppStore('favourites', ({ lastRemoval }) => lastRemoval !== null);
+  return hasToast || hasUndo ? <ToastHost /> : null;
 }

@@ -1,39 +1,55 @@
 import Navigation from 'lucide-react-native/icons/navigation';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
-import { useStationLinks } from '@/hooks/useStationLinks';
-import { KOREAN_NAVIGATORS } from '@/model/navigationLinks';
+import { settings } from '@/config/settings';
+import { useAppActions } from '@/hooks/useAppActions';
+import { KOREAN_NAVIGATORS, navigatorLink, systemMapsLink } from '@/model/navigationLinks';
 import type { Station } from '@/model/station';
 
 import { ActionButton } from '../ui/ActionButton';
+import { AppView } from '../ui/AppView';
 
 type NavigateButtonsProps = { station: Station };
 
-export function NavigateButtons({ station }: NavigateButtonsProps): ReactElement {
+export const NavigateButtons = memo(function NavigateButtons({
+  station,
+}: NavigateButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const { navigate, navigateWith } = useStationLinks();
+  const { openInApp } = useAppActions();
+  const caller = { appId: settings.appId, platform: Platform.OS };
   return (
-    <View>
+    <AppView style={styles.row}>
       <ActionButton
         testID="station-navigate"
+        guardDoubleTap
         icon={Navigation}
         text={t('station.navigate')}
-        onPress={() => navigate(station)}
+        style={styles.main}
+        onPress={() => openInApp('maps', systemMapsLink(station, Platform.OS))}
       />
-      <View className="flex-row flex-wrap">
+      <AppView style={[styles.row, styles.others]}>
         {KOREAN_NAVIGATORS.map((app) => (
           <ActionButton
             key={app}
-            kind="plain"
-            className="min-w-[33%] grow"
-            text={t(`app.${app}`)}
+            testID={`navigate-${app}`}
+            guardDoubleTap
+            kind="tinted"
+            style={styles.other}
+            text={t(`navigator.${app}`)}
             aria-label={t('station.navigateWith', { app: t(`app.${app}`) })}
-            onPress={() => navigateWith(app, station)}
+            onPress={() => openInApp(app, navigatorLink(app, station, caller))}
           />
         ))}
-      </View>
-    </View>
+      </AppView>
+    </AppView>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  main: { flexGrow: 4, paddingHorizontal: 8 },
+  others: { flexGrow: 1, maxWidth: '100%' },
+  other: { flexGrow: 1, paddingHorizontal: 6 },
+});

@@ -1,55 +1,102 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useFrame } from '@/device/frame';
-import { useTextScale } from '@/device/textScale';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useNow } from '@/hooks/useNow';
+import { formatDeviceTime } from '@/i18n/formats';
+import { isFresh } from '@/model/freshness';
 import { FUEL_TYPES, type FuelType } from '@/model/fuel';
-import type { StationPrices } from '@/model/stationPrices';
-import { isLargeText } from '@/theme/metrics';
+import { isUnreported, type StationRecord } from '@/model/stationRecord';
+import { RADIUS } from '@/theme/metrics';
+import { useColours } from '@/theme/useColours';
 
 import { AppText } from '../ui/AppText';
+import { AppView } from '../ui/AppView';
 
-/** Below this width, three prices at full size do not fit side by side. */
-const NARROW_PHONE = 360;
+type PriceTileProps = {
+  fuel: FuelType;
+  isLead: boolean;
+  priceKrw: number | undefined;
+  isUnreported: boolean;
+  /** Given where this price is older than the sheet's own time says. */
+  time: string | undefined;
+};
 
-type PriceTilesProps = { prices: StationPrices; leadFuel: FuelType };
-
-export function PriceTiles({ prices, leadFuel }: PriceTilesProps): ReactElement {
+const PriceTile = memo(function PriceTile(props: PriceTileProps): ReactElement {
+  const { fuel, isLead, priceKrw, time } = props;
   const { t, price, spokenPrice } = useFormatters();
-  const textScale = useTextScale();
-  const isNarrow = useFrame().width < NARROW_PHONE * textScale;
-  // Stacked tiles run off the screen, so the tapped price goes first.
-  const fuels = isLargeText(textScale) ? [...new Set([leadFuel, ...FUEL_TYPES])] : FUEL_TYPES;
+  const colours = useColours();
+  const name = t(`fuel.${fuel}`);
+  const missing = t(props.isUnreported ? 'station.notReported' : 'station.unknown');
+  const spoken = [name, priceKrw ? spokenPrice(priceKrw) : missing, time].filter(Boolean);
+  const paint = isLead ? { borderColor: colours.accent } : { backgroundColor: colours.card };
   return (
-    <View className={isLargeText(textScale) ? 'gap-1.5' : 'flex-row flex-wrap gap-1.5'}>
-      {fuels.map((fuel) => {
-        const won = prices.byFuel[fuel];
-        const missing = t(won === null ? 'station.notReported' : 'station.unknown');
+    <AppView
+      accessible
+      role="group"
+      testID={`price-${fuel}`}
+      aria-label={spoken.join(', ')}
+      style={[styles.tile, isLead && styles.lead, paint]}
+    >
+      <AppText size="small" tone={isLead ? 'ink' : 'muted'}>
+        {name}
+      </AppText>
+      {priceKrw ? (
+        <AppText size={isLead ? 'title' : 'body'} bold tabular>
+          {price(priceKrw)}
+        </AppText>
+      ) : (
+        <AppText size="small" tone="muted">
+          {props.isUnreported ? missing : '–'}
+        </AppText>
+      )}
+      {time !== undefined && (
+        <AppText size="tiny" tone="muted">
+          {time}
+        </AppText>
+      )}
+    </AppView>
+  );
+});
+
+type PriceTilesProps = { record: StationRecord; leadFuel: FuelType };
+
+/** The fuel that was tapped comes first and largest. It keeps its last price if it is withdrawn. */
+export function PriceTiles({ record, leadFuel }: PriceTilesProps): ReactElement {
+  const { t } = useFormatters();
+  const now = useNow();
+  const leadFetchedAt = record.quotes[leadFuel]?.fetchedAt;
+  return (
+    <AppView style={styles.tiles}>
+      {[...new Set([leadFuel, ...FUEL_TYPES])].map((fuel, index) => {
+        const isWithdrawn = isUnreported(record, fuel);
+        const quote = fuel === leadFuel || !isWithdrawn ? record.quotes[fuel] : undefined;
+        const isDated =
+          quote && quote.fetchedAt !== leadFetchedAt && !isFresh(quote.fetchedAt, now);
         return (
-          <View
-            key={fuel}
-            accessible
-            role="group"
-            testID={`price-${fuel}`}
-            aria-label={`${t(`fuel.${fuel}`)}, ${won ? spokenPrice(won) : missing}`}
-            className={`min-h-14 min-w-[31%] grow justify-center rounded-card border-2 bg-card px-1.5 ${fuel === leadFuel ? 'border-accent' : 'border-card'}`}
-          >
-            <AppText size="small" tone="muted" bold={fuel === leadFuel} className="text-center">
-              {t(`fuel.${fuel}`)}
-            </AppText>
-            {won ? (
-              <AppText size={isNarrow ? 'body' : 'heading'} bold tabular className="text-center">
-                {price(won)}
-              </AppText>
-            ) : (
-              <AppText size="small" className="py-0.5 text-center">
-                {won === null ? missing : '–'}
-              </AppText>
-            )}
-          </View>
+          <PriceTile
+            key={index}
+            fuel={fuel}
+            isLead={fuel === leadFuel}
+            priceKrw={quote?.priceKrw}
+            isUnreported={isWithdrawn}
+            time={isDated ? formatDeviceTime(t, quote.fetchedAt, now) : undefined}
+          />
         );
       })}
-    </View>
+    </AppView>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  tile: {
+    flexGrow: 1,
+    minWidth: '27%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 3,
+    borderRadius: RADIUS.card,
+  },
+  lead: { minWidth: '40%', borderWidth: 2 },
+});

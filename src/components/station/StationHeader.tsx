@@ -1,74 +1,74 @@
 import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { memo, type ReactElement, type Ref } from 'react';
+import { StyleSheet, type View } from 'react-native';
 
-import { useTextScale } from '@/device/textScale';
-import type { ActiveStation } from '@/hooks/useActiveStation';
 import { useAppActions } from '@/hooks/useAppActions';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useDistanceText } from '@/hooks/useDistanceText';
-import { useFavouriteActions } from '@/hooks/useFavouriteActions';
-import type { PriceQuote } from '@/model/station';
+import { useFormatters } from '@/hooks/useFormatters';
+import { usePrecisePosition } from '@/hooks/useSelection';
+import { formatMetres, joinFacts } from '@/i18n/formats';
+import { metresBetween } from '@/model/geo';
+import { stationName } from '@/model/shortName';
+import type { Station } from '@/model/station';
 
-import { BrandLine } from './BrandLine';
+import { BrandMark } from './BrandMark';
+import { AppText } from '../ui/AppText';
+import { AppView } from '../ui/AppView';
 import { IconButton } from '../ui/IconButton';
 import { SheetHeading } from '../ui/SheetHeading';
 
-/** Longer names are set smaller, so that most stay on one line. */
-const MAX_TITLE_LENGTH = 11;
+type StationHeaderProps = { station: Station; rank: number | undefined; heading: Ref<View> };
 
-type StationHeaderProps = {
-  activeStation: ActiveStation;
-  change: PriceQuote | null;
-  heading: Ref<View>;
-};
-
-export function StationHeader({
-  activeStation,
-  change,
-  heading,
-}: StationHeaderProps): ReactElement {
-  const { station, quote, rank } = activeStation;
-  const { t } = useTranslation();
-  const { closeStation } = useAppActions();
-  const { toggle } = useFavouriteActions();
-  const textScale = useTextScale();
-  const distance = useDistanceText(station);
+export const StationHeader = memo(function StationHeader(props: StationHeaderProps): ReactElement {
+  const { station, rank, heading } = props;
+  const { t, brandName } = useFormatters();
+  const { closeStation, toggleStar } = useAppActions();
+  const position = usePrecisePosition();
   const isStarred = useAppStore('favourites', ({ favourites }) =>
     favourites.some(({ stationId }) => stationId === station.id),
   );
+  const facts = [
+    brandName(station.brand),
+    rank !== undefined && t('ranking.rank', { rank }),
+    position && formatMetres(metresBetween(position, station)),
+  ];
 
   return (
-    <View className="flex-row gap-2">
-      <View className="min-h-12 flex-1 justify-center gap-0.5">
-        <SheetHeading
-          ref={heading}
-          text={station.name}
-          size={station.name.length * textScale > MAX_TITLE_LENGTH ? 'heading' : 'title'}
-        />
-        <BrandLine
-          brand={station.brand}
-          facts={[rank === null ? null : t('ranking.rank', { rank }), distance]}
-        />
-      </View>
+    <AppView style={styles.header}>
+      <AppView style={styles.titles}>
+        <SheetHeading ref={heading} text={stationName(station.name)} size="heading" />
+        <AppView style={styles.brand}>
+          <BrandMark brand={station.brand} />
+          <AppText size="small" tone="muted" style={styles.shrink}>
+            {joinFacts(facts)}
+          </AppText>
+        </AppView>
+      </AppView>
       <IconButton
         testID="station-star"
-        shape="tile"
+        guardDoubleTap
         icon={Star}
         colour={isStarred ? 'starEdge' : 'ink'}
         fill={isStarred ? 'star' : undefined}
         label={t(isStarred ? 'station.unstar' : 'station.star')}
-        onPress={() => toggle({ station, quote: change ?? quote })}
+        onPress={toggleStar}
       />
       <IconButton
         testID="station-close"
-        shape="tile"
+        guardDoubleTap
         icon={X}
         label={t('action.close')}
         onPress={closeStation}
       />
-    </View>
+    </AppView>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  // The icons, not their touch targets, line up with the gutter.
+  header: { flexDirection: 'row', marginRight: -8 },
+  titles: { flex: 1, justifyContent: 'center', gap: 2 },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  shrink: { flexShrink: 1 },
+});

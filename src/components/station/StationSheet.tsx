@@ -1,73 +1,69 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useFrame } from '@/device/frame';
-import { useTextScale } from '@/device/textScale';
-import { useActiveStation } from '@/hooks/useActiveStation';
 import { useAppActions } from '@/hooks/useAppActions';
-import { useScreenEdges, useSheetHeights } from '@/hooks/useScreenEdges';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useScreenEdges } from '@/hooks/useScreenEdges';
 import { useSheetFocus } from '@/hooks/useSheetFocus';
-import { stationPrices } from '@/model/stationPrices';
-import { isLargeText, SHEET_HANDLE_HEIGHT } from '@/theme/metrics';
+import { stationName } from '@/model/shortName';
+import { GUTTER, SHEET_HANDLE_HEIGHT } from '@/theme/metrics';
 
-import { AddressRow } from './AddressRow';
-import { NavigateButtons } from './NavigateButtons';
-import { PriceTiles } from './PriceTiles';
-import { StationFacts } from './StationFacts';
-import { StationHeader } from './StationHeader';
+import { StationDetails } from './StationDetails';
 import { ModalSheet } from '../shell/ModalSheet';
+import { AppView } from '../ui/AppView';
 
 /** Left above the sheet for the controls and the open station's label. */
-const MAP_KEPT = 190;
+const MIN_MAP_HEIGHT = 190;
 
 export function StationSheet(): ReactElement | null {
-  const activeStation = useActiveStation();
-  const { closeStation } = useAppActions();
+  const activeStation = useAppStore('session', (session) => session.activeStation);
+  const { closeStation, setStationSheetHeight } = useAppActions();
   const { top, bottom } = useScreenEdges();
-  const tallest = useFrame().height - top - MAP_KEPT;
-  // With large text, the address would push every price below the fold.
-  const isPriceFirst = isLargeText(useTextScale());
+  const maxHeight = useFrame().height - top - MIN_MAP_HEIGHT;
 
   // The last station stays on the sheet while it slides away.
   const [shown, setShown] = useState(activeStation);
   if (activeStation && activeStation !== shown) setShown(activeStation);
-  const { heading, enter } = useSheetFocus(activeStation !== null, shown?.station.id ?? '');
+  const stationId = shown?.stationId ?? '';
+  const name = useAppStore('book', ({ stations }) => stations.get(stationId)?.station.name ?? '');
+  const { heading, enter } = useSheetFocus(activeStation !== null, stationId);
+
+  const scrollView = useRef<BottomSheetScrollViewMethods>(null);
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [shown]);
 
   if (!shown) return null;
-  const { station, quote, detail } = shown;
-  const prices = stationPrices(quote, detail);
-  const address = <AddressRow station={station} detail={detail} />;
-
   return (
     <ModalSheet
       isOpen={activeStation !== null}
       onDismiss={closeStation}
       onArrive={enter}
       enableDynamicSizing
-      maxDynamicContentSize={tallest}
+      maxDynamicContentSize={maxHeight}
     >
-      <BottomSheetScrollView>
-        <View
+      <BottomSheetScrollView ref={scrollView}>
+        <AppView
           testID="station-sheet"
           role="dialog"
-          aria-label={station.name}
-          className="gap-1 px-4 pt-1"
-          style={{ paddingBottom: bottom }}
+          aria-label={stationName(name)}
+          style={[styles.content, { paddingBottom: bottom + 12 }]}
           onLayout={({ nativeEvent: { layout } }) =>
-            useSheetHeights.setState({
-              station: Math.min(layout.height + SHEET_HANDLE_HEIGHT, tallest),
-            })
+            setStationSheetHeight(Math.min(layout.height + SHEET_HANDLE_HEIGHT, maxHeight))
           }
         >
-          <StationHeader activeStation={shown} change={prices.change} heading={heading} />
-          {!isPriceFirst && address}
-          <PriceTiles prices={prices} leadFuel={quote.fuel} />
-          <StationFacts activeStation={shown} prices={prices} />
-          {isPriceFirst && address}
-          <NavigateButtons station={station} />
-        </View>
+          <StationDetails
+            stationId={stationId}
+            fuel={shown.fuel}
+            openedAtKrw={shown.openedAtKrw}
+            heading={heading}
+          />
+        </AppView>
       </BottomSheetScrollView>
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: 6, paddingTop: 4, paddingHorizontal: GUTTER } });

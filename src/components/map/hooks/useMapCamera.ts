@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import { useActiveStation } from '@/hooks/useActiveStation';
-import { useChosenArea } from '@/hooks/useAppActions';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useChosenArea } from '@/hooks/useSelection';
 import { useTopTen } from '@/hooks/useTopTen';
 import { boundsOf, COUNTRY_BOUNDS } from '@/model/areas/places';
 import type { LatLng } from '@/model/geo';
@@ -17,10 +17,11 @@ function useSubject(): Subject {
   const area = useChosenArea();
   const result = useTopTen();
   const activeStation = useActiveStation();
-  const lone = activeStation?.rank === null ? activeStation.station : null;
+  const lone =
+    activeStation?.rank === null && activeStation.isFromFavourites ? activeStation.station : null;
   const choice = useAppStore('session', ({ areaChoice }) => areaChoice);
   const userPosition = useAppStore('session', (session) => session.userPosition);
-  const located = choice.by === 'locate' ? userPosition?.position : undefined;
+  const located = choice.includesUser ? userPosition?.position : undefined;
 
   const subject = useMemo((): Subject | null => {
     if (lone) return { name: lone.id, points: [lone] };
@@ -60,7 +61,7 @@ type Held = { camera: Camera; subjectName: string; openId: string | undefined; s
 /** Fits the subject into the free space until the driver moves the map, then leaves it there. */
 export function useMapCamera({ space, fitSpace }: MapScreenLayout): MapCamera {
   const subject = useSubject();
-  const open = useAppStore('session', ({ activeStation }) => activeStation?.station);
+  const open = useActiveStation()?.station;
   // Apart from the reveal, so that opening another station in view lays no label out again.
   const fit = useMemo(() => fitCamera(subject.points, fitSpace), [subject, fitSpace]);
   if (!fit) throw new Error('Every subject has a point.');

@@ -1,10 +1,10 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useFrame } from '@/device/frame';
 import { useTextScale } from '@/device/textScale';
-import { useChosenArea } from '@/hooks/useAppActions';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useScreenEdges, useSheetHeights } from '@/hooks/useScreenEdges';
+import { useScreenEdges } from '@/hooks/useScreenEdges';
+import { useChosenArea } from '@/hooks/useSelection';
 import { mapScreenLayout, type MapScreenLayout } from '@/model/map/screenLayout';
 
 export function useMapLayout(): MapScreenLayout {
@@ -12,10 +12,11 @@ export function useMapLayout(): MapScreenLayout {
   const { top, aboveTabs } = useScreenEdges();
   const textScale = useTextScale();
   const hasArea = useChosenArea() !== null;
-  const hasOpenSheet = useAppStore('session', ({ activeStation }) => activeStation !== null);
-  const stationSheet = useSheetHeights(({ station }) => (hasOpenSheet ? station : 0));
+  const stationSheet = useAppStore('session', (now) =>
+    now.activeStation ? now.stationSheetHeight : 0,
+  );
 
-  const layout = useMemo(
+  return useMemo(
     () =>
       mapScreenLayout({
         view: { width, height },
@@ -27,6 +28,4 @@ export function useMapLayout(): MapScreenLayout {
       }),
     [width, height, top, aboveTabs, textScale, hasArea, stationSheet],
   );
-  useEffect(() => useSheetHeights.setState({ overMap: layout.covered }), [layout.covered]);
-  return layout;
 }

@@ -2,23 +2,20 @@ import { useMemo } from 'react';
 
 import { useTextScale } from '@/device/textScale';
 import { useActiveStation } from '@/hooks/useActiveStation';
-import { useChosenFuel } from '@/hooks/useAppActions';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTopTen } from '@/hooks/useTopTen';
 import { formatAmount } from '@/i18n/formats';
-import type { StationQuote } from '@/model/favourite';
 import type { LatLng } from '@/model/geo';
 import { toLatLng, toScreen, type Camera } from '@/model/map/camera';
 import { middleOf, type MapSpace, type Size } from '@/model/map/geometry';
 import { layOutLabels } from '@/model/map/labelLayout';
 import { labelSize, rankOnlySize, type LabelText } from '@/model/map/labelSize';
-import { sightingOfRow } from '@/model/ranking';
 import { shortName } from '@/model/shortName';
-import { stationPrices } from '@/model/stationPrices';
+import type { Station } from '@/model/station';
 import { MAX_CONTROL_TEXT_SCALE } from '@/theme/metrics';
 
-type Unplaced = { sighting: StationQuote; text: LabelText; spoken: string };
+type Unplaced = { station: Station; text: LabelText; spoken: string };
 
 export type PinLabel = {
   position: LatLng;
@@ -41,7 +38,7 @@ function useRankedPins(): Unplaced[] {
   return useMemo(
     () =>
       result?.items.map((row) => ({
-        sighting: sightingOfRow(result, row),
+        station: row.station,
         text: labelText(row.station.name, row.priceKrw, row.rank),
         spoken: spokenRow(row),
       })) ?? [],
@@ -49,22 +46,20 @@ function useRankedPins(): Unplaced[] {
   );
 }
 
-/** An open favourite from outside the ten. Like every label, it shows the map's fuel or no price. */
+/** An open favourite from outside the ten. */
 function useUnrankedPin(): Unplaced | null {
   const activeStation = useActiveStation();
   const unranked = activeStation?.rank === null ? activeStation : null;
-  const fuel = useChosenFuel();
   const { spokenPrice } = useFormatters();
   return useMemo(() => {
     if (!unranked) return null;
-    const { station, quote, detail } = unranked;
-    const priceKrw = stationPrices(quote, detail).byFuel[fuel] ?? null;
+    const { station, priceKrw } = unranked;
     return {
-      sighting: { station, quote },
+      station,
       text: labelText(station.name, priceKrw, null),
       spoken: priceKrw ? `${spokenPrice(priceKrw)}. ${station.name}` : station.name,
     };
-  }, [unranked, fuel, spokenPrice]);
+  }, [unranked, spokenPrice]);
 }
 
 type Scene = {
@@ -81,8 +76,8 @@ function place(
 ): Pin[] {
   const { view } = space;
   const placements = layOutLabels(
-    pins.map(({ sighting, text }) => ({
-      dot: toScreen(camera, view, sighting.station),
+    pins.map(({ station, text }) => ({
+      dot: toScreen(camera, view, station),
       size: labelSize(text, textScale),
       rankOnlySize: rankOnlySize(textScale),
     })),
@@ -103,7 +98,7 @@ function place(
 export function useMapPins(camera: Camera, space: MapSpace): Pin[] {
   const ranked = useRankedPins();
   const unranked = useUnrankedPin();
-  const openId = useAppStore('session', ({ activeStation }) => activeStation?.station.id);
+  const openId = useAppStore('session', ({ activeStation }) => activeStation?.stationId);
   const userPosition = useAppStore('session', (session) => session.userPosition?.position);
   const textScale = Math.min(Math.max(useTextScale(), 1), MAX_CONTROL_TEXT_SCALE);
 
@@ -118,7 +113,7 @@ export function useMapPins(camera: Camera, space: MapSpace): Pin[] {
 
   // Opening a station moves no label, unless its own needs the room.
   return useMemo(() => {
-    const open = pins.find(({ sighting }) => sighting.station.id === openId);
+    const open = pins.find(({ station }) => station.id === openId);
     if (!open || open.label?.isRankOnly === false) return pins;
     return place([open, ...pins.filter((pin) => pin !== open)], scene);
   }, [pins, openId, scene]);

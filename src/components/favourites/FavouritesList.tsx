@@ -1,0 +1,58 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+
+import { useTextScale } from '@/device/textScale';
+import { useAppActions } from '@/hooks/useAppActions';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNow } from '@/hooks/useNow';
+import { useIsPending } from '@/hooks/useRequest';
+import { useScreenEdges } from '@/hooks/useScreenEdges';
+import type { Favourite } from '@/model/favourite';
+import { FAVOURITES_REQUEST } from '@/store/selectors';
+import { isLargeText } from '@/theme/metrics';
+
+import { FavouriteRow } from './FavouriteRow';
+
+/** Few rows are built beyond the screen, so that the tab opens quickly. */
+const DRAW_DISTANCE = 100;
+/** Lets the last row scroll clear of an undo toast. */
+const TOAST_ROOM = 56;
+// Anchoring would hide a row that is added or restored at the top.
+const NO_ANCHORING = { disabled: true };
+
+export function FavouritesList(): ReactElement {
+  const { aboveTabs } = useScreenEdges();
+  const { refreshFavourites } = useAppActions();
+  const favourites = useAppStore('favourites', (state) => state.favourites);
+  const lastRemoval = useAppStore('favourites', (state) => state.lastRemoval);
+  const shared = {
+    formatters: useFormatters(),
+    now: useNow(),
+    isStacked: isLargeText(useTextScale()),
+  };
+
+  // A row restored by Undo may land under the tab bar or above the screen.
+  const list = useRef<FlashListRef<Favourite>>(null);
+  const removed = useRef<Favourite>(undefined);
+  useEffect(() => {
+    const index = removed.current ? favourites.indexOf(removed.current) : -1;
+    removed.current = lastRemoval?.favourite;
+    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  }, [favourites, lastRemoval]);
+
+  return (
+    <FlashList
+      ref={list}
+      testID="favourites-list"
+      data={favourites}
+      keyExtractor={({ stationId }) => stationId}
+      renderItem={({ item }) => <FavouriteRow favourite={item} {...shared} />}
+      drawDistance={DRAW_DISTANCE}
+      refreshing={useIsPending(FAVOURITES_REQUEST)}
+      onRefresh={refreshFavourites}
+      maintainVisibleContentPosition={NO_ANCHORING}
+      contentContainerStyle={{ paddingBottom: aboveTabs + TOAST_ROOM }}
+    />
+  );
+}

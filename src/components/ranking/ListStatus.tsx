@@ -1,0 +1,98 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFrame } from '@/device/frame';
+import { useTextScale } from '@/device/textScale';
+import { useAlertAnnouncement } from '@/hooks/useAlertAnnouncement';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useNow } from '@/hooks/useNow';
+import { useFetchError } from '@/hooks/useRequest';
+import { useListFetchedAt, useListKey } from '@/hooks/useTopTen';
+import { formatDeviceTime } from '@/i18n/formats';
+import { isFresh } from '@/model/freshness';
+import { RADIUS } from '@/theme/metrics';
+import { useColours } from '@/theme/useColours';
+
+import { AppIcon } from '../ui/AppIcon';
+import { AppText } from '../ui/AppText';
+import { AppView } from '../ui/AppView';
+
+/** From this width, the title and today's time fit on one line. */
+const ONE_LINE_WIDTH = 375;
+const CLOCK_LENGTH = 'HH:mm'.length;
+
+type StaleBannerProps = { isOffline: boolean; time: string };
+
+function StaleBanner({ isOffline, time }: StaleBannerProps): ReactElement {
+  const { t } = useTranslation();
+  const text = t(isOffline ? 'ranking.offlineBanner' : 'ranking.staleBanner', { time });
+  // A failure is announced by its toast.
+  useAlertAnnouncement(isOffline ? text : null);
+  return (
+    <AppView style={[styles.line, styles.banner, { backgroundColor: useColours().caution }]}>
+      <AppIcon icon={isOffline ? WifiOff : CloudOff} size={14} />
+      <AppText role="alert" size="small" bold style={styles.shrink}>
+        {text}
+      </AppText>
+    </AppView>
+  );
+}
+
+/** The list's age, or how far it has loaded. It wraps under the title, within the header's height. */
+export const ListStatus = memo(function ListStatus(): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const key = useListKey();
+  const fetchedAt = useListFetchedAt();
+  const error = useFetchError(key);
+  const progress = useAppStore('requests', ({ pending }) => pending.get(key) ?? null);
+  const isWide = useFrame().width >= ONE_LINE_WIDTH * useTextScale();
+
+  const time = fetchedAt && formatDeviceTime(t, fetchedAt, now);
+  const isOld = time !== undefined && !isFresh(fetchedAt, now);
+  const hasBanner = time !== undefined && error !== null;
+  // The banner has the same time, so on a full line it stands alone.
+  const showsTime = time !== undefined && (!hasBanner || (isWide && time.length === CLOCK_LENGTH));
+  const loading = progress
+    ? t('ranking.progress', progress)
+    : !time && !error && t('ranking.loading');
+
+  return (
+    <>
+      <AppView style={styles.line}>
+        {showsTime && isOld && (
+          <AppView accessible role="img" aria-label={t('ranking.old')}>
+            <AppIcon icon={ClockAlert} size={14} colour="danger" />
+          </AppView>
+        )}
+        {showsTime && (
+          <AppText size="small" tone={isOld ? 'danger' : 'muted'} style={styles.shrink}>
+            {t('time.updated', { time })}
+          </AppText>
+        )}
+        {loading && (
+          <AppText size="small" tone="muted" tabular accessibilityLiveRegion="polite">
+            {loading}
+          </AppText>
+        )}
+      </AppView>
+      {hasBanner && <StaleBanner isOffline={error === 'offline'} time={time} />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    maxWidth: '100%',
+    pointerEvents: 'none',
+  },
+  banner: { width: '100%', paddingHorizontal: 6, borderRadius: RADIUS.tile },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,54 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { announceAlert } from '@/device/screenReader';
+import { FLOATING_SHADOW } from '@/theme/metrics';
+
+import { AppPressable } from '../ui/AppPressable';
+import { AppText } from '../ui/AppText';
+
+const READING_MS = 4000;
+const DECIDING_MS = 8000;
+
+type ToastCardProps = {
+  /** A new subject is announced and timed anew, even if its text is the same. */
+  subject: object;
+  text: string;
+  action?: { label: string; testID: string; onPress: () => void };
+  onExpire: () => void;
+};
+
+export function ToastCard({ subject, text, action, onExpire }: ToastCardProps): ReactElement {
+  const start = useEffectEvent(() => {
+    announceAlert(action ? `${text}. ${action.label}` : text);
+    return setTimeout(onExpire, action ? DECIDING_MS : READING_MS);
+  });
+  useEffect(() => {
+    const timer = start();
+    return () => clearTimeout(timer);
+  }, [subject]);
+
+  return (
+    <View
+      pointerEvents={action ? 'auto' : 'none'}
+      className="min-h-touch max-w-full flex-row flex-wrap content-center items-center justify-end rounded-card border border-accent bg-screen"
+      style={FLOATING_SHADOW}
+    >
+      <AppText role="alert" size="small" className="shrink grow px-4 py-2">
+        {text}
+      </AppText>
+      {action && (
+        <AppPressable
+          testID={action.testID}
+          guardDoubleTap
+          className="justify-center px-4"
+          onPress={action.onPress}
+        >
+          <AppText size="small" bold tone="accent">
+            {action.label}
+          </AppText>
+        </AppPressable>
+      )}
+    </View>
+  );
+}

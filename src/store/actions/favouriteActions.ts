@@ -1,0 +1,40 @@
+import type { EditResult } from '../favouritesStore';
+import type { ActionContext } from './context';
+
+export type FavouriteActions = {
+  /** Stars or unstars the open station, with the fuel that it was opened on. */
+  toggleStar: () => Promise<void>;
+  removeFavourite: (stationId: string) => Promise<void>;
+  undoRemoval: () => Promise<void>;
+  dismissUndo: () => void;
+  refreshFavourites: () => void;
+};
+
+export function createFavouriteActions(context: ActionContext): FavouriteActions {
+  const { session, favourites, revalidate, showToast, hideToast, triggerHaptic, t } = context;
+  const { toggle, remove, undoRemoval } = favourites.getState();
+
+  function report(result: EditResult): void {
+    if (result === 'full' || result === 'notSaved') {
+      triggerHaptic('warning');
+      showToast({ text: t(`favourites.${result}`), topic: 'save' });
+      return;
+    }
+    hideToast('save');
+    if (result === 'added') context.announce(t('favourites.added'));
+  }
+
+  return {
+    async toggleStar() {
+      const { activeStation } = session.getState();
+      if (!activeStation) return;
+      triggerHaptic('impact');
+      const { stationId, fuel } = activeStation;
+      report(await toggle({ stationId, fuel, createdAt: new Date().toISOString() }));
+    },
+    removeFavourite: (stationId) => remove(stationId).then(report),
+    undoRemoval: () => undoRemoval().then(report),
+    dismissUndo: () => favourites.setState({ lastRemoval: null }),
+    refreshFavourites: () => revalidate('refresh', ['favourites']),
+  };
+}

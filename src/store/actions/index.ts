@@ -1,0 +1,79 @@
+import type { FuelSource } from '@/api/fuelSource';
+
+import { createRevalidate, type RequestResult } from '../revalidate';
+import { selectListKey } from '../selectors';
+import type { AppStorage } from '../storage/appStorage';
+import type { Stores } from '../stores';
+import type { ActionContext, Device } from './context';
+import { createFavouriteActions, type FavouriteActions } from './favouriteActions';
+import { createLifecycleActions, type LifecycleActions } from './lifecycleActions';
+import { createLocateActions, type LocateActions } from './locateActions';
+import { createSelectionActions, type SelectionActions } from './selectionActions';
+import { createStationActions, type StationActions } from './stationActions';
+
+/** All that a driver or the device can do. Hooks and components write no store themselves. */
+export type AppActions = SelectionActions &
+  StationActions &
+  FavouriteActions &
+  LifecycleActions &
+  Pick<LocateActions, 'locate'> & { returnToForeground: () => void; dismissToast: () => void };
+
+/** Tells the driver how a request ended, unless the screen already holds a lasting message. */
+function reportResult(context: ActionContext, { target, error, isManual }: RequestResult): void {
+  const { book, prefs, session, revalidate, showToast, hideToast, t } = context;
+  if (target === 'station') {
+    if (isManual && error === 'offline')
+      showToast({ text: t('fetchError.stillOffline'), topic: 'list' });
+    return;
+  }
+  if (!error) {
+    hideToast(target);
+    if (target === 'favourites') context.announce(t('favourites.refreshed'));
+    // The new list may have outdated the open station's detail.
+    else if (session.getState().activeStation) revalidate('resume', ['station']);
+    return;
+  }
+  if (target === 'list' && !session.getState().isMapInFront) return;
+  if (target === 'favourites' || book.getState().lists.has(selectListKey(prefs.getState()))) {
+    showToast({ text: t(`fetchError.${error}`), topic: target });
+  } else if (isManual) {
+    const text = t(error === 'offline' ? 'fetchError.stillOffline' : 'fetchError.stillFailing');
+    showToast({ text, topic: target });
+  }
+}
+
+type Dependencies = { source: FuelSource; storage: AppStorage; device: Device };
+
+export function createActions(
+  stores: Stores,
+  { source, storage, device }: Dependencies,
+): AppActions {
+  const { session } = stores;
+  const dismissToast = (): void => session.setState({ toast: null });
+  const context: ActionContext = {
+    ...stores,
+    ...device,
+    storage,
+    revalidate: createRevalidate(stores, source, (result) => reportResult(context, result)),
+    showToast: (toast) => session.setState({ toast }),
+    hideToast(...topics) {
+      const topic = session.getState().toast?.topic;
+      if (topic && topics.includes(topic)) dismissToast();
+    },
+  };
+  const selection = createSelectionActions(context);
+  const { locate, forgetOldPosition } = createLocateActions(context, selection.chooseArea);
+
+  return {
+    ...selection,
+    ...createStationActions(context),
+    ...createFavouriteActions(context),
+    ...createLifecycleActions(context),
+    locate,
+    dismissToast,
+    returnToForeground() {
+      forgetOldPosition();
+      context.revalidate('resume');
+    },
+  };
+}

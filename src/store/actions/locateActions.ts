@@ -1,0 +1,68 @@
+import type { PositionFix, PositionProblem } from '@/device/positionReading';
+import { findArea, type Area } from '@/model/areas/areas';
+import { districtAt, districtsNear } from '@/model/areas/locate';
+import { isWithin } from '@/model/freshness';
+
+import type { UserPosition } from '../sessionStore';
+import type { ActionContext } from './context';
+
+/** A driver is soon somewhere else, and distances from where she stood would mislead. */
+const POSITION_LIFETIME_MS = 10 * 60_000;
+const MAX_PRECISE_ACCURACY_M = 500;
+const NEARBY_M = 3000;
+
+export type LocateActions = { locate: () => Promise<void>; forgetOldPosition: () => void };
+
+function toUserPosition({ position, accuracyM }: PositionFix, districtCode: string): UserPosition {
+  const nearby = districtsNear(position, NEARBY_M).map(({ code }) => code);
+  return {
+    position,
+    isApproximate: accuracyM !== null && accuracyM > MAX_PRECISE_ACCURACY_M,
+    nearbyCodes: [...new Set([districtCode, ...nearby])],
+    readAt: new Date().toISOString(),
+  };
+}
+
+export function createLocateActions(
+  { session, readPosition, showToast, hideToast, t }: ActionContext,
+  chooseArea: (area: Area) => void,
+): LocateActions {
+  let expiry: ReturnType<typeof setTimeout> | undefined;
+
+  const tell = (problem: PositionProblem | 'outsideKorea' | 'approximate'): void =>
+    showToast({ text: t(`locate.${problem}`), topic: 'locate', offersPicker: true });
+
+  return {
+    async locate() {
+      const { isLocating, areaChoice } = session.getState();
+      if (isLocating) return;
+      hideToast('locate');
+      session.setState({ isLocating: true, activeStation: null });
+      const reading = await readPosition();
+      session.setState({ isLocating: false });
+
+      const now = session.getState();
+      const isChoosing = now.areaChoice !== areaChoice || now.isPickerOpen;
+      if ('problem' in reading) return isChoosing ? undefined : tell(reading.problem);
+
+      const area = findArea(districtAt(reading.position)?.code ?? null);
+      const userPosition = area && toUserPosition(reading, area.code);
+      session.setState({ userPosition });
+      clearTimeout(expiry);
+      expiry = setTimeout(() => session.setState({ userPosition: null }), POSITION_LIFETIME_MS);
+
+      if (isChoosing) return;
+      if (!area) return tell('outsideKorea');
+      // A late fix still draws the dot and the shortcuts, but leaves the driver where she now is.
+      if (!now.activeStation && now.isMapInFront) chooseArea(area);
+      if (userPosition?.isApproximate) tell('approximate');
+    },
+
+    /** For a return to the foreground: phones run no timers in the background. */
+    forgetOldPosition() {
+      const readAt = session.getState().userPosition?.readAt;
+      if (!readAt || isWithin(readAt, POSITION_LIFETIME_MS, Date.now())) return;
+      session.setState({ userPosition: null });
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import type { Favourite } from '@/model/favourite';
+import type { FuelType } from '@/model/fuel';
+import type { KoreanNavigator } from '@/model/navigationLinks';
+
+import type { ActionContext } from './context';
+
+export type StationActions = {
+  /** Opens a station of the list or the map. */
+  openStation: (stationId: string) => void;
+  /** Opens a favourite on the map, on its own fuel. */
+  openFavourite: (favourite: Favourite) => void;
+  closeStation: () => void;
+  refreshStation: () => void;
+  setStationSheetHeight: (height: number) => void;
+  copyAddress: (address: string) => Promise<void>;
+  openInApp: (app: KoreanNavigator | 'maps' | 'phone', url: string) => Promise<void>;
+};
+
+export function createStationActions(context: ActionContext): StationActions {
+  const { session, prefs, book, revalidate, showToast, t } = context;
+
+  function open(stationId: string, fuel: FuelType, isFromFavourites: boolean): void {
+    const openedAtKrw = book.getState().stations.get(stationId)?.quotes[fuel]?.priceKrw ?? null;
+    session.setState({ activeStation: { stationId, fuel, openedAtKrw, isFromFavourites } });
+    revalidate('choice', ['station']);
+    context.triggerHaptic('impact');
+  }
+
+  return {
+    openStation(stationId) {
+      // A tap on the open station's own marker must not change its fuel.
+      if (session.getState().activeStation?.stationId === stationId) return;
+      open(stationId, prefs.getState().fuel, false);
+    },
+
+    openFavourite({ stationId, fuel }) {
+      open(stationId, fuel, true);
+      context.showMapTab();
+    },
+
+    closeStation: () => session.setState({ activeStation: null }),
+
+    refreshStation: () => revalidate('refresh', ['station']),
+
+    setStationSheetHeight: (stationSheetHeight) => session.setState({ stationSheetHeight }),
+
+    async copyAddress(address) {
+      const isCopied = await context.copyText(address);
+      showToast({ text: t(isCopied ? 'station.copied' : 'station.copyFailed') });
+    },
+
+    async openInApp(app, url) {
+      if (await context.openLink(url)) return;
+      showToast({ text: t('station.cannotOpen', { app: t(`app.${app}`) }) });
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { findArea, type Area } from '@/model/areas/areas';
+import { areaCodeOf, type Prefs } from '@/model/prefs';
+import { listKey, type InUse, type ListQuery, type PriceBook } from '@/model/priceBook';
+import { rankList, type TopTen } from '@/model/ranking';
+
+import type { Stores } from './stores';
+
+export const FAVOURITES_REQUEST = 'favourites';
+
+export const stationKey = (stationId: string): string => `station|${stationId}`;
+
+export function selectArea(prefs: Prefs): Area | null {
+  return findArea(areaCodeOf(prefs));
+}
+
+export function selectQuery(prefs: Prefs): ListQuery | null {
+  const area = selectArea(prefs);
+  return area && { areaCode: area.code, fuel: prefs.fuel };
+}
+
+/** The key of the list that the controls ask for. Empty until an area is chosen. */
+export function selectListKey(prefs: Prefs): string {
+  const query = selectQuery(prefs);
+  return query ? listKey(query) : '';
+}
+
+/** What the book must keep, however old it is. */
+export function selectInUse({ prefs, favourites, session }: Stores): InUse {
+  const { favourites: saved, lastRemoval } = favourites.getState();
+  const users = [...saved, lastRemoval?.favourite, session.getState().activeStation];
+  const stationIds = users.flatMap((each) => each?.stationId ?? []);
+  return { listKey: selectListKey(prefs.getState()), stationIds };
+}
+
+/** Keeps the objects that did not change, so that nothing is drawn again for them. */
+function reuseUnchanged(next: TopTen, previous: TopTen): TopTen {
+  const items = next.items.map((item, index) => {
+    const held = previous.items[index];
+    return held && shallow(held, item) ? held : item;
+  });
+  const isSame = shallow(items, previous.items) && shallow(next.tie, previous.tie);
+  return isSame ? previous : { ...next, items };
+}
+
+let memo: { book: PriceBook; key: string; topTen: TopTen | undefined } | undefined;
+
+/** Ranks once for all who ask, and again only when the book or the key changes. */
+export function selectTopTen(book: PriceBook, key: string): TopTen | undefined {
+  if (memo?.book === book && memo.key === key) return memo.topTen;
+  const next = rankList(book, key, Date.now());
+  const previous = memo?.key === key ? memo.topTen : undefined;
+  memo = { book, key, topTen: next && previous ? reuseUnchanged(next, previous) : next };
+  return memo.topTen;
+}

@@ -14,8 +14,8 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { SLIDE_MS } from '@/theme/metrics';
 
 import { InertView } from '../ui/InertView';
-import { SheetFrame, type SheetLayoutProps } from '../ui/SheetFrame';
 import { CLOSED } from '../ui/sheetControl';
+import { SheetFrame, type SheetLayoutProps } from '../ui/SheetFrame';
 
 /** A slide starts a frame or two after the render that asks for it. */
 const SETTLE_MS = SLIDE_MS + 30;

@@ -151,13 +151,15 @@ test('the list toggle can be tapped in the frame in which it appears', async ({ 
 
 test('the list is where its toggle says, however quickly that is tapped', async ({ app, page }) => {
   await app.openOn(GURO);
-  for (const gapMs of [0, 10, 30, 100]) {
+  for (const frames of [0, 1, 2, 6]) {
     await app.settle();
-    await app.get('list-toggle').evaluate(async (toggle, gapMs) => {
+    await app.get('list-toggle').evaluate(async (toggle, frames) => {
       toggle.click();
-      await new Promise((resume) => setTimeout(resume, gapMs));
+      // React renders the first tap in a microtask.
+      await Promise.resolve();
+      for (let frame = 0; frame < frames; frame++) await new Promise(requestAnimationFrame);
       toggle.click();
-    }, gapMs);
+    }, frames);
     await app.settle();
     await expect(app.get('list-toggle')).toHaveAttribute('aria-expanded', 'false');
     expect(await strandedSheets(page)).toEqual([]);

@@ -1,42 +1,107 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { RADIUS, ROW_GAP } from '@/theme/metrics';
+import { useColours } from '@/theme/useColours';
+
+import { CELL_PADDING, HALF_WIDTH_PERCENT, TICK_ROOM, TICK_SIZE } from './columns';
 import { AppIcon } from '../ui/AppIcon';
 import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
+import { AppView } from '../ui/AppView';
 
-type AreaOptionProps = {
+const styles = StyleSheet.create({
+  // The note and the price drop under the name when the line is full, so nothing is ever cut.
+  cell: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: 8,
+    marginBottom: ROW_GAP,
+    paddingHorizontal: CELL_PADDING,
+    paddingVertical: 3,
+    borderRadius: RADIUS.card,
+  },
+  half: { width: `${HALF_WIDTH_PERCENT}%` },
+  current: { paddingRight: CELL_PADDING + TICK_ROOM },
+  name: { flexGrow: 1, flexShrink: 1 },
+  note: { flexShrink: 1 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  tick: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: CELL_PADDING - 2,
+    justifyContent: 'center',
+  },
+});
+
+export type AreaOptionProps = {
   testID: string;
+  code: string;
   name: string;
-  /** The region's name, in search results: five districts are called 중구. */
+  /** A search result's region, or the time of a recent area's price. */
   note?: string;
+  price?: string;
+  isPriceBold?: boolean;
+  spokenLabel: string;
   isCurrent: boolean;
   isHalf?: boolean;
-  onPress: () => void;
+  onPress: (code: string) => void;
 };
 
-export function AreaOption(props: AreaOptionProps): ReactElement {
-  const { testID, name, note, isCurrent, isHalf, onPress } = props;
-  const { t } = useTranslation();
-  const area = note ? `${name}, ${note}` : name;
+export const AreaOption = memo(function AreaOption(props: AreaOptionProps): ReactElement {
+  const { testID, code, name, note, price, isPriceBold, spokenLabel, isCurrent, isHalf, onPress } =
+    props;
+  const { card } = useColours();
+  const noteText = note !== undefined && (
+    <AppText size="small" tone="muted" style={styles.note}>
+      {note}
+    </AppText>
+  );
+  const priceText = price !== undefined && (
+    <AppText tabular {...(isPriceBold ? { bold: true } : { size: 'small', tone: 'muted' })}>
+      {price}
+    </AppText>
+  );
   return (
     <AppPressable
       testID={testID}
-      aria-label={isCurrent ? t('area.current', { area }) : area}
-      onPress={onPress}
+      aria-label={spokenLabel}
+      onPress={() => onPress(code)}
       guardDoubleTap
-      className={`mb-1.5 flex-row items-center gap-1 rounded-card px-3 py-1 ${isHalf ? 'w-[49%]' : 'w-full'} ${isCurrent ? 'bg-accent' : 'bg-card'}`}
+      style={[
+        styles.cell,
+        isHalf && styles.half,
+        isCurrent && styles.current,
+        { backgroundColor: card },
+      ]}
     >
-      <AppText tone={isCurrent ? 'onAccent' : 'ink'} bold={isCurrent} className="shrink grow">
+      <AppText tone={isCurrent ? 'accent' : 'ink'} style={styles.name}>
         {name}
       </AppText>
-      {note && (
-        <AppText size="small" tone={isCurrent ? 'onAccent' : 'muted'} className="shrink text-right">
-          {note}
-        </AppText>
+      {noteText && priceText ? (
+        <AppView style={styles.details}>
+          {noteText}
+          {priceText}
+        </AppView>
+      ) : (
+        noteText || priceText
       )}
-      {isCurrent && <AppIcon icon={Check} size={18} colour="onAccent" />}
+      {isCurrent && (
+        <AppView style={styles.tick}>
+          <AppIcon icon={Check} size={TICK_SIZE} colour="accent" />
+        </AppView>
+      )}
     </AppPressable>
   );
-}
+});

@@ -1,105 +1,113 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import X from 'lucide-react-native/icons/x';
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import {
   useCallback,
   useEffect,
   useMemo,
+  useRef,
   useState,
   type ReactElement,
   type RefObject,
 } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput, type View } from 'react-native';
 
 import { addBackHandler } from '@/device/backButton';
 import { useKeyboardHeight } from '@/device/keyboard';
-import { focusOn } from '@/device/screenReader';
+import { announce, focusOn } from '@/device/screenReader';
 import { useAppActions } from '@/hooks/useAppActions';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
-import type { Region } from '@/model/areas/areas';
-import { searchAreas } from '@/model/areas/search';
+import { findArea, type Region } from '@/model/areas/areas';
+import { searchAreas, unambiguousArea } from '@/model/areas/search';
 import { GUTTER } from '@/theme/metrics';
 
-import { DistrictGrid, RegionGrid } from './AreaGrids';
+import { AreaList } from './AreaList';
+import { PickerHeader } from './PickerHeader';
 import { SearchField } from './SearchField';
-import { SearchResults } from './SearchResults';
-import { IconButton } from '../ui/IconButton';
-import { SheetHeading } from '../ui/SheetHeading';
+import { AppView } from '../ui/AppView';
+
+const TYPING_PAUSE_MS = 700;
+
+const styles = StyleSheet.create({ dialog: { flex: 1 } });
 
 type PickerStepsProps = { heading: RefObject<View | null>; isOpen: boolean };
 
 /** Nothing is saved until a district or an entire region is chosen. */
-export function PickerSteps({ heading, isOpen }: PickerStepsProps): ReactElement {
+export function PickerSteps({ heading: headingRef, isOpen }: PickerStepsProps): ReactElement {
   const { t, placeName } = useFormatters();
-  const { closePicker, chooseArea } = useAppActions();
-  const { bottom } = useScreenEdges();
-  const keyboardHeight = useKeyboardHeight();
+  const { chooseArea } = useAppActions();
+  const paddingBottom = useScreenEdges().bottom + useKeyboardHeight() + GUTTER;
+  const input = useRef<TextInput>(null);
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
   const [region, setRegion] = useState<Region | null>(null);
   const [query, setQuery] = useState('');
 
-  const matches = useMemo(() => {
-    if (query.trim() === '') return null;
-    return searchAreas(query, region).map(({ area }) => area);
-  }, [query, region]);
-
-  const goTo = useCallback(
-    (step: Region | null) => {
-      setRegion(step);
-      if (heading.current) focusOn(heading.current);
-    },
-    [heading],
+  const isSearching = query.trim() !== '';
+  const matches = useMemo(
+    () => (isSearching ? searchAreas(query, region) : null),
+    [isSearching, query, region],
   );
+
+  const search = useCallback((text: string) => {
+    setQuery(text);
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, []);
+
+  const showStep = useCallback(
+    (regionCode: string | null) => {
+      input.current?.clear();
+      search('');
+      setRegion(findArea(regionCode)?.region ?? null);
+      if (headingRef.current) focusOn(headingRef.current);
+    },
+    [headingRef, search],
+  );
+
+  // A search covers every region, so at step 2 it has its own heading and Back ends it.
+  const searchedFrom = isSearching ? region : null;
+  const goBack = useCallback(() => showStep(searchedFrom?.code ?? null), [showStep, searchedFrom]);
+  const [title, backLabel] = searchedFrom
+    ? [t('area.searchTitle'), t('area.backTo', { region: placeName(searchedFrom) })]
+    : region
+      ? [placeName(region), t('area.back')]
+      : [t('action.chooseRegion'), null];
 
   useEffect(() => {
     if (!isOpen) Keyboard.dismiss();
-    else if (region) return addBackHandler(() => goTo(null));
-  }, [isOpen, region, goTo]);
+    else if (region) return addBackHandler(goBack);
+  }, [isOpen, region, goBack]);
 
-  const title = region ? placeName(region) : t('action.chooseRegion');
-  return (
-    <View testID="area-picker" role="dialog" aria-modal aria-label={title} className="flex-1">
-      <View className={`flex-row items-center pr-2 ${region ? 'pl-1' : 'pl-4'}`}>
-        {region && (
-          <IconButton
-            testID="picker-back"
-            icon={ChevronLeft}
-            label={t('area.back')}
-            onPress={() => goTo(null)}
-          />
-        )}
-        <View className="flex-1">
-          <SheetHeading ref={heading} text={title} />
-        </View>
-        <IconButton
-          testID="picker-close"
-          icon={X}
-          label={t('action.close')}
-          onPress={closePicker}
-        />
-      </View>
-      <SearchField
-        onChange={setQuery}
-        onSubmit={() => matches?.length === 1 && matches[0] && chooseArea(matches[0])}
-      />
+  const matchCount = isOpen ? matches?.length : undefined;
+  useEffect(() => {
+    if (matchCount === undefined) return;
+    const pause = setTimeout(() => announce(t('area.matches', { n: matchCount })), TYPING_PAUSE_MS);
+    return () => clearTimeout(pause);
+  }, [t, matchCount]);
+
+  const submit = useCallback(() => {
+    const area = matches && unambiguousArea(matches, region);
+    if (area) chooseArea(area);
+  }, [matches, region, chooseArea]);
+
+  // Memoised, so that closing the picker does not render the scroll view again.
+  const list = useMemo(
+    () => (
       <BottomSheetScrollView
-        // Each step starts at its top.
-        key={matches ? 'matches' : (region?.code ?? 'regions')}
+        ref={scroller}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{
-          paddingHorizontal: GUTTER,
-          paddingBottom: bottom + keyboardHeight + GUTTER,
-        }}
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
       >
-        {matches ? (
-          <SearchResults matches={matches} />
-        ) : region ? (
-          <DistrictGrid region={region} />
-        ) : (
-          <RegionGrid onOpen={goTo} />
-        )}
+        <AreaList region={region} matches={matches} onOpenRegion={showStep} />
       </BottomSheetScrollView>
-    </View>
+    ),
+    [paddingBottom, region, matches, showStep],
+  );
+
+  return (
+    <AppView testID="area-picker" role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+      <PickerHeader heading={headingRef} title={title} backLabel={backLabel} onBack={goBack} />
+      <SearchField input={input} hasText={query !== ''} onChange={search} onSubmit={submit} />
+      {list}
+    </AppView>
   );
 }

@@ -1,6 +1,6 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
-import { useRef, useState, type ReactElement } from 'react';
+import { memo, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -9,22 +9,20 @@ import { useColours } from '@/theme/useColours';
 import { AppIcon } from '../ui/AppIcon';
 import { IconButton } from '../ui/IconButton';
 
-type SearchFieldProps = { onChange: (text: string) => void; onSubmit: () => void };
+type SearchFieldProps = {
+  input: RefObject<TextInput | null>;
+  hasText: boolean;
+  onChange: (text: string) => void;
+  onSubmit: () => void;
+};
 
 /** Uncontrolled: writing the text back would break a syllable that is still being composed. */
-export function SearchField({ onChange, onSubmit }: SearchFieldProps): ReactElement {
+export const SearchField = memo(function SearchField(props: SearchFieldProps): ReactElement {
+  const { input, hasText, onChange, onSubmit } = props;
   const { t } = useTranslation();
   const { muted, accent } = useColours();
-  const input = useRef<TextInput>(null);
-  const [hasText, setHasText] = useState(false);
-
-  function change(text: string): void {
-    setHasText(text !== '');
-    onChange(text);
-  }
-
   return (
-    <View className="mx-4 mb-3 mt-1 flex-row items-center gap-2 rounded-card bg-card pl-3">
+    <View className="mx-4 mb-1.5 mt-1 flex-row items-center gap-2 rounded-card bg-card pl-3">
       <AppIcon icon={Search} size={18} colour="muted" />
       <TextInput
         ref={input}
@@ -37,7 +35,7 @@ export function SearchField({ onChange, onSubmit }: SearchFieldProps): ReactElem
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        onChangeText={change}
+        onChangeText={onChange}
         onSubmitEditing={onSubmit}
         className="min-h-touch min-w-0 flex-1 py-0 font-regular text-heading text-ink web:outline-none"
       />
@@ -49,10 +47,10 @@ export function SearchField({ onChange, onSubmit }: SearchFieldProps): ReactElem
           onPress={() => {
             input.current?.clear();
             input.current?.focus();
-            change('');
+            onChange('');
           }}
         />
       )}
     </View>
   );
-}
+});

@@ -1,19 +1,12 @@
-// What the native map is given, and when. Each rule here guards against a fault seen on phones.
+// What the native map is given, and when. Each rule guards against a fault in the library.
 import { screen } from 'expo-router/testing-library';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 
-import { chooseArea, happen, launch, launchIn, tap } from '../support/app';
-import { gasolineTen, HAEUNDAE, IN_GURO } from '../support/fixedStations';
-import { Marker, nativeMap } from '../support/mapStandIn';
-import { build, INSETS, phone } from '../support/phone';
-import {
-  isInView,
-  markers,
-  obscuredLabels,
-  outsideLastMove,
-  pricesIn,
-  rows,
-} from '../support/seen';
+import { happen, launch, launchIn, tap } from '../support/app';
+import { gasolineTen } from '../support/fixedStations';
+import { nativeMap } from '../support/mapStandIn';
+import { build, INSETS } from '../support/phone';
+import { isInView, markers, obscuredLabels, outsideLastMove, pointOf, rows } from '../support/seen';
 
 const isIos = Platform.OS === 'ios';
 const [ownKey, otherKey] = isIos
@@ -44,64 +37,6 @@ describe('the provider', () => {
     await tap('zoom-in');
     await tap('rank-row-1');
     expect(screen.getByTestId('station-sheet')).toBeOnTheScreen();
-  });
-});
-
-describe('a marker', () => {
-  const markerWith = (testID) =>
-    screen.UNSAFE_getAllByType(Marker).find((each) => each.props.testID === testID).instance;
-
-  test('has one child of fixed size, an anchor, and its own press handler', async () => {
-    phone.location.position = { ...IN_GURO, lat: 37.49 };
-    await launch();
-    await tap('locate');
-
-    const all = screen.UNSAFE_getAllByType(Marker);
-    // Ten dots, ten labels and the driver.
-    expect(all).toHaveLength(21);
-    for (const marker of all) {
-      const { children, anchor, tracksViewChanges, onPress, testID } = marker.props;
-      expect(children.props.collapsable).toBe(false);
-      expect(StyleSheet.flatten(children.props.style)).toMatchObject({
-        width: expect.any(Number),
-        height: expect.any(Number),
-      });
-      expect(anchor).toEqual({ x: expect.any(Number), y: expect.any(Number) });
-      expect(tracksViewChanges).not.toBe(false);
-      expect(typeof onPress).toBe(testID === 'driver-dot' ? 'undefined' : 'function');
-    }
-  });
-
-  test('keeps its zIndex for as long as it is mounted', async () => {
-    await launchIn();
-    for (const step of [
-      'rank-marker-3',
-      'rank-marker-1',
-      'station-close',
-      'fuel-DIESEL',
-      'zoom-out',
-    ]) {
-      await tap(step);
-    }
-    expect(nativeMap.markerLives.length).toBeGreaterThan(20);
-    expect(nativeMap.markerLives.filter(({ zIndexes }) => zIndexes.size > 1)).toEqual([]);
-  });
-
-  test('is mounted anew when its look changes, and only then', async () => {
-    await launchIn();
-    const [first, third] = ['rank-marker-1', 'rank-marker-3'].map(markerWith);
-    await tap('refresh');
-    expect(markerWith('rank-marker-3') === third).toBe(true);
-
-    await tap('rank-marker-3');
-    expect(markerWith('rank-marker-3') === third).toBe(false);
-    expect(markerWith('rank-marker-1') === first).toBe(true);
-
-    // The same names and sizes, at other prices.
-    await tap('station-close');
-    await chooseArea(HAEUNDAE);
-    expect(pricesIn(markers())[0]).toBe('1,629');
-    expect(markerWith('rank-marker-1') === first).toBe(false);
   });
 });
 
@@ -148,6 +83,21 @@ describe('a map that is slow to start', () => {
     expect(nativeMap.moves.map(({ animated }) => animated)).toEqual([false, false]);
     expect(gasolineTen().every(isInView)).toBe(true);
   });
+});
+
+test("the open list lifts the map's padding, and with it Google's logo, and moves no station", async () => {
+  await launchIn();
+  const { x, y } = pointOf(gasolineTen()[0]);
+  const atRest = nativeMap.current.props.mapPadding.bottom;
+  nativeMap.moves = [];
+
+  await tap('list-toggle');
+  expect(nativeMap.current.props.mapPadding.bottom).toBeGreaterThan(atRest + 200);
+  expect(pointOf(gasolineTen()[0])).toEqual({ x: expect.closeTo(x, 0), y: expect.closeTo(y, 0) });
+  expect(nativeMap.moves.map(({ animated }) => animated)).toEqual([false]);
+
+  await tap('list-toggle');
+  expect(nativeMap.current.props.mapPadding.bottom).toBe(atRest);
 });
 
 test('the map survives a visit to another tab', async () => {

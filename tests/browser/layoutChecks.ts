@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** Labels that leave the map, or that overlap another label, a control or the sheet. */
+/** Labels that have no price, leave the map, or overlap another label, a control or the sheet. */
 export function hiddenLabels(page: Page) {
   return page.evaluate(() => {
     const boxOf = (element) => element.getBoundingClientRect();
@@ -20,6 +20,33 @@ export function hiddenLabels(page: Page) {
       });
       return isOnTop && !overlaps && label.textContent.includes('₩') ? [] : [label.ariaLabel];
     });
+  });
+}
+
+/** Text in labels and map controls that is cut, wraps, or comes within 3 dp of its box's side. */
+export function crampedMapText(page: Page) {
+  return page.evaluate(() => {
+    const boxes = [
+      'rank-marker-',
+      'area-chip',
+      'area-shortcut-',
+      'fuel-',
+      'show-all',
+      'search-here',
+    ]
+      .map((id) => `[data-testid^="${id}"]`)
+      .join();
+    return [...document.querySelectorAll(`:is(${boxes}) [dir="auto"]`)]
+      .filter((text) => {
+        const range = document.createRange();
+        range.selectNodeContents(text);
+        const { left, right, height } = range.getBoundingClientRect();
+        const box = text.parentElement.closest(boxes).getBoundingClientRect();
+        const isWrapped = height > 1.6 * parseFloat(getComputedStyle(text).fontSize);
+        const isCut = text.scrollWidth > text.clientWidth;
+        return isWrapped || isCut || left < box.left + 3 || right > box.right - 3;
+      })
+      .map((text) => text.textContent);
   });
 }
 

@@ -25,12 +25,21 @@ const untouched = () => ({
   current: null,
   /** Each camera call: `{ corners, animated }`. */
   moves: [],
-  /** Each marker ever mounted, with every zIndex that it has had. */
-  markerLives: [],
+  /** Each marker ever mounted. */
+  markers: [],
+  /** Each line ever mounted. */
+  lines: [],
+  /** The marker that Google on iOS holds as selected. */
+  selected: null,
+  /** How often a selected marker was unmounted, which leaves the library a dangling reference. */
+  danglingSelections: 0,
 });
 
 export const nativeMap = untouched();
 export const resetNativeMap = () => Object.assign(nativeMap, untouched());
+
+const isGoogleOnIos = () =>
+  Platform.OS === 'ios' && nativeMap.current?.props.provider === PROVIDER_GOOGLE;
 
 export default class MapView extends Component {
   /** The projected point at the screen's top left corner, and dp per projected degree. */
@@ -94,7 +103,8 @@ export default class MapView extends Component {
   }
 
   /** Google centres a tapped marker, and only Android can be told not to. */
-  tapMarker({ coordinate, onPress }) {
+  tapMarker(marker) {
+    const { coordinate, onPress } = marker.props;
     const { provider, moveOnMarkerPress = true, onMarkerPress } = this.props;
     if (Platform.OS === 'ios' ? provider === PROVIDER_GOOGLE : moveOnMarkerPress) {
       const { left, top, right, bottom } = this.window();
@@ -102,6 +112,7 @@ export default class MapView extends Component {
       this.camera.x += (x - (left + right) / 2) / this.camera.scale;
       this.camera.y += (y - (top + bottom) / 2) / this.camera.scale;
     }
+    if (isGoogleOnIos()) nativeMap.selected = marker;
     onPress?.();
     onMarkerPress?.();
   }
@@ -145,18 +156,52 @@ export default class MapView extends Component {
   }
 }
 
+/** Records what a native marker would have been asked to do. */
 export class Marker extends Component {
-  life = { zIndexes: new Set() };
+  zIndexes = new Set();
+  renders = 0;
+  redraws = 0;
+  /** Changes of position, each of which Google on iOS animates. */
+  moves = 0;
+  resizes = 0;
 
   componentDidMount() {
-    nativeMap.markerLives.push(this.life);
+    nativeMap.markers.push(this);
+  }
+
+  componentDidUpdate(before) {
+    const differs = (read) => JSON.stringify(read(before)) !== JSON.stringify(read(this.props));
+    if (differs(({ coordinate }) => coordinate)) this.moves++;
+    if (differs(({ children }) => children.props.style)) this.resizes++;
+  }
+
+  componentWillUnmount() {
+    if (nativeMap.selected === this) nativeMap.danglingSelections++;
+  }
+
+  redraw() {
+    this.redraws++;
+  }
+
+  hideCallout() {
+    nativeMap.selected = null;
   }
 
   render() {
-    this.life.zIndexes.add(this.props.zIndex);
-    return <View {...this.props} onPress={() => nativeMap.current.tapMarker(this.props)} />;
+    this.renders++;
+    this.zIndexes.add(this.props.zIndex);
+    return <View {...this.props} onPress={() => nativeMap.current.tapMarker(this)} />;
+  }
+}
+
+export class Polyline extends Component {
+  componentDidMount() {
+    nativeMap.lines.push(this);
+  }
+
+  render() {
+    return null;
   }
 }
 
 export const Polygon = () => null;
-export const Polyline = () => null;

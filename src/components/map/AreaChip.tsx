@@ -1,44 +1,52 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useTextScale } from '@/device/textScale';
 import { useAppActions } from '@/hooks/useAppActions';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useChosenArea } from '@/hooks/useSelection';
 import { useFocusReturnRef } from '@/hooks/useSheetFocus';
-import { FLOATING_SHADOW } from '@/theme/metrics';
+import { mapTextScale } from '@/model/map/screenLayout';
 
+import { MapPill } from './MapPill';
 import { AppIcon } from '../ui/AppIcon';
-import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
 
-/** Longer English names are set smaller, on two lines if need be. */
-const MAX_FULL_SIZE_LENGTH = 22;
+/** In characters at 100% text. A longer English name has its region above its district. */
+const MAX_ONE_LINE_LENGTH = 22;
 
-export function AreaChip(): ReactElement {
-  const { t, areaName } = useFormatters();
+export const AreaChip = memo(function AreaChip(): ReactElement {
+  const { t, areaName, placeName } = useFormatters();
   const area = useChosenArea();
   const { openPicker } = useAppActions();
-  const name = area ? areaName(area) : t('area.none');
+  const name = area ? areaName(area) : t('action.chooseRegion');
+  const isLong = name.length * mapTextScale(useTextScale()) > MAX_ONE_LINE_LENGTH;
   return (
-    <AppPressable
+    <MapPill
       ref={useFocusReturnRef('area')}
       testID="area-chip"
-      aria-label={t('area.change', { area: name })}
+      aria-label={area ? t('area.change', { area: name }) : name}
+      style={styles.chip}
       onPress={openPicker}
-      className="max-w-full flex-row items-center gap-1 rounded-full bg-raised pl-4 pr-3"
-      style={FLOATING_SHADOW}
     >
-      <AppText
-        size={name.length > MAX_FULL_SIZE_LENGTH ? 'small' : 'body'}
-        bold
-        limitScale
-        numberOfLines={2}
-
-        className="shrink text-center"
-      >
-        {name}
-      </AppText>
+      {isLong && area?.district ? (
+        <View>
+          <AppText size="tiny" limitScale numberOfLines={1}>
+            {`${placeName(area.region)} · `}
+          </AppText>
+          <AppText size="small" bold limitScale numberOfLines={1}>
+            {placeName(area.district)}
+          </AppText>
+        </View>
+      ) : (
+        <AppText bold limitScale numberOfLines={1}>
+          {name}
+        </AppText>
+      )}
       <AppIcon icon={ChevronDown} size={18} />
-    </AppPressable>
+    </MapPill>
   );
-}
+});
+
+const styles = StyleSheet.create({ chip: { paddingStart: 16 } });

@@ -1,113 +1,147 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 
-import { LABEL, type LabelText } from '@/model/map/labelSize';
+import { LABEL, type LabelForm, type LabelText } from '@/model/map/labelSize';
 import { FONT_FAMILY } from '@/theme/metrics';
 import type { Colours } from '@/theme/palette';
+import { memoize } from '@/utils/memoize';
 
 export type PriceLabelProps = LabelText & {
+  form: LabelForm;
   textScale: number;
-  isRankOnly: boolean;
-  isOpen: boolean;
+  isLowest: boolean;
+  /** The price is unusually low, or was reported long ago. */
+  hasCaution: boolean;
+  isActive: boolean;
   colours: Colours;
 };
 
-type Paint = { fill: string; text: string; edge: string; edgeWidth: number };
+const BOLD_BORDER = 3;
+const CAUTION_SIZE = 14;
 
-/** Rank 1 has a bold outline, and the open station is light where the others are dark. */
-function paintFor({ rank, isOpen, colours }: PriceLabelProps): Paint {
+type LabelColours = { fill: string; text: string; border: string };
+
+/** All at the lowest price share a fill, and the open station is light where the others are dark. */
+function coloursFor({ rank, isLowest, isActive, colours }: PriceLabelProps): LabelColours {
   const { accent, onAccent, marker, onMarker, ink } = colours;
-  const body = isOpen
-    ? { fill: onMarker, text: marker }
-    : rank === 1
-      ? { fill: accent, text: onAccent }
-      : { fill: marker, text: onMarker };
-  if (rank === 1) return { ...body, edge: isOpen ? accent : ink, edgeWidth: 3 };
-  return { ...body, edge: isOpen ? accent : onMarker, edgeWidth: isOpen ? LABEL.borderWidth : 1 };
+  if (isActive) return { fill: onMarker, text: marker, border: accent };
+  const border = rank === 1 ? ink : onMarker;
+  return isLowest
+    ? { fill: accent, text: onAccent, border }
+    : { fill: marker, text: onMarker, border };
 }
 
-/** Sized by labelSize before it is drawn, so its text is scaled here and not by the device. */
-export function PriceLabel(props: PriceLabelProps): ReactElement {
-  const { name, price, rank, textScale, isRankOnly, colours } = props;
-  const { fill, text, edge, edgeWidth } = paintFor(props);
-  const badgeSize = LABEL.badgeSize * textScale;
-  const font = (fontFamily: string, size: number, line: number): TextStyle => ({
-    fontFamily,
-    fontSize: size * textScale,
-    lineHeight: line * textScale,
-    color: text,
-  });
-  const figures: TextStyle = {
-    ...font(FONT_FAMILY.strong, LABEL.priceFontSize, LABEL.priceLineHeight),
-    fontVariant: ['tabular-nums'],
-  };
+/**
+ * A station's label on the map. It is sized by labelSizes before it is drawn, so its text is scaled
+ * here and not by the device. Rank 1 alone has a filled badge and a bold outline.
+ */
+export const PriceLabel = memo(function PriceLabel(props: PriceLabelProps): ReactElement {
+  const { name, price, rank, form, textScale, hasCaution, isActive, colours } = props;
+  const { fill, text, border } = coloursFor(props);
+  const scaled = scaledStyles(textScale);
+  const isFirst = rank === 1;
+  const isFull = form === 'full';
+  const isCentred = !isFull || rank === null;
+  const borderWidth = isFirst ? BOLD_BORDER : isActive ? LABEL.borderWidth : 1;
 
   return (
-    <View style={[styles.row, isRankOnly && styles.centred]}>
-      {rank === 1 && <View style={[styles.halo, { backgroundColor: colours.screen }]} />}
+    <>
+      {isFirst && <View style={[styles.halo, { backgroundColor: colours.screen }]} />}
       <View
         style={[
           styles.pill,
-          { backgroundColor: fill, borderColor: edge, borderWidth: edgeWidth },
-          rank === 1 && styles.boldPill,
+          isFirst && styles.boldPill,
+          { backgroundColor: fill, borderColor: border, borderWidth },
         ]}
-      />
-      {rank !== null && (
-        <View
-          style={[
-            styles.badge,
-            { width: badgeSize, height: badgeSize },
-            rank === 1 && { backgroundColor: text },
-          ]}
-        >
-          <Text allowFontScaling={false} style={[figures, rank === 1 && { color: fill }]}>
+      >
+        {rank !== null && (
+          <Text
+            allowFontScaling={false}
+            style={[
+              form === 'price' ? scaled.smallBadge : scaled.badge,
+              isFull && styles.besideText,
+              isFirst ? { backgroundColor: text, color: fill } : { color: text },
+            ]}
+          >
             {rank}
           </Text>
-        </View>
-      )}
-      {!isRankOnly && (
-        <View
-          style={[
-            styles.words,
-            { marginStart: rank === null ? LABEL.paddingEnd : LABEL.gap - LABEL.paddingStart },
-          ]}
-        >
+        )}
+        {isFull && (
           <Text
             allowFontScaling={false}
             numberOfLines={1}
-            style={font(FONT_FAMILY.regular, LABEL.nameFontSize, LABEL.nameLineHeight)}
+            style={[scaled.name, !isCentred && scaled.afterBadge, { color: text }]}
           >
             {name}
           </Text>
-          {price !== '' && (
-            <Text allowFontScaling={false} style={[figures, styles.price]}>
-              {price}
-            </Text>
-          )}
-        </View>
+        )}
+        {form !== 'rank' && price !== '' && (
+          <Text
+            allowFontScaling={false}
+            style={[scaled.price, !isCentred && scaled.afterBadge, { color: text }]}
+          >
+            {price}
+          </Text>
+        )}
+      </View>
+      {hasCaution && (
+        <Text
+          allowFontScaling={false}
+          style={[styles.caution, { backgroundColor: colours.star, color: colours.marker }]}
+        >
+          !
+        </Text>
       )}
-    </View>
+    </>
   );
+});
+
+/** One Text that draws a disc around its own characters, which saves a view. */
+function disc(size: number, fontSize: number): TextStyle {
+  return {
+    width: size,
+    height: size,
+    borderRadius: size / 2,
+    overflow: 'hidden',
+    fontFamily: FONT_FAMILY.strong,
+    fontSize,
+    lineHeight: size,
+    textAlign: 'center',
+  };
 }
 
+const scaledStyles = memoize((scale: number) =>
+  StyleSheet.create({
+    badge: disc(LABEL.badgeSize * scale, LABEL.priceFontSize * scale),
+    smallBadge: disc(LABEL.smallBadgeSize * scale, LABEL.nameFontSize * scale),
+    afterBadge: {
+      alignSelf: 'flex-start',
+      marginStart: LABEL.paddingStart + LABEL.badgeSize * scale + LABEL.gap,
+    },
+    name: {
+      fontFamily: FONT_FAMILY.regular,
+      fontSize: LABEL.nameFontSize * scale,
+      lineHeight: LABEL.nameLineHeight * scale,
+    },
+    price: {
+      fontFamily: FONT_FAMILY.strong,
+      fontSize: LABEL.priceFontSize * scale,
+      lineHeight: LABEL.priceLineHeight * scale,
+      fontVariant: ['tabular-nums'],
+    },
+  }),
+);
+
 const styles = StyleSheet.create({
-  row: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: LABEL.inset + LABEL.borderWidth,
-  },
-  centred: { justifyContent: 'center' },
   halo: { position: 'absolute', inset: 0, borderRadius: LABEL.cornerRadius + LABEL.inset },
-  pill: { position: 'absolute', inset: LABEL.inset, borderRadius: LABEL.cornerRadius },
-  boldPill: { inset: LABEL.inset - 1, borderRadius: LABEL.cornerRadius + 1 },
-  badge: {
+  pill: {
+    position: 'absolute',
+    inset: LABEL.inset,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: LABEL.badgeSize,
-    marginHorizontal: LABEL.paddingStart,
+    borderRadius: LABEL.cornerRadius,
   },
-  words: { flex: 1 },
-  // Runs into the end padding instead of wrapping, should a font be wider than measured.
-  price: { marginEnd: -LABEL.inset - LABEL.borderWidth },
+  boldPill: { inset: LABEL.inset - 1, borderRadius: LABEL.cornerRadius + 1 },
+  besideText: { position: 'absolute', start: LABEL.paddingStart + 1 },
+  caution: { ...disc(CAUTION_SIZE, LABEL.nameFontSize), position: 'absolute', top: 0, start: 0 },
 });

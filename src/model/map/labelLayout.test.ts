@@ -19,7 +19,7 @@ import {
   type LabelRequest,
   type Placement,
 } from './labelLayout';
-import { LABEL, labelSize, rankOnlySize } from './labelSize';
+import { LABEL, labelSizes } from './labelSize';
 
 function spaceOf(width: number, height: number): MapSpace {
   return {
@@ -38,8 +38,7 @@ const smallPhone = spaceOf(352, 300);
 function requestsAt(dots: readonly Point[], textScale = 1): LabelRequest[] {
   return dots.map((dot, i) => ({
     dot,
-    size: labelSize({ name: '가'.repeat(2 + (i % 5)), price: '₩1,819', rank: i + 1 }, textScale),
-    rankOnlySize: rankOnlySize(textScale),
+    sizes: labelSizes({ name: '가'.repeat(2 + (i % 5)), price: '₩1,819', rank: i + 1 }, textScale),
   }));
 }
 
@@ -48,22 +47,22 @@ const gapBetween = (rect: Rect, point: Point) =>
   distanceBetween(nearestPointIn(rect, point), point);
 const gapToPill = (box: Rect, point: Point) =>
   gapBetween(grow(box, -LABEL.inset - LABEL.cornerRadius), point) - LABEL.cornerRadius;
-const isFull = (placement: Placement | null) => placement?.isRankOnly === false;
+const isFull = (placement: Placement | null) => placement?.form === 'full';
 
 /** Lays out, and checks what must hold however little room there is. */
-function checkedLayout(requests: LabelRequest[], space: MapSpace, driver: Point[] = []) {
-  const placements = layOutLabels(requests, space, driver);
+function checkedLayout(requests: LabelRequest[], space: MapSpace, user: Point[] = []) {
+  const placements = layOutLabels(requests, space, user);
   expect(placements).toHaveLength(requests.length);
   placements.forEach((placement, i) => {
     if (!placement) return;
-    const { box, isRankOnly, lineEnd } = placement;
+    const { box, form, lineEnd } = placement;
     const others = placements.flatMap((other, j) => (other && j !== i ? other.box : []));
-    expect(box).toMatchObject(isRankOnly ? requests[i]!.rankOnlySize : requests[i]!.size);
+    expect(box).toMatchObject(requests[i]!.sizes[form]);
     expect(contains(space.free, box)).toBe(true);
     expect(contains(space.free, { x: box.x + box.width, y: box.y + box.height })).toBe(true);
     expect([...others, ...space.obstacles].filter((rect) => overlaps(rect, box))).toEqual([]);
     expect(requests.filter(({ dot }) => gapBetween(box, dot) < DOT_RADIUS)).toEqual([]);
-    expect(driver.filter((dot) => gapBetween(box, dot) < USER_DOT_RADIUS)).toEqual([]);
+    expect(user.filter((dot) => gapBetween(box, dot) < USER_DOT_RADIUS)).toEqual([]);
     expect(gapToPill(box, lineEnd)).toBeCloseTo(0);
   });
   return placements;
@@ -121,9 +120,10 @@ test.each([
 test.each([
   ['top right', 380, 118],
   ['bottom right', 380, 506],
-  ['top left, beside the zoom button', 70, 118],
-])('ten panned into the %s corner are all whole', (_, x, y) => {
-  expect(checkedLayout(requestsAt(ten(() => ({ x, y }))), phone).every(isFull)).toBe(true);
+  ['top left, beside a button', 70, 118],
+])('ten panned into the %s corner all show a price', (_, x, y) => {
+  const placements = checkedLayout(requestsAt(ten(() => ({ x, y }))), phone);
+  expect(placements.filter((each) => !each || each.form === 'rank')).toEqual([]);
 });
 
 test('two stations 15 m apart are both whole with the driver on one', () => {
@@ -156,8 +156,8 @@ test('nothing is ever covered, whatever the space, dots and text size', () => {
   const shares = fc.array(fc.tuple(share, share), { minLength: 1, maxLength: 12, size: 'max' });
   fc.assert(
     fc.property(length, length, shares, fc.constantFrom(1, 1.3), (width, height, all, scale) => {
-      const [driver, ...dots] = all.map(([x, y]) => ({ x: 4 + x * width, y: 112 + y * height }));
-      checkedLayout(requestsAt(dots, scale), spaceOf(width, height), [driver!]);
+      const [user, ...dots] = all.map(([x, y]) => ({ x: 4 + x * width, y: 112 + y * height }));
+      checkedLayout(requestsAt(dots, scale), spaceOf(width, height), [user!]);
     }),
     { numRuns: 200 },
   );
@@ -174,11 +174,13 @@ test('a dot that is panned away or under a control gets no label', () => {
   expect(placements.map((placement) => placement !== null)).toEqual([false, false, false, true]);
 });
 
-test('short of room, the last labels shrink to their rank', () => {
-  const dots = ten((i) => ({ x: 110 + 14 * i, y: 190 + 10 * (i % 3) }));
-  const placements = checkedLayout(requestsAt(dots), spaceOf(312, 190));
-  const kinds = placements.map((each) => (each ? (each.isRankOnly ? 'r' : 'F') : '-')).join('');
-  expect(kinds).toMatch(/^F{4,}r+$/);
+test.each([
+  ['names, from the last', 312, 200, /^f+p+$/],
+  ['prices only once every name has gone', 312, 140, /^p+r+$/],
+])('short of room, labels lose their %s', (_, width, height, forms) => {
+  const dots = ten((i) => ({ x: 110 + 14 * i, y: 170 + 10 * (i % 3) }));
+  const placements = checkedLayout(requestsAt(dots), { ...spaceOf(width, height), obstacles: [] });
+  expect(placements.map((each) => each?.form[0] ?? '-').join('')).toMatch(forms);
 });
 
 test('with no room even for ranks, the last labels go', () => {

@@ -8,17 +8,18 @@ import {
 } from './geometry';
 import type { Edges } from './labelClash';
 import { LabelSearch } from './labelSearch';
+import { LABEL_FORMS, type LabelForm } from './labelSize';
 import { DOT_RADIUS, LabelSpots, lineEndOn, type Scene, type Spot } from './labelSpots';
 
 export { DOT_RADIUS };
 export const USER_DOT_RADIUS = 10;
 
-export type LabelRequest = { dot: Point; size: Size; rankOnlySize: Size };
+export type LabelRequest = { dot: Point; sizes: Record<LabelForm, Size> };
 
 export type Placement = {
   /** The touch target; the pill is drawn just inside it. */
   box: Rect;
-  isRankOnly: boolean;
+  form: LabelForm;
   /** Where the line from the dot meets the pill. */
   lineEnd: Point;
 };
@@ -28,8 +29,9 @@ const MOVES = { allFull: 200, startingShrunk: 120, afterEachShrink: 25 };
 /** Labels that would cover more of the free space than this cannot be packed around their dots. */
 const MAX_COVER = 0.6;
 
-/** A request that is in sight. `full` is null if its whole label fits nowhere, even alone. */
-type Label = { index: number; full: LabelSpots | null; rankOnly: LabelSpots };
+type Option = { form: LabelForm; spots: LabelSpots };
+/** A request that is in sight. `option` gives the fullest form from a level on that fits alone. */
+type Label = { index: number; option: (level: number) => Option };
 
 /**
  * Places a label near each dot, wholly in view and clear of labels, dots and controls. Requests
@@ -41,42 +43,50 @@ export function layOutLabels(
   keepClear: readonly Point[] = [],
 ): (Placement | null)[] {
   const labels = labelsInSight(requests, space, keepClear);
-  const { spots, fullCount } = arrange(labels, space.free.width * space.free.height);
-
   const placements: (Placement | null)[] = requests.map(() => null);
-  spots.forEach((spot, i) => {
-    const { index, full } = labels[i]!;
+  arrange(labels, space.free.width * space.free.height).forEach(({ spot, form }, i) => {
+    const { index } = labels[i]!;
     const { left, top, right, bottom } = spot;
     placements[index] = {
       box: { x: left, y: top, width: right - left, height: bottom - top },
-      isRankOnly: !full || i >= fullCount,
+      form,
       lineEnd: lineEndOn(spot, requests[index]!.dot),
     };
   });
   return placements;
 }
 
-/** Shrinks labels from the last, and then drops them from the last, until the rest fit. */
-function arrange(labels: readonly Label[], area: number): { spots: Spot[]; fullCount: number } {
-  let fullCount = labels.length;
-  const wanted = () => labels.map(({ full, rankOnly }, i) => (i < fullCount && full) || rankOnly);
+/**
+ * Shrinks one label at a time, from the last, until all fit. Every label loses its name before any
+ * loses its price. If ranks alone do not fit either, labels are dropped from the last.
+ */
+function arrange(labels: readonly Label[], area: number): { spot: Spot; form: LabelForm }[] {
+  const count = labels.length;
+  const maxShrinks = count * (LABEL_FORMS.length - 1);
+  let shrinks = 0;
+  const optionOf = (i: number, after = shrinks): Option =>
+    labels[i]!.option(Math.floor((after + i) / count));
+  const shrunkBy = (shrink: number): number => count - 1 - (shrink % count);
+  const wanted = (): LabelSpots[] => labels.map((_, i) => optionOf(i).spots);
   const cover = () => wanted().reduce((sum, { size }) => sum + size.width * size.height, 0) / area;
-  while (fullCount > 0 && cover() > MAX_COVER) fullCount--;
+  while (shrinks < maxShrinks && cover() > MAX_COVER) shrinks++;
 
   const search = new LabelSearch(wanted());
-  let moves = fullCount === labels.length ? MOVES.allFull : MOVES.startingShrunk;
+  let moves = shrinks === 0 ? MOVES.allFull : MOVES.startingShrunk;
   while (!search.run(moves)) {
-    if (fullCount > 0) search.replace(--fullCount, labels[fullCount]!.rankOnly);
-    else search.dropLast();
+    if (shrinks < maxShrinks) {
+      const i = shrunkBy(shrinks++);
+      search.replace(i, optionOf(i).spots);
+    } else search.dropLast();
     moves = MOVES.afterEachShrink;
   }
 
-  // The search is not exhaustive, so it may have left room for a label that it gave up on.
-  for (; fullCount < search.spots.length; fullCount++) {
-    const { full } = labels[fullCount]!;
-    if (full && !search.tryToGrow(fullCount, full)) break;
+  // The search is not exhaustive, so it may have left room to undo the last shrinks.
+  for (; shrinks > 0; shrinks--) {
+    const i = shrunkBy(shrinks - 1);
+    if (i >= search.spots.length || !search.tryToGrow(i, optionOf(i, shrinks - 1).spots)) break;
   }
-  return { spots: search.spots, fullCount };
+  return search.spots.map((spot, i) => ({ spot, form: optionOf(i).form }));
 }
 
 function labelsInSight(
@@ -95,12 +105,15 @@ function labelsInSight(
     ].map(edgesAround),
   };
 
-  return requests.flatMap(({ dot, size, rankOnlySize }, index) => {
+  return requests.flatMap(({ dot, sizes }, index) => {
     if (!contains(free, dot) || obstacles.some((obstacle) => contains(obstacle, dot))) return [];
-    const full = new LabelSpots(snap(dot), size, scene);
-    const rankOnly = new LabelSpots(snap(dot), rankOnlySize, scene);
-    if (!rankOnly.fitsAlone) return [];
-    return { index, full: full.fitsAlone ? full : null, rankOnly };
+    const options = LABEL_FORMS.map((form) => ({
+      form,
+      spots: new LabelSpots(snap(dot), sizes[form], scene),
+    }));
+    const fitting = (level: number) => options.slice(level).find(({ spots }) => spots.fitsAlone);
+    const smallest = fitting(options.length - 1);
+    return smallest ? { index, option: (level: number) => fitting(level) ?? smallest } : [];
   });
 }
 

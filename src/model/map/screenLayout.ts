@@ -14,7 +14,7 @@ export const CONTROL_GAP = 8;
 export const CONTROL_MARGIN = 12;
 
 /** Ten full labels fit in this height on a 360 dp phone, at 100% text. */
-const LABEL_ROOM = 290;
+const LABEL_ROOM = 280;
 /** With less than this above the station sheet, fitting all ten would leave none readable. */
 const MIN_LABEL_ROOM = 240;
 const WELCOME_HEIGHT = 164;
@@ -110,7 +110,9 @@ function rankedSheetHeights(screen: Screen, controlsBottom: number): MapScreenLa
   // The open list stops short of the controls, so that the logo shows between them.
   const tallest = belowControls - LOGO.height;
 
-  const spare = belowControls - 2 * EDGE - LABEL_ROOM * mapTextScale(textScale) - frame;
+  // Larger labels get only part of the room that they would need, since they can drop their names.
+  const labelRoom = LABEL_ROOM * Math.sqrt(mapTextScale(textScale));
+  const spare = belowControls - 2 * EDGE - labelRoom - frame;
   const minRows = hasMessage ? MESSAGE_ROWS : 1;
   const rowsAtRest = clamp(Math.floor(spare / pitch), minRows, MAX_ROWS_AT_REST);
   const rest = Math.min(frame + rowsAtRest * pitch, tallest - 1);

@@ -1,30 +1,23 @@
 import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
-import MapView, {
-  Marker,
-  Polygon,
-  Polyline,
-  PROVIDER_GOOGLE,
-  type Details,
-  type Region,
-} from 'react-native-maps';
+import { StyleSheet, View } from 'react-native';
+import MapView, { Polygon, PROVIDER_GOOGLE, type Details, type Region } from 'react-native-maps';
 
 import { settings } from '@/config/settings';
 import { outlineOf } from '@/model/areas/outlines';
 import { isSameCamera, MAX_ZOOM, MIN_ZOOM, type Camera } from '@/model/map/camera';
 import { useColours } from '@/theme/useColours';
 
-import { LINE_STROKES, OUTLINE_WIDTH, type MapCanvasProps } from './canvasProps';
+import { OUTLINE_WIDTH, type MapCanvasProps } from './canvasProps';
+import { currentNativeMap } from './nativeMap';
 import { cameraOfRegion, isNear, paddedCorners, regionBetween, toCoordinate } from './phoneCamera';
+import { markerKey, PhoneMarker } from './PhoneMarker';
+import { PhoneStations } from './PhoneStations';
 import { EmptyState } from '../../ui/EmptyState';
 
-const CENTRED = { x: 0.5, y: 0.5 };
 const NO_EDGE = { top: 0, right: 0, bottom: 0, left: 0 };
 /** How often a move that Android dropped is asked for again. */
 const MAX_REPEATS = 3;
-
-const usesGoogle = (): boolean => Platform.OS === 'android' || settings.iosMapProvider === 'google';
 
 type AreaOutlineProps = { areaCode: string };
 
@@ -42,8 +35,8 @@ const AreaOutline = memo(function AreaOutline({ areaCode }: AreaOutlineProps) {
 });
 
 function PhoneMap(props: MapCanvasProps): ReactElement {
-  const { camera, view, padding, reduceMotion, outlinedArea, lines, markers, onUserMove } = props;
-  const colours = useColours();
+  const { camera, view, padding, reduceMotion, outlinedArea, userMarker, onUserMove } = props;
+  const nativeMap = currentNativeMap();
   const map = useRef<MapView>(null);
   const [initialRegion] = useState(() =>
     regionBetween(paddedCorners(camera, { view, padding: NO_EDGE })),
@@ -51,7 +44,7 @@ function PhoneMap(props: MapCanvasProps): ReactElement {
   // Android reports ready again after it rebuilds the map, which has then lost its camera.
   const [readyCount, setReadyCount] = useState(0);
   const [hasSize, setHasSize] = useState(false);
-  const shown = useRef<{ camera: Camera; padding: typeof padding; readyCount: number }>(null);
+  const lastMove = useRef<{ camera: Camera; padding: typeof padding; readyCount: number }>(null);
   const repeatsLeft = useRef(0);
 
   const move = useCallback(
@@ -65,41 +58,42 @@ function PhoneMap(props: MapCanvasProps): ReactElement {
 
   useEffect(() => {
     if (readyCount === 0 || !hasSize) return;
-    const before = shown.current?.readyCount === readyCount ? shown.current : null;
-    // A change of padding shifts the map, so it needs the camera again too.
-    if (before?.padding === padding && isSameCamera(before.camera, camera, view)) return;
-    shown.current = { camera, padding, readyCount };
+    const before = lastMove.current?.readyCount === readyCount ? lastMove.current : null;
+    const isNewCamera = before !== null && !isSameCamera(before.camera, camera, view);
+    // A change of padding shifts the map, so it needs the same camera again, at once.
+    if (before?.padding === padding && !isNewCamera) return;
+    lastMove.current = { camera, padding, readyCount };
     // Android runs a command before the props of the same frame, and new padding stops a move.
-    repeatsLeft.current = Platform.OS === 'android' ? MAX_REPEATS : 0;
-    move(before !== null && !reduceMotion);
-  }, [camera, view, padding, reduceMotion, readyCount, hasSize, move]);
+    repeatsLeft.current = nativeMap === 'googleAndroid' ? MAX_REPEATS : 0;
+    move(isNewCamera && !reduceMotion);
+  }, [camera, view, padding, reduceMotion, readyCount, hasSize, nativeMap, move]);
 
-  function onSettle(region: Region, { isGesture }: Details): void {
-    if (!shown.current) return;
+  function onRegionChangeComplete(region: Region, { isGesture }: Details): void {
+    if (!lastMove.current) return;
     const settled = cameraOfRegion(region, props);
     // Only Google tells a gesture from an animation.
-    const isOurs = usesGoogle() && !isGesture;
-    if (isOurs && repeatsLeft.current > 0 && !isNear(settled, camera, view)) {
+    const isAppMove = nativeMap !== 'apple' && !isGesture;
+    if (isAppMove && repeatsLeft.current > 0 && !isNear(settled, camera, view)) {
       repeatsLeft.current -= 1;
       move(!reduceMotion);
       return;
     }
     repeatsLeft.current = 0;
-    if (isOurs || isSameCamera(settled, camera, view)) return;
-    shown.current.camera = settled;
+    if (isAppMove || isSameCamera(settled, camera, view)) return;
+    lastMove.current.camera = settled;
     onUserMove(settled);
   }
 
   /** Google on iOS centres a tapped marker whatever `moveOnMarkerPress` says. */
-  function stayPut(): void {
-    if (Platform.OS === 'ios' && usesGoogle()) move(!reduceMotion);
+  function undoMarkerCentring(): void {
+    if (nativeMap === 'googleIos') move(!reduceMotion);
   }
 
   return (
     <MapView
       ref={map}
       testID="phone-map"
-      provider={usesGoogle() ? PROVIDER_GOOGLE : undefined}
+      provider={nativeMap === 'apple' ? undefined : PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}
       mapPadding={readyCount > 0 ? { ...NO_EDGE, ...padding } : undefined}
@@ -114,46 +108,26 @@ function PhoneMap(props: MapCanvasProps): ReactElement {
       poiClickEnabled={false}
       onMapReady={() => setReadyCount((count) => count + 1)}
       onLayout={({ nativeEvent: { layout } }) => setHasSize(layout.width * layout.height > 0)}
-      onRegionChangeComplete={onSettle}
-      onMarkerPress={stayPut}
+      onRegionChangeComplete={onRegionChangeComplete}
+      onMarkerPress={undoMarkerCentring}
     >
       {outlinedArea && <AreaOutline areaCode={outlinedArea} />}
-      {LINE_STROKES.flatMap(({ colour, width }, layer) =>
-        lines.map(({ id, ends }) => (
-          // Android redraws a reordered line as it first was, so a changed line is a new one.
-          <Polyline
-            key={`${id} ${colours[colour]} ${ends.map(({ lat, lng }) => `${lat} ${lng}`).join()}`}
-            coordinates={ends.map(toCoordinate)}
-            strokeColor={colours[colour]}
-            strokeWidth={width}
-            zIndex={layer + 1}
-          />
-        )),
-      )}
-      {markers.map(({ id, position, size, layer, look, content, onPress, spoken, testID }) => (
-        // Google draws a marker as a bitmap, so a new look or layer needs a new marker.
-        <Marker
-          key={`${id} ${layer} ${size.width} ${size.height} ${look}`}
-          testID={testID}
-          accessibilityLabel={spoken}
-          coordinate={toCoordinate(position)}
-          anchor={CENTRED}
-          zIndex={layer}
-          onPress={onPress}
-        >
-          <View collapsable={false} style={size}>
-            {content}
-          </View>
-        </Marker>
-      ))}
+      <PhoneStations
+        stations={props.stations}
+        reduceMotion={reduceMotion}
+        rebuildCount={Math.max(readyCount - 1, 0)}
+        onStationPress={props.onStationPress}
+      />
+      {userMarker && <PhoneMarker key={markerKey(userMarker, reduceMotion)} {...userMarker} />}
     </MapView>
   );
 }
 
-export function MapCanvas(props: MapCanvasProps): ReactElement {
+export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps): ReactElement {
   const { t } = useTranslation();
-  const hasKey = Platform.OS === 'android' ? settings.hasAndroidMapKey : settings.hasIosMapKey;
-  if (hasKey || !usesGoogle()) return <PhoneMap {...props} />;
+  const nativeMap = currentNativeMap();
+  const hasKey = nativeMap === 'googleAndroid' ? settings.hasAndroidMapKey : settings.hasIosMapKey;
+  if (hasKey || nativeMap === 'apple') return <PhoneMap {...props} />;
 
   // A Google map with no key crashes Android.
   return (
@@ -161,4 +135,4 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       <EmptyState text={t('map.noKey')} />
     </View>
   );
-}
+});

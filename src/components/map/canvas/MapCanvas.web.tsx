@@ -1,4 +1,11 @@
-import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toScreen } from '@/model/map/camera';
@@ -21,7 +28,12 @@ const GESTURE_AREA = {
 } as const;
 
 export function MapCanvas(props: MapCanvasProps): ReactElement {
-  const { camera, view, reduceMotion, outlinedArea, lines, markers } = props;
+  const { camera, view, reduceMotion, outlinedArea, stations, userMarker, onStationPress } = props;
+  const lines = stations?.lines;
+  const markers = useMemo(
+    () => [...(stations?.markers ?? []), ...(userMarker ? [userMarker] : [])],
+    [stations, userMarker],
+  );
   const { t } = useTranslation();
   const colours = useColours();
   const canvas = useRef<HTMLCanvasElement>(null);
@@ -58,8 +70,8 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     if (!map) return;
     const place = (): void => {
       const now = map.cameraNow();
-      markers.forEach(({ position }, index) => {
-        const { x, y } = toScreen(now, view, position);
+      markers.forEach((marker, index) => {
+        const { x, y } = toScreen(now, view, marker);
         const { style } = markerLayer.current?.children[index] as HTMLElement;
         style.translate = `${Math.round(x)}px ${Math.round(y)}px`;
       });
@@ -80,7 +92,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
           onClickCapture={(click) => map?.wasDragged() && click.stopPropagation()}
         >
           {markers.map((each) => (
-            <PreviewMarker key={each.id} {...each} />
+            <PreviewMarker key={each.id} {...each} onStationPress={onStationPress} />
           ))}
         </div>
       </div>

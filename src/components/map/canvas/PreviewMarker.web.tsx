@@ -1,26 +1,30 @@
 import type { ReactElement } from 'react';
 
-import type { CanvasMarker } from './canvasProps';
+import type { CanvasMarker, MapCanvasProps } from './canvasProps';
 import { AppPressable } from '../../ui/AppPressable';
 
-/** One element a marker. MapCanvas moves it to its place, in step with the drawing beneath. */
-export function PreviewMarker(props: CanvasMarker): ReactElement {
-  const { size, layer, content, onPress, spoken, testID, isOpen } = props;
+type PreviewMarkerProps = CanvasMarker & Pick<MapCanvasProps, 'onStationPress'>;
+
+/** A marker in the browser. MapCanvas moves it to its place, in step with the drawing beneath. */
+export function PreviewMarker(props: PreviewMarkerProps): ReactElement {
+  const { width, height, zIndex, content, stationId, accessibilityLabel, testID, isActive } = props;
+  const onPress = stationId ? () => props.onStationPress(stationId) : undefined;
   const style = {
-    ...size,
+    width,
+    height,
     position: 'absolute',
-    zIndex: layer,
-    left: -size.width / 2,
-    top: -size.height / 2,
+    zIndex,
+    left: -width / 2,
+    top: -height / 2,
   } as const;
 
-  if (onPress && spoken) {
+  if (onPress && accessibilityLabel) {
     return (
       <AppPressable
         style={style}
         testID={testID}
-        aria-label={spoken}
-        aria-expanded={isOpen}
+        aria-label={accessibilityLabel}
+        aria-expanded={isActive}
         onPress={onPress}
       >
         {content}
@@ -31,8 +35,8 @@ export function PreviewMarker(props: CanvasMarker): ReactElement {
     <div
       style={{ ...style, display: 'flex' }}
       data-testid={testID}
-      role={spoken && 'img'}
-      aria-label={spoken}
+      role={accessibilityLabel && 'img'}
+      aria-label={accessibilityLabel}
       onClick={onPress}
     >
       {content}

@@ -4,23 +4,27 @@ import type { LatLng } from '@/model/geo';
 import type { Camera } from '@/model/map/camera';
 import type { Size } from '@/model/map/geometry';
 
-/** Drawn centred on its position. */
-export type CanvasMarker = {
-  id: string;
-  position: LatLng;
-  size: Size;
-  layer: number;
-  /** Changes whenever anything that `content` draws does. */
-  look: string;
-  content: ReactElement;
-  onPress?: () => void;
-  /** A marker without these repeats another, and is hidden from screen readers. */
-  spoken?: string;
-  testID?: string;
-  isOpen?: boolean;
-};
+/** Drawn centred on `lat` and `lng`. Flat, so that two can be compared cheaply. */
+export type CanvasMarker = LatLng &
+  Size & {
+    id: string;
+    /** The same for as long as `id` is: a phone's map mishandles a marker that changes order. */
+    zIndex: number;
+    content: ReactElement;
+    /** Changes whenever anything that `content` draws does. */
+    contentKey: string;
+    /** The station that a tap opens. */
+    stationId?: string;
+    /** A marker without one repeats another, and is hidden from screen readers. */
+    accessibilityLabel?: string;
+    testID?: string;
+    isActive?: boolean;
+  };
 
-export type CanvasLine = { id: string; ends: readonly [LatLng, LatLng] };
+/** Joins a station's dot to its label. */
+export type CanvasLine = { id: string; from: LatLng; to: LatLng };
+
+export type StationOverlay = { markers: readonly CanvasMarker[]; lines: readonly CanvasLine[] };
 
 /** What the phone map and the browser preview both draw. */
 export type MapCanvasProps = {
@@ -31,8 +35,10 @@ export type MapCanvasProps = {
   padding: { top: number; bottom: number };
   reduceMotion: boolean;
   outlinedArea: string | null;
-  lines: readonly CanvasLine[];
-  markers: readonly CanvasMarker[];
+  /** Null while there is no station to show. */
+  stations: StationOverlay | null;
+  userMarker: CanvasMarker | null;
+  onStationPress: (stationId: string) => void;
   /** A pan or pinch has settled. */
   onUserMove: (camera: Camera) => void;
 };

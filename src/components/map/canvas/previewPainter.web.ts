@@ -5,7 +5,7 @@ import { toLatLng, toScreen, type Camera } from '@/model/map/camera';
 import { distanceBetween, type Point, type Size } from '@/model/map/geometry';
 import type { Colours } from '@/theme/palette';
 
-import { LINE_STROKES, OUTLINE_WIDTH, type MapCanvasProps } from './canvasProps';
+import { LINE_STROKES, OUTLINE_WIDTH, type CanvasLine, type MapCanvasProps } from './canvasProps';
 
 /** Further out, regions are drawn in place of districts. */
 const DISTRICTS_FROM_ZOOM = 8.5;
@@ -54,7 +54,8 @@ function areasInView(camera: Camera, view: Size): string[] {
     });
 }
 
-export type Drawing = Pick<MapCanvasProps, 'view' | 'outlinedArea' | 'lines'> & {
+export type Drawing = Pick<MapCanvasProps, 'view' | 'outlinedArea'> & {
+  lines?: readonly CanvasLine[];
   colours: Colours;
 };
 
@@ -63,7 +64,7 @@ export type Drawing = Pick<MapCanvasProps, 'view' | 'outlinedArea' | 'lines'> & 
  * would project all of the country's points again for each frame of a move.
  */
 export function paint(canvas: HTMLCanvasElement, camera: Camera, drawing: Drawing): void {
-  const { view, outlinedArea, lines, colours } = drawing;
+  const { view, outlinedArea, lines = [], colours } = drawing;
   const pen = canvas.getContext('2d');
   if (!pen) return;
   canvas.width = view.width * devicePixelRatio;
@@ -86,8 +87,8 @@ export function paint(canvas: HTMLCanvasElement, camera: Camera, drawing: Drawin
   if (outlinedArea) drawAreas([outlinedArea], colours.chosenLand, colours.accent, OUTLINE_WIDTH);
   pen.restore();
 
-  for (const { ends } of lines) {
-    const [from, to] = [toScreen(camera, view, ends[0]), toScreen(camera, view, ends[1])];
+  for (const line of lines) {
+    const [from, to] = [toScreen(camera, view, line.from), toScreen(camera, view, line.to)];
     pen.moveTo(from.x, from.y);
     pen.lineTo(to.x, to.y);
   }

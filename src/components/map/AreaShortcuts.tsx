@@ -1,0 +1,56 @@
+import { memo, type ReactElement } from 'react';
+
+import { useAppActions } from '@/hooks/useAppActions';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useLowestPrices } from '@/hooks/useLowestPrices';
+import { useShortcutAreas } from '@/hooks/useSelection';
+import { formatAmount } from '@/i18n/formats';
+import { DISTRICTS, type Area } from '@/model/areas/areas';
+
+import { MapPill } from './MapPill';
+import { AppText } from '../ui/AppText';
+
+/** Five districts are called 중구, so those need their region's name. */
+function isAmbiguous({ district }: Area): boolean {
+  return DISTRICTS.some((other) => other !== district && other.name === district?.name);
+}
+
+type AreaShortcutProps = { area: Area; lowestKrw: number | null };
+
+const AreaShortcut = memo(function AreaShortcut(props: AreaShortcutProps): ReactElement {
+  const { area, lowestKrw } = props;
+  const { t, areaName, placeName } = useFormatters();
+  const { chooseArea } = useAppActions();
+  const fullName = areaName(area);
+  const amount = lowestKrw && formatAmount(lowestKrw);
+  return (
+    <MapPill
+      testID={`area-shortcut-${area.code}`}
+      aria-label={amount ? t('map.shortcutSpoken', { area: fullName, amount }) : fullName}
+      // The shortcuts change places when one is tapped.
+      guardDoubleTap
+      onPress={() => chooseArea(area)}
+    >
+      <AppText size="small" bold limitScale numberOfLines={1}>
+        {area.district && !isAmbiguous(area) ? placeName(area.district) : fullName}
+      </AppText>
+      {amount ? (
+        <AppText size="small" tone="muted" tabular limitScale numberOfLines={1}>
+          {t('map.shortcutPrice', { amount })}
+        </AppText>
+      ) : null}
+    </MapPill>
+  );
+});
+
+/** Nearby or recent areas, each with its lowest price if a fresh list is saved. */
+export function AreaShortcuts(): ReactElement[] {
+  const lowestIn = useLowestPrices();
+  return useShortcutAreas().map((area, slot) => {
+    const lowest = lowestIn(area.code);
+    // By slot, so that a new area reuses the views.
+    return (
+      <AreaShortcut key={slot} area={area} lowestKrw={lowest?.isFresh ? lowest.priceKrw : null} />
+    );
+  });
+}

@@ -1,0 +1,95 @@
+import { useMemo } from 'react';
+
+import { useActiveStation } from '@/hooks/useActiveStation';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useChosenFuel } from '@/hooks/useSelection';
+import { useTopTen } from '@/hooks/useTopTen';
+import { formatAmount } from '@/i18n/formats';
+import type { LatLng } from '@/model/geo';
+import { labelName } from '@/model/map/labelName';
+import type { LabelText } from '@/model/map/labelSize';
+import { placeLabels, type LabelScene, type PlacedLabel } from '@/model/map/placeLabels';
+
+type MapStation = {
+  stationId: string;
+  position: LatLng;
+  text: LabelText;
+  isLowest: boolean;
+  hasCaution: boolean;
+  accessibilityLabel: string;
+};
+
+/** A station has no label while its dot is out of view. */
+export type PlacedStation = MapStation & { label: PlacedLabel | null };
+
+const labelPrice = (priceKrw: number): string => `₩${formatAmount(priceKrw)}`;
+
+function useRankedStations(): MapStation[] {
+  const items = useTopTen()?.items;
+  const { spokenRow } = useFormatters();
+  return useMemo(
+    () =>
+      (items ?? []).map((item) => ({
+        stationId: item.station.id,
+        position: item.station,
+        text: {
+          name: labelName(item.station.name),
+          price: labelPrice(item.priceKrw),
+          rank: item.rank,
+        },
+        isLowest: item.isLowest,
+        hasCaution: item.isUnusual || item.isOldReport,
+        accessibilityLabel: spokenRow(item),
+      })),
+    [items, spokenRow],
+  );
+}
+
+/** The open station if it is outside the ten. Its price names its fuel if the map shows another. */
+function useUnrankedStation(): MapStation | null {
+  const active = useActiveStation();
+  const { station, fuel, priceKrw } = (active?.rank === null ? active : null) ?? {};
+  const mapFuel = useChosenFuel();
+  const { t, spokenPrice } = useFormatters();
+  return useMemo(() => {
+    if (!station || !fuel) return null;
+    const prefix = fuel === mapFuel ? '' : `${t(`fuel.${fuel}`)} `;
+    return {
+      stationId: station.id,
+      position: station,
+      text: {
+        name: labelName(station.name),
+        price: priceKrw ? prefix + labelPrice(priceKrw) : '',
+        rank: null,
+      },
+      isLowest: false,
+      hasCaution: false,
+      accessibilityLabel: priceKrw
+        ? `${prefix}${spokenPrice(priceKrw)}. ${station.name}`
+        : station.name,
+    };
+  }, [station, fuel, priceKrw, mapFuel, t, spokenPrice]);
+}
+
+/** The result keeps the order of `stations`, since Android mishandles lines that change order. */
+function place(stations: MapStation[], scene: LabelScene, first?: MapStation): PlacedStation[] {
+  const byPriority = first ? [first, ...stations.filter((each) => each !== first)] : stations;
+  const labels = placeLabels(byPriority, scene);
+  return stations.map((each) => ({ ...each, label: labels[byPriority.indexOf(each)] ?? null }));
+}
+
+/** The stations on the map, each with a place for its label. */
+export function usePlacedStations(scene: LabelScene, activeStationId?: string): PlacedStation[] {
+  const ranked = useRankedStations();
+  const unranked = useUnrankedStation();
+  const placed = useMemo(
+    () => place(unranked ? [unranked, ...ranked] : ranked, scene),
+    [ranked, unranked, scene],
+  );
+
+  // Opening a station moves no label, unless its own needs the room.
+  return useMemo(() => {
+    const active = placed.find(({ stationId }) => stationId === activeStationId);
+    return !active || active.label?.form === 'full' ? placed : place(placed, scene, active);
+  }, [placed, activeStationId, scene]);
+}

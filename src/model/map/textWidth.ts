@@ -1,0 +1,32 @@
+type Advances = readonly (readonly [characters: RegExp, ems: number])[];
+
+/** The widest advance of each class in Pretendard Regular, and in SemiBold with tabular figures. */
+const ADVANCES: Record<'regular' | 'bold', Advances> = {
+  regular: [
+    [/[가-힣]/, 0.865],
+    [/[ ().,/·Iijlfrt]/, 0.35],
+    [/[MWmw…]/, 0.915],
+    [/[A-Z]/, 0.73],
+    [/[\da-z&#-]/, 0.625],
+  ],
+  bold: [
+    [/\d/, 0.643],
+    [/[ ,il]/, 0.28],
+    [/[가-힣]/, 0.865],
+    [/[₩MWmw]/, 0.914],
+    [/[A-Z]/, 0.74],
+    [/[a-z]/, 0.61],
+  ],
+};
+/** ㈜, the widest character in station names. */
+const OTHER_ADVANCE = 1.14;
+
+/** An upper estimate in dp, for what must be sized before its text is drawn. */
+export function textWidth(text: string, fontSize: number, weight: keyof typeof ADVANCES): number {
+  const advances = ADVANCES[weight];
+  let ems = 0;
+  for (const character of text) {
+    ems += advances.find(([characters]) => characters.test(character))?.[1] ?? OTHER_ADVANCE;
+  }
+  return ems * fontSize;
+}

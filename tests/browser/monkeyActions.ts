@@ -1,5 +1,5 @@
 // What the monkey can do. Each action is plain data, so that a failure can print what led to it.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 const WIDTH = 390;
 const HEIGHT = 844;

@@ -1,14 +1,15 @@
-const takers: (() => void)[] = [];
+const handlers: (() => void)[] = [];
 
-// Escape is the keyboard's back button. Capturing, because a text field stops its key events.
+// Escape is the keyboard's back button. The listener captures, because a text field stops its key
+// events from bubbling.
 window.addEventListener(
   'keydown',
-  ({ key, isComposing }) => key === 'Escape' && !isComposing && takers.at(-1)?.(),
+  ({ key, isComposing }) => key === 'Escape' && !isComposing && handlers.at(-1)?.(),
   true,
 );
 
-/** As on Android, only the latest taker hears it. */
+/** As on Android, only the handler added last is called. */
 export function addBackHandler(onBack: () => void): () => void {
-  takers.push(onBack);
-  return () => void takers.splice(takers.lastIndexOf(onBack), 1);
+  handlers.push(onBack);
+  return () => void handlers.splice(handlers.lastIndexOf(onBack), 1);
 }

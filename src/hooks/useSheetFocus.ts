@@ -3,15 +3,15 @@ import type { View } from 'react-native';
 
 import { focusedView, focusOn } from '@/device/screenReader';
 
-const returnPoints = new Map<string, View>();
+const returnTargets = new Map<string, View>();
 
-/** A ref that names a control, so that a closing sheet can hand the focus back to it. */
+/** Registers a control under a name, so that a closing sheet can return the focus to it. */
 export function useFocusReturnRef(name: string): RefObject<View | null> {
   const control = useRef<View>(null);
-  // Not a ref callback's clean-up, which React Native Web never calls.
+  // An effect, because React Native Web never calls a ref callback's clean-up.
   useEffect(() => {
-    if (control.current) returnPoints.set(name, control.current);
-    return () => void returnPoints.delete(name);
+    if (control.current) returnTargets.set(name, control.current);
+    return () => void returnTargets.delete(name);
   }, [name]);
   return control;
 }
@@ -31,13 +31,16 @@ export function useSheetFocus(isOpen: boolean, returnTo: string): SheetFocus {
       opener.current = focusedView();
       return;
     }
-    const target = opener.current ?? returnPoints.get(returnTo) ?? returnPoints.get('area');
+    const target = opener.current ?? returnTargets.get(returnTo) ?? returnTargets.get('area');
     if (target) focusOn(target);
     opener.current = null;
   }, [isOpen, returnTo]);
 
   const enter = useCallback(() => {
-    if (heading.current && wasOpen.current) focusOn(heading.current);
+    // The driver may have tapped a field while the sheet was still rising.
+    const focused = focusedView();
+    const hasFocusMoved = focused !== null && focused !== opener.current;
+    if (heading.current && !hasFocusMoved) focusOn(heading.current);
   }, []);
 
   return { heading, enter };

@@ -62,6 +62,25 @@ test('the full list opens without dragging', async () => {
   expect(screen.getByTestId('sheet').props.stop).toBe(0);
 });
 
+test('the full list makes way for a station, and returns when that closes', async () => {
+  const listStop = () =>
+    screen.getAllByTestId('sheet', { includeHiddenElements: true })[0].props.stop;
+  await happen(() => fireEvent(screen.getByTestId('sheet'), 'dragTo', 1));
+  expect(screen.getByTestId('list-toggle')).toBeExpanded();
+  await tap('rank-row-8');
+  expect(listStop()).toBe(0);
+  await tap('station-close');
+  expect(listStop()).toBe(1);
+});
+
+test('the picker starts afresh when it is opened again as it closes', async () => {
+  await tap('area-chip');
+  await tap('region-10');
+  await touch('picker-close');
+  await tap('area-chip');
+  expect(screen.getByTestId('region-01')).toBeOnTheScreen();
+});
+
 test('sheets stop sliding as soon as reduced motion is turned on', async () => {
   const areInstant = () =>
     screen

@@ -175,3 +175,15 @@ test('a list dragged to its very top counts as open', async ({ app, page }) => {
   await page.keyboard.press('Escape');
   await expect(app.get('rank-row-10')).not.toBeInViewport();
 });
+
+test('a search field tapped while the picker rises keeps the focus', async ({ app, page }) => {
+  await app.open();
+  await app.get('area-chip').evaluate(async (chip) => {
+    chip.click();
+    await new Promise((resume) => setTimeout(resume, 100));
+    document.querySelector('[data-testid="area-search"]').focus({ preventScroll: true });
+  });
+  await app.settle();
+  await page.keyboard.insertText('gu');
+  await expect(app.get('area-search')).toHaveValue('gu');
+});

@@ -1,7 +1,8 @@
-import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { addBackHandler } from '@/device/backButton';
+import { useAppActions } from '@/hooks/useAppActions';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
 import { useChosenArea } from '@/hooks/useSelection';
@@ -19,23 +20,27 @@ export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): R
   const { rest, full, welcome, rowsAtRest } = props;
   const { aboveTabs } = useScreenEdges();
   const hasArea = useChosenArea() !== null;
-  const reduceMotion = useAppStore('session', ({ reduceMotion }) => reduceMotion);
-  const hasOpenSheet = useAppStore('session', ({ activeStation }) => activeStation !== null);
-  const choice = useAppStore('session', ({ areaChoice }) => areaChoice);
+  const { setListExpanded } = useAppActions();
+  const reduceMotion = useAppStore('session', (session) => session.reduceMotion);
+  const isExpanded = useAppStore('session', (session) => session.isListExpanded);
+  const isStationOpen = useAppStore('session', (session) => session.activeStation !== null);
+  // An open station needs the map, so the list is lowered until it closes.
+  const isRaised = isExpanded && !isStationOpen;
 
-  // A new area brings the map back. An open station does so only until it is closed.
-  const [expandedFor, setExpandedFor] = useState<typeof choice | null>(null);
-  const isExpanded = expandedFor === choice;
-  const setExpanded = (expanded: boolean): void => setExpandedFor(expanded ? choice : null);
-  const isInFront = useAppStore('session', (now) => now.isMapInFront && !now.isPickerOpen);
-  const coversMap = isExpanded && !hasOpenSheet;
-  useEffect(
-    () => (coversMap && isInFront ? addBackHandler(() => setExpandedFor(null)) : undefined),
-    [coversMap, isInFront],
+  const handlesBack = useAppStore(
+    'session',
+    (session) => isRaised && session.isMapInFront && !session.isPickerOpen,
   );
+  useEffect(
+    () => (handlesBack ? addBackHandler(() => setListExpanded(false)) : undefined),
+    [handlesBack, setListExpanded],
+  );
+
+  const toggle = useCallback(() => setListExpanded(!isExpanded), [isExpanded, setListExpanded]);
+  const onDragEnd = useCallback((index: number) => setListExpanded(index === 1), [setListExpanded]);
   const revealRow = useCallback(
-    (rank: number) => rank > rowsAtRest && setExpandedFor(choice),
-    [rowsAtRest, choice],
+    (rank: number) => rank > rowsAtRest && setListExpanded(true),
+    [rowsAtRest, setListExpanded],
   );
   const snapPoints = useMemo(
     () => (hasArea ? [rest, full] : [welcome]),
@@ -44,21 +49,20 @@ export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): R
 
   return (
     <InertView
-      isInert={hasOpenSheet}
-      pointerEvents={hasOpenSheet ? 'none' : 'box-none'}
-      // Hidden rather than lowered: the library drops a move asked for just as another starts.
-      style={[StyleSheet.absoluteFill, { opacity: isExpanded && hasOpenSheet ? 0 : 1 }]}
+      isInert={isStationOpen}
+      pointerEvents={isStationOpen ? 'none' : 'box-none'}
+      style={StyleSheet.absoluteFill}
     >
       <SheetFrame
         reduceMotion={reduceMotion}
         snapPoints={snapPoints}
-        index={isExpanded ? 1 : 0}
-        onDragEnd={(index) => setExpanded(index === 1)}
+        index={isRaised ? 1 : 0}
+        onDragEnd={onDragEnd}
       >
-        <View className="flex-1" style={{ paddingBottom: aboveTabs }}>
+        <View style={{ flex: 1, paddingBottom: aboveTabs }}>
           {hasArea ? (
             <>
-              <RankedHeader isExpanded={isExpanded} onToggle={() => setExpanded(!isExpanded)} />
+              <RankedHeader isExpanded={isExpanded} onToggle={toggle} />
               <RankedList
                 hasRoom={isExpanded || rowsAtRest > 2}
                 isExpanded={isExpanded}
@@ -70,11 +74,6 @@ export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): R
           )}
         </View>
       </SheetFrame>
-      {/* Rows below the fold would otherwise show around the tab bar. */}
-      <View
-        className="absolute bottom-0 w-full max-w-column self-center bg-screen"
-        style={{ height: aboveTabs }}
-      />
     </InertView>
   );
 });

@@ -95,10 +95,10 @@ const TabPill = memo(function TabPill(): ReactElement {
 function TabBar(): ReactElement {
   const { aboveTabs } = useScreenEdges();
   const { screen } = useColours();
-  const hasOpenSheet = useAppStore('session', ({ activeStation }) => activeStation !== null);
+  const isStationOpen = useAppStore('session', ({ activeStation }) => activeStation !== null);
   return (
     <InertView
-      isInert={hasOpenSheet}
+      isInert={isStationOpen}
       style={[styles.band, { height: aboveTabs, backgroundColor: screen }]}
     >
       <TabPill />

@@ -38,7 +38,7 @@ export function AppPressable(props: AppPressableProps): ReactElement {
     const isRepeat = countTaps(event) > 1;
     if (!(guardDoubleTap && isRepeat)) onPress?.(event);
   };
-  // NativeWind drops a style that is a function, so each way has its own pressed state.
+  // NativeWind drops a style that is a function, so with class names the dimming is a class too.
   const styling: PressableProps =
     className === undefined
       ? {

@@ -7,6 +7,6 @@ type InertViewProps = ViewProps & { isInert: boolean };
 export function InertView({ isInert, ...rest }: InertViewProps): ReactElement {
   // Only the browser has `inert`, so React Native's types lack it.
   const browserProps = { inert: isInert };
-  // Not collapsable, or a change would rebuild the native views within, the map among them.
+  // If it were collapsable, changing `isInert` would rebuild the native views inside, the map too.
   return <View aria-hidden={isInert} collapsable={false} {...browserProps} {...rest} />;
 }

@@ -33,9 +33,14 @@ function isUsed(key) {
   );
 }
 
+/** Korean says "yesterday" where English gives the date, and names the empty area and fuel. */
+const WORDED_APART = ['time.yesterday', 'ranking.empty'];
+
 test('both languages have the same keys, each with the same placeholders', () => {
   const shape = (messages) =>
-    Object.fromEntries([...messages].map(([key, text]) => [key, placeholdersIn(text)]));
+    Object.fromEntries(
+      [...messages].map(([key, text]) => [key, WORDED_APART.includes(key) || placeholdersIn(text)]),
+    );
   expect(shape(korean)).toEqual(shape(english));
 });
 

@@ -24,7 +24,7 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
   recordError: jest.fn(),
 }));
 
-const STRIP = 'Sample data — not real stations or prices';
+const BANNER = 'Sample data — not real stations or prices';
 
 let development;
 const asRelease = () => (development = jest.replaceProperty(globalThis, '__DEV__', false));
@@ -40,10 +40,10 @@ describe('without an Opinet key', () => {
     await starRow(1);
     for (const tab of ['tab-favourites', 'tab-settings', 'tab-map']) {
       await tap(tab);
-      expect(screen.getByText(STRIP)).toBeOnTheScreen();
+      expect(screen.getByText(BANNER)).toBeOnTheScreen();
     }
-    const shelves = (await storage.getAllKeys()).map((key) => key.split('/')[0]);
-    expect(new Set(shelves)).toEqual(new Set(['sample']));
+    const namespaces = (await storage.getAllKeys()).map((key) => key.split('/')[0]);
+    expect(new Set(namespaces)).toEqual(new Set(['sample']));
   });
 
   test('a release says that it is not configured, and shows nothing else', async () => {
@@ -56,9 +56,9 @@ describe('without an Opinet key', () => {
   });
 });
 
-test('real prices carry no sample strip', async () => {
+test('real prices carry no sample banner', async () => {
   await launchIn();
-  expect(screen.queryByText(STRIP)).toBeNull();
+  expect(screen.queryByText(BANNER)).toBeNull();
 });
 
 test('an unknown link leads to the map', async () => {

@@ -8,6 +8,7 @@ import {
   MINUTE,
   restart,
   SECOND,
+  setOnline,
   source,
   tap,
   tapButton,
@@ -38,6 +39,27 @@ test('a failed refresh keeps the list and its time, and says so', async () => {
   expect(rows()).toHaveLength(10);
 });
 
+test('the failure stays through a change of fuel, and goes with the next success', async () => {
+  fake.failure = 'refused';
+  await tap('refresh');
+  fake.failure = null;
+  for (const fuel of ['fuel-DIESEL', 'fuel-GASOLINE']) await tap(fuel);
+  expect(screen.getByText(/^Couldn't update/)).toBeOnTheScreen();
+
+  fake.failure = 'timeout';
+  await tap('refresh');
+  fake.failure = null;
+  await tap('refresh');
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('Retry while still offline answers', async () => {
+  await setOnline(false);
+  await tap('fuel-DIESEL');
+  await tap('retry');
+  expect(screen.getByText('Still no connection')).toBeOnTheScreen();
+});
+
 test('a failure with nothing saved lasts until Retry', async () => {
   fake.failure = 'timeout';
   await tap('fuel-DIESEL');
@@ -52,7 +74,7 @@ test("another fuel's prices are never drawn, while loading or when they come lat
   fake.delayMs = 5 * SECOND;
   await tap('fuel-DIESEL');
   expect([...rows(), ...markers()]).toEqual([]);
-  const [, , { signal }] = source.topTen.mock.lastCall;
+  const [, , signal] = source.topTen.mock.lastCall;
 
   fake.delayMs = 0;
   await tap('fuel-PREMIUM');

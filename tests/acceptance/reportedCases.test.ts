@@ -63,22 +63,26 @@ test('of three stations at 1,699 and one at 1,719, exactly three say "Lowest"', 
     prices: { GASOLINE },
   }));
   await launchIn();
-  expect(screen.getByText('4 cheapest')).toBeOnTheScreen();
+  expect(screen.getByText('4 cheapest · Gasoline')).toBeOnTheScreen();
   expect(rows().map((row) => textsIn(row).at(-1))).toEqual(['Lowest', 'Lowest', 'Lowest', '+20']);
 });
 
-test('the row says 1,689 and the detail 1,699: the sheet explains it', async () => {
+test('the row says 1,689 and the detail 1,699: every screen shows 1,699, and the sheet says why', async () => {
   await launchIn();
   await leaveFor(HOUR / 4);
   changeStation(third, { prices: { GASOLINE: 1699 } });
   await tap('rank-row-3');
-  expect(priceTiles()[0]).toBe('Gasoline, 1,689 won');
-  expect(screen.getByText('Now 1,699 — the price has changed since 14:05.')).toBeOnTheScreen();
+  expect(priceTiles()[0]).toBe('Gasoline, 1,699 won');
+  expect(screen.getByText('The price has changed: up 10 won.')).toBeOnTheScreen();
+  await tap('station-close');
+  expect([pricesIn(rows())[2], pricesIn(markers())[2]]).toEqual(['1,699', '1,699']);
 });
 
 test('a price last reported 400 days ago shows that date', async () => {
   await openDetail(reported('B027', 1689, { TRADE_DT: '20251201' }));
-  expect(stationSheet()).toHaveTextContent(/Reported 1 Dec 2025 09:30/);
+  expect(stationSheet()).toHaveTextContent(/Old report.*Reported 1 Dec 2025 09:30/);
+  await tap('station-close');
+  expect(rows()[0]).toHaveTextContent(/Old report/);
 });
 
 test.each([
@@ -118,9 +122,9 @@ test('with the driver at rank 1 and rank 2 15 m away, both prices can be read an
 });
 
 test.each([
-  ['Asia/Seoul', 'Updated 14:05 · Reported 09:30'],
-  ['America/Los_Angeles', 'Updated 21:05 · Reported 09:30 KST'],
-  ['Asia/Kathmandu', 'Updated 10:50 · Reported 09:30 KST'],
+  ['Asia/Seoul', 'Reported 09:30 · Updated 14:05'],
+  ['America/Los_Angeles', 'Reported 09:30 KST · Updated 21:05'],
+  ['Asia/Kathmandu', 'Reported 09:30 KST · Updated 10:50'],
 ])('a phone set to %s still gives the right report time', async (zone, times) => {
   setTimeZone(zone);
   await openDetail(reported('B027', 1689));

@@ -24,7 +24,7 @@ describe('announcements', () => {
     expect(announcements().slice(1)).toEqual([
       'Address copied',
       'Added to favourites',
-      'Removed from favourites. Undo',
+      'Removed 가람주유소. Undo',
     ]);
   });
 

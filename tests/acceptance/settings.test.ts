@@ -1,10 +1,32 @@
 import { screen } from 'expo-router/testing-library';
 
-import { launch, launchIn, restart, source, starRow, tap, tapButton } from '../support/app';
+import {
+  HOUR,
+  launch,
+  launchIn,
+  leaveFor,
+  restart,
+  source,
+  starRow,
+  tap,
+  tapButton,
+} from '../support/app';
 import { fillStorage } from '../support/phone';
 import { favouriteRows, rows } from '../support/seen';
 
 const choice = (name) => screen.getByRole('radio', { name });
+
+test('the map starts with the fuel last used, and asks for no other', async () => {
+  await launchIn();
+  await tap('fuel-DIESEL');
+  await leaveFor(HOUR);
+  source.topTen.mockClear();
+  await restart();
+  expect(rows()[0]).toHaveTextContent(/1,505/);
+  expect(source.topTen).not.toHaveBeenCalled();
+  await tap('tab-settings');
+  expect(choice('Last used')).toBeChecked();
+});
 
 test("the default fuel is what the map starts with; the map's own control lasts one run", async () => {
   await launchIn();

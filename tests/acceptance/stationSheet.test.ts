@@ -4,6 +4,7 @@ import { Linking, Platform } from 'react-native';
 import {
   changeStation,
   fake,
+  HOUR,
   launchIn,
   leaveFor,
   MINUTE,
@@ -38,7 +39,7 @@ describe('the detail', () => {
     expect(priceTiles()).toEqual(IN_FULL);
     expect(
       screen.getByText(
-        'Updated 14:05 · Reported 09:30 Car wash · Repairs · Quality certified · 02-000-0123',
+        'Reported 09:30 · Updated 14:05 Car wash · Repairs · Quality certified · 02-000-0123',
       ),
     ).toBeOnTheScreen();
     await tapButton('Call 02-000-0123');
@@ -59,7 +60,7 @@ describe('the detail', () => {
     await launchIn();
     for (const step of ['rank-row-3', 'station-close', 'rank-marker-3']) await tap(step);
     expect(priceTiles()).toEqual(IN_FULL);
-    expect(source.detail.mock.calls).toEqual([[third.id]]);
+    expect(source.detail.mock.calls.map(([id]) => id)).toEqual([third.id]);
 
     await tap('station-close');
     await leaveFor(31 * MINUTE);
@@ -84,6 +85,36 @@ describe('the detail', () => {
     expect(priceTiles()).toEqual(IN_FULL);
     expect(screen.queryByRole('alert')).toBeNull();
   });
+});
+
+describe('left open for hours', () => {
+  beforeEach(async () => {
+    await launchIn();
+    await tap('rank-row-3');
+    changeStation(third, { prices: { GASOLINE: 1690, DIESEL: 1600, PREMIUM: 1950 } });
+  });
+  const RENEWED = ['Gasoline, 1,690 won', 'Diesel, 1,600 won', 'Premium, 1,950 won'];
+
+  test('it is renewed when the app comes back', async () => {
+    await leaveFor(3 * HOUR);
+    expect(priceTiles()).toEqual(RENEWED);
+    expect(stationSheet()).toHaveTextContent(/Reported 17:05/);
+  });
+
+  test('in front, it says that it is old, and offers Refresh', async () => {
+    await wait(HOUR);
+    expect(screen.getByRole('alert', { name: 'Over 30 minutes old.' })).toBeOnTheScreen();
+    await tapButton('Refresh');
+    expect(priceTiles()).toEqual(RENEWED);
+  });
+});
+
+test('the heading is the station’s own name, and the registered one stands below', async () => {
+  changeStation(third, { name: '(주)서울에너지 궁동주유소' });
+  await launchIn();
+  await tap('rank-row-3');
+  expect(screen.getByRole('heading', { name: '궁동주유소' })).toBeOnTheScreen();
+  expect(screen.getByText(/\(주\)서울에너지 궁동주유소/)).toBeOnTheScreen();
 });
 
 describe('Copy address', () => {
@@ -111,6 +142,7 @@ describe('Copy address', () => {
 
 describe('Navigate', () => {
   const name = 'A%26B%20%23%28%ED%95%98%29';
+  const tmapIos = Platform.OS === 'ios' ? `&rGoName=${name}&rGoX=126.8641&rGoY=37.4994` : '';
   const systemLink = Platform.select({
     android: 'geo:37.4994,126.8641?q=37.4994,126.8641',
     ios: 'https://maps.apple.com/?daddr=37.4994,126.8641&dirflg=d',
@@ -118,7 +150,11 @@ describe('Navigate', () => {
 
   test.each([
     ['Navigate', 'the maps app', systemLink],
-    ['Navigate with TMAP', 'TMAP', `tmap://route?goalname=${name}&goalx=126.8641&goaly=37.4994`],
+    [
+      'Navigate with TMAP',
+      'TMAP',
+      `tmap://route?goalname=${name}&goalx=126.8641&goaly=37.4994${tmapIos}`,
+    ],
     [
       'Navigate with Naver Map',
       'Naver Map',

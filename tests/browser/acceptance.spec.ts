@@ -29,7 +29,7 @@ test('3. the rank-3 marker opens the details of row 3', async ({ app }) => {
   const third = app.ten(GURO)[2];
   await app.openOn(GURO);
   await expect(app.get('rank-row-3')).toHaveAccessibleName(
-    `Rank 3, S-OIL, ${third.won} won. ${third.name}`,
+    `Rank 3, S-OIL, ${third.won} won. ${third.ownName}`,
   );
   await app.tap('rank-marker-3');
   for (const fact of [third.name, 'S-OIL', `${third.won} ₩/L`, third.road]) {
@@ -101,7 +101,7 @@ test('7. locating in Busan chooses the district, and the position goes nowhere',
   await expect(app.get('area-chip')).toHaveText('Busan · Haeundae-gu');
   await app.expectTen(HAEUNDAE);
   await expect(app.get('driver-dot')).toBeInViewport();
-  await expect(app.get('rank-row-1')).toContainText(/\d k?m/);
+  await expect(app.get('rank-row-1')).toContainText(/\d\sk?m/);
 
   const stored = await page.evaluate(() => JSON.stringify({ ...localStorage }));
   expect(stored + app.opinet.calls.join()).not.toMatch(/35\.16317|129\.16363/);
@@ -173,13 +173,12 @@ test('12. the 51st star says "Favourites full", and the count stays 50', async (
   await app.openOn(GURO);
   await app.star(1);
   await page.evaluate(() => {
-    const [saved] = JSON.parse(localStorage['live/favourites/1']);
+    const [saved] = JSON.parse(localStorage['live/favourites/2']);
     const fifty = Array.from({ length: 50 }, (_, n) => ({
       ...saved,
-      stationId: `F${n}`,
-      station: { ...saved.station, id: `F${n}` },
+      record: { ...saved.record, station: { ...saved.record.station, id: `F${n}` } },
     }));
-    localStorage['live/favourites/1'] = JSON.stringify(fifty);
+    localStorage['live/favourites/2'] = JSON.stringify(fifty);
   });
   await page.reload();
 

@@ -83,8 +83,8 @@ test('the focus goes into each sheet and comes back, and results are announced',
     `Seoul · Guro-gu, Gasoline: 10 cheapest, from ${first.won} won.`,
   );
   for (const [opener, heading] of [
-    ['rank-row-1', first.name],
-    ['rank-marker-1', first.name],
+    ['rank-row-1', first.ownName],
+    ['rank-marker-1', first.ownName],
     ['area-chip', 'Choose region'],
   ]) {
     await app.get(opener).press('Enter');
@@ -99,5 +99,5 @@ test('the fuel and the tabs answer to the keyboard', async ({ app }) => {
   await app.get('fuel-DIESEL').press('Enter');
   await app.expectTen(GURO, 'DIESEL');
   await app.get('tab-settings').press('Enter');
-  await expect(app.get('default-fuel-GASOLINE')).toBeChecked();
+  await expect(app.get('default-fuel-last-used')).toBeChecked();
 });

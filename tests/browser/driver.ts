@@ -55,12 +55,18 @@ class Driver {
       .filter(({ district, price }) => district.startsWith(areaCode) && price > 0)
       .sort((a, b) => a.price - b.price || a.id.localeCompare(b.id))
       .slice(0, 10)
-      .map((station) => ({ ...station, won: station.price.toLocaleString('en') }));
+      .map((station) => ({
+        ...station,
+        won: station.price.toLocaleString('en'),
+        ownName: station.name.replace('(주)예시석유 ', ''),
+      }));
   }
 
   async expectTen(areaCode: string, fuel = 'GASOLINE') {
     const ten = this.ten(areaCode, fuel);
-    const spoken = ten.map(({ won, name }) => expect.stringMatching(`${won}.+${literal(name)}$`));
+    const spoken = ten.map(({ won, ownName }) =>
+      expect.stringMatching(`${won}.+ ${literal(ownName)}(\\. [^.]+)?$`),
+    );
     for (const shown of [this.rows(), this.markers()]) {
       await expect
         .poll(() =>

@@ -17,9 +17,9 @@ test.describe('with no key', () => {
     await expect(page.getByText('Sample data — not real stations or prices')).toBeInViewport();
     expect(app.opinet.calls).toEqual([]);
     expect(await page.evaluate(() => Object.keys(localStorage).sort())).toEqual([
-      'sample/favourites/1',
-      'sample/prefs/1',
-      'sample/prices/1',
+      'sample/favourites/2',
+      `sample/list/2/${GURO}|GASOLINE`,
+      'sample/prefs/2',
     ]);
   });
 });

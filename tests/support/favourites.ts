@@ -1,9 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
-// The same copy of the library as the swipeable row's: see jest.config.js.
-import { fireGestureHandler } from 'react-native-gesture-handler/src/jestUtils';
+import { screen } from 'expo-router/testing-library';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import { happen } from './app';
-import { SCREEN, storage } from './phone';
+import { storage } from './phone';
 
 /** As an earlier run would have left them, in the first format, which every version must open. */
 export function storeFavourites(stations) {
@@ -24,12 +23,10 @@ export function storeFavourites(stations) {
 
 export const favouriteRow = ({ id }) => screen.getByTestId(`favourite-${id}`);
 
-/** Drags a row through the gesture library's own swipe logic. */
+/** Drags a row to the left by so many dp. */
 export function swipeLeft(station, distance = 200) {
   let pan = favouriteRow(station);
   while (pan.props.gesture?.handlerName !== 'PanGestureHandler') pan = pan.parent;
-  const sized = pan.find((node) => node.type === 'View' && node.props.onLayout);
-  fireEvent(sized, 'layout', { nativeEvent: { layout: SCREEN } });
   const drag = [0, distance / 2, distance].map((left) => ({ translationX: -left, velocityX: 0 }));
   return happen(() => fireGestureHandler(pan.props.gesture, drag));
 }

@@ -48,10 +48,10 @@ export const location = {
   hasServicesEnabledAsync: jest.fn(async () => phone.location.isOn),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: phone.location.isGranted })),
   getCurrentPositionAsync: jest.fn(async () => {
-    const { position, fixMs } = phone.location;
+    const { position, fixMs, accuracy = 20 } = phone.location;
     await new Promise((resolve) => setTimeout(resolve, fixMs));
     if (!position) throw new Error('Location is unavailable');
-    return { coords: { latitude: position.lat, longitude: position.lng } };
+    return { coords: { latitude: position.lat, longitude: position.lng, accuracy } };
   }),
 };
 export const netInfo = {

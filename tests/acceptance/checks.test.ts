@@ -97,7 +97,7 @@ test('4. A starred station is listed with its price and time, also after a resta
   await starRow(3);
   await tap('tab-favourites');
   expect(favouriteRows().map(spokenLabel)).toEqual(listed);
-  expect(favouriteRow(third)).toHaveTextContent(/Updated 14:05.*1,689 ₩\/L/);
+  expect(favouriteRow(third)).toHaveTextContent(/1,689 ₩\/L.*Updated 14:05/);
 
   await restart();
   await tap('tab-favourites');

@@ -57,7 +57,7 @@ describe('with three favourites from an hour ago', () => {
     await pullToRefresh();
     await restart();
     await tap('tab-favourites');
-    expect(favouriteRow(second)).toHaveTextContent(/Updated 14:05.*1,675.*Not found/);
+    expect(favouriteRow(second)).toHaveTextContent(/1,675.*Updated 14:05.*Not found/);
     expect(screen.getAllByText('Not found')).toHaveLength(1);
   });
 
@@ -98,8 +98,8 @@ describe('with three favourites from an hour ago', () => {
   });
 
   test.each([
-    ['is no longer reported', { prices: {} }, /Updated 14:05.*1,675.*No longer reported/],
-    ['is typed as 799', { prices: { GASOLINE: 799 } }, /Updated 14:05.*1,675.*Gasoline$/],
+    ['is no longer reported', { prices: {} }, /1,675.*Updated 14:05.*No longer reported/],
+    ['is typed as 799', { prices: { GASOLINE: 799 } }, /1,675.*Updated 14:05.*Guro-gu$/],
     ['was reported in 2018', { reportedAt: '2018-03-01T00:00:00.000Z' }, /1,675.*Old report/],
   ])('a price that %s', async (_, change, shown) => {
     changeStation(second, change);
@@ -177,7 +177,7 @@ test('a far diesel favourite opens on diesel over a gasoline map, and stays dies
   expect(screen.queryByText('Undo')).toBeNull();
   await tap('station-close');
   await tap('tab-favourites');
-  expect(favouriteRow(far)).toHaveTextContent(/Busan · Haeundae-gu.*1,475.*Diesel/s);
+  expect(favouriteRow(far)).toHaveTextContent(/1,475.*Diesel.*Busan · Haeundae-gu/);
 });
 
 test('damaged favourites keep what can be read, and the driver is told', async () => {

@@ -58,33 +58,40 @@ export const FavouriteRow = memo(function FavouriteRow(
   const spokenAmount = quote ? spokenPrice(quote.priceKrw) : noPrice;
   const spoken = [name, caution, ...facts, fuelName, spokenAmount, updated];
 
+  const line = !isStacked && styles.line;
+  const fill = !isStacked && styles.fill;
   const renderCard = (isSwiping: boolean): ReactElement => (
     <AppView style={[styles.card, { backgroundColor: colours.card }]}>
       <AppPressable
         testID={`favourite-${stationId}`}
         aria-label={spoken.filter(Boolean).join(', ')}
         onPress={() => isSwiping || openFavourite(favourite)}
-        style={[styles.content, !isStacked && styles.sideBySide]}
+        style={styles.content}
       >
-        <AppView style={!isStacked && styles.fill}>
-          <AppText bold>{name}</AppText>
-          <AppText size="small" tone="muted">
-            {`${joinFacts(facts)}\n${updated}`}
+        <AppView style={line}>
+          <AppText bold style={fill}>
+            {name}
           </AppText>
-        </AppView>
-        <AppView style={!isStacked && styles.alignEnd}>
           <AppText size={quote ? 'heading' : 'small'} tone={caution ? 'muted' : 'ink'} bold tabular>
             {quote ? price(quote.priceKrw) : noPrice}
+          </AppText>
+        </AppView>
+        <AppView style={line}>
+          <AppText size="small" tone="muted" style={fill}>
+            {updated}
           </AppText>
           <AppText size="small" tone="muted">
             {fuelName}
           </AppText>
-          {caution && (
-            <AppText size="small" tone={notFound ? 'danger' : 'warning'} bold>
-              {caution}
-            </AppText>
-          )}
         </AppView>
+        <AppText size="small" tone="muted">
+          {joinFacts(facts)}
+        </AppText>
+        {caution && (
+          <AppText size="small" tone={notFound ? 'danger' : 'warning'} bold>
+            {caution}
+          </AppText>
+        )}
       </AppPressable>
       <IconButton
         testID={`delete-${stationId}`}
@@ -107,8 +114,7 @@ export const FavouriteRow = memo(function FavouriteRow(
 const styles = StyleSheet.create({
   row: { marginHorizontal: GUTTER, marginBottom: ROW_GAP },
   card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.card },
-  content: { flex: 1, columnGap: 8, paddingVertical: 8, paddingLeft: 12 },
-  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  content: { flex: 1, paddingVertical: 8, paddingLeft: 12 },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: 8 },
   fill: { flex: 1 },
-  alignEnd: { alignItems: 'flex-end' },
 });

@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     pointerEvents: 'none',
   },
-  banner: { width: '100%', paddingHorizontal: 6, borderRadius: RADIUS.tile },
+  banner: { width: '100%', marginBottom: 3, paddingHorizontal: 6, borderRadius: RADIUS.tile },
   shrink: { flexShrink: 1 },
 });

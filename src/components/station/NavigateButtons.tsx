@@ -20,7 +20,7 @@ export const NavigateButtons = memo(function NavigateButtons({
   const { openInApp } = useAppActions();
   const caller = { appId: settings.appId, platform: Platform.OS };
   return (
-    <AppView style={styles.row}>
+    <AppView style={[styles.row, styles.atBottom]}>
       <ActionButton
         testID="station-navigate"
         guardDoubleTap
@@ -49,6 +49,7 @@ export const NavigateButtons = memo(function NavigateButtons({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  atBottom: { marginTop: 'auto' },
   main: { flexGrow: 4, paddingHorizontal: 8 },
   others: { flexGrow: 1, maxWidth: '100%' },
   other: { flexGrow: 1, paddingHorizontal: 6 },

@@ -11,6 +11,7 @@ import { stationName } from '@/model/shortName';
 import { GUTTER, SHEET_HANDLE_HEIGHT } from '@/theme/metrics';
 
 import { StationDetails } from './StationDetails';
+import { useMapLayout } from '../map/hooks/useMapLayout';
 import { ModalSheet } from '../shell/ModalSheet';
 import { AppView } from '../ui/AppView';
 
@@ -21,6 +22,8 @@ export function StationSheet(): ReactElement | null {
   const activeStation = useAppStore('session', (session) => session.activeStation);
   const { closeStation, setStationSheetHeight } = useAppActions();
   const { top, bottom } = useScreenEdges();
+  // No shorter than the resting list, which it then covers without moving the map.
+  const minHeight = useMapLayout().ranked.rest - SHEET_HANDLE_HEIGHT;
   const maxHeight = useFrame().height - top - MIN_MAP_HEIGHT;
 
   // The last station stays on the sheet while it slides away.
@@ -49,7 +52,7 @@ export function StationSheet(): ReactElement | null {
           testID="station-sheet"
           role="dialog"
           aria-label={stationName(name)}
-          style={[styles.content, { paddingBottom: bottom + 12 }]}
+          style={[styles.content, { minHeight, paddingBottom: bottom + 12 }]}
           onLayout={({ nativeEvent: { layout } }) =>
             setStationSheetHeight(Math.min(layout.height + SHEET_HANDLE_HEIGHT, maxHeight))
           }

@@ -21,7 +21,7 @@ export function EmptyState({ icon, text, action }: EmptyStateProps): ReactElemen
       <AppText role="alert" tone="muted" className="text-center">
         {text}
       </AppText>
-      {action && <ActionButton {...action} className="px-6" />}
+      {action && <ActionButton {...action} />}
     </View>
   );
 }

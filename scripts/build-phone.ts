@@ -2,7 +2,13 @@
 import { parseProjectEnv } from '@expo/env';
 import { spawnSync } from 'node:child_process';
 
-import { developmentSteps, PHONES, releaseProblems, releaseSteps, type Step } from './builds/plan';
+import {
+  developmentSteps,
+  PLATFORMS,
+  releaseProblems,
+  releaseSteps,
+  type Step,
+} from './builds/plan';
 
 function fail(...lines: string[]): never {
   console.error(lines.join('\n'));
@@ -16,9 +22,9 @@ function run({ command, args, cwd }: Step): void {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-const [kind, platform, ...runOptions] = process.argv.slice(2);
-const phone = PHONES.find((name) => name === platform);
-if (!phone || (kind !== 'development' && kind !== 'release')) {
+const [kind, platformName, ...runOptions] = process.argv.slice(2);
+const platform = PLATFORMS.find((name) => name === platformName);
+if (!platform || (kind !== 'development' && kind !== 'release')) {
   fail('Usage: build-phone.ts <development|release> <android|ios> [options for expo run]');
 }
 
@@ -29,15 +35,15 @@ const { env } = parseProjectEnv(process.cwd(), { mode });
 Object.assign(process.env, { ...env, ...process.env, EXPO_NO_DOTENV: '1' });
 
 if (kind === 'development') {
-  developmentSteps(phone, runOptions).forEach(run);
+  developmentSteps(platform, runOptions).forEach(run);
 } else {
-  const problems = releaseProblems(phone);
+  const problems = releaseProblems(platform);
   if (problems.length > 0) {
     fail(
-      `Cannot build the ${phone} release:`,
+      `Cannot build the ${platform} release:`,
       ...problems.map((problem) => `  - ${problem}`),
       'Fix these in .env or the environment. See docs/building.md.',
     );
   }
-  releaseSteps(phone).forEach(run);
+  releaseSteps(platform).forEach(run);
 }

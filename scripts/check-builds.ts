@@ -11,7 +11,7 @@ import {
   MAX_SIZE_RATIO,
   SIPHON_BYTES,
 } from './builds/exportBundles';
-import { type Phone, PHONES } from './builds/plan';
+import { type Platform, PLATFORMS } from './builds/plan';
 import { prebuild } from './builds/prebuild';
 import {
   completeSettings,
@@ -21,9 +21,9 @@ import {
   type Settings,
 } from './builds/sandbox';
 
-const PROJECTS: { name: string; firebase: readonly Phone[]; settings?: Settings }[] = [
+const PROJECTS: { name: string; firebase: readonly Platform[]; settings?: Settings }[] = [
   { name: 'without Firebase', firebase: [] },
-  { name: 'with Firebase', firebase: PHONES },
+  { name: 'with Firebase', firebase: PLATFORMS },
   { name: 'with Firebase on iOS only', firebase: ['ios'] },
   {
     name: 'with Firebase on Android only, and Apple Maps',
@@ -52,12 +52,12 @@ async function checkProjects(): Promise<void> {
 
 async function checkBundles(): Promise<void> {
   // A build with no key is the one most likely to reach for the samples.
-  for (const [phone, modules] of await bundledModules({})) {
-    report(`${phone} bundle with nothing set`, checkBundle(modules, false));
+  for (const [platform, modules] of await bundledModules({})) {
+    report(`${platform} bundle with nothing set`, checkBundle(modules, false));
   }
   const complete = await inTemporaryFolder((folder) => bundledModules(completeSettings(folder)));
-  for (const [phone, modules] of complete) {
-    report(`${phone} bundle with keys and Firebase`, checkBundle(modules, true));
+  for (const [platform, modules] of complete) {
+    report(`${platform} bundle with keys and Firebase`, checkBundle(modules, true));
   }
 }
 

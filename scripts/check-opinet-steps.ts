@@ -83,24 +83,24 @@ async function compareAreas(call: OpinetClient, report: Report, region = ''): Pr
   return shared;
 }
 
-/** Says each finding as it is made, and resolves to whether nothing was amiss. */
+/** Prints each finding as it is made, and resolves to whether the check passed. */
 export async function checkOpinet(
   client: OpinetClient,
-  say: (line: string) => void,
+  print: (line: string) => void,
 ): Promise<boolean> {
   let calls = 0;
   let problems = 0;
-  const call: OpinetClient = (...question) => {
+  const call: OpinetClient = (...args) => {
     if (calls === MAX_CALLS) throw new Error(`The check has used its ${MAX_CALLS} calls.`);
     calls++;
-    return client(...question);
+    return client(...args);
   };
   const problem = (line: string): void => {
     problems++;
-    say(line);
+    print(line);
   };
   const report: Report = {
-    ok: (line) => say(`ok       ${line}`),
+    ok: (line) => print(`ok       ${line}`),
     differs: (line) => problem(`differs  ${line}`),
   };
 
@@ -111,10 +111,10 @@ export async function checkOpinet(
     const regions = await compareAreas(call, report);
     let districts = 0;
     for (const region of regions) districts += (await compareAreas(call, report, region)).length;
-    say(`Codes in both the app and Opinet: ${regions.length} regions, ${districts} districts.`);
+    print(`Codes in both the app and Opinet: ${regions.length} regions, ${districts} districts.`);
   } catch (error) {
     problem(`stopped  ${error instanceof SourceError ? EXPLANATIONS[error.kind] : String(error)}`);
   }
-  say(`${problems === 0 ? 'Passed' : 'Failed'}. Calls made: ${calls}.`);
+  print(`${problems === 0 ? 'Passed' : 'Failed'}. Calls made: ${calls}.`);
   return problems === 0;
 }

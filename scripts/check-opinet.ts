@@ -17,8 +17,8 @@ if (!key) {
 }
 
 // Lines quote what the server sent, which could echo the key.
-const say = (line: string): void => console.log(line.replaceAll(key, '[key]'));
+const print = (line: string): void => console.log(line.replaceAll(key, '[key]'));
 
-void checkOpinet(createOpinetClient({ key, baseUrl }), say).then((hasPassed) => {
+void checkOpinet(createOpinetClient({ key, baseUrl }), print).then((hasPassed) => {
   process.exitCode = hasPassed ? 0 : 1;
 });

@@ -24,13 +24,13 @@ function toPair({ lat, lng }: LatLng): [number, number] {
   return [lat, lng];
 }
 
-/** Of an outline that several new districts share, the points nearest to this one's centre. */
+/** Where several new districts share an outline, keeps the points nearest to this one's centre. */
 function ownPoints(rings: readonly Ring[], centre: LatLng): LatLng[] {
-  const rivals = [...UNDRAWN_CENTRES.values()].filter((rival) => ringsHold(rings, rival));
+  const otherCentres = [...UNDRAWN_CENTRES.values()].filter((other) => ringsHold(rings, other));
   return rings
     .flat()
     .filter((point) =>
-      rivals.every((rival) => metresBetween(centre, point) <= metresBetween(rival, point)),
+      otherCentres.every((other) => metresBetween(centre, point) <= metresBetween(other, point)),
     );
 }
 

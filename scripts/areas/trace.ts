@@ -15,11 +15,11 @@ const TOLERANCE_M = 200;
 /** In a city, the other side of the road is often another district. */
 const CITY_TOLERANCE_M = TOLERANCE_M / 3;
 
-/** A coast parts no districts, and a position just off it still finds the nearest. */
+/** A coast can be coarser: it separates no districts, and a position just off it finds the nearest. */
 const COAST_COARSENING = 3;
 
 /** Smaller rings are rocks, or slivers between shapes that do not quite meet. */
-const LEAST_RING_M2 = 200_000;
+const MIN_RING_M2 = 200_000;
 
 /** Dokdo's two islets are smaller than that, and far from any other land. */
 const DOKDO_WEST_LNG = 131.8;
@@ -44,7 +44,7 @@ function countArcs(shapes: readonly TopoJson.Polygon[]): Map<number, number> {
 }
 
 function isWorthKeeping(ring: Ring): boolean {
-  return squareMetresOf(ring) >= LEAST_RING_M2 || ring.some(({ lng }) => lng > DOKDO_WEST_LNG);
+  return squareMetresOf(ring) >= MIN_RING_M2 || ring.some(({ lng }) => lng > DOKDO_WEST_LNG);
 }
 
 /**

@@ -7,7 +7,7 @@ export const FIREBASE_PACKAGES = [
   '@react-native-firebase/crashlytics',
 ];
 
-/** True when every sign of a feature is there if it is wanted, and none is if it is not. */
-export function onlyWhen(wanted: boolean, signs: boolean[]): boolean {
-  return signs.every((present) => present === wanted);
+/** Checks that a wanted feature leaves all of its evidence, and an unwanted one none. */
+export function onlyWhen(wanted: boolean, evidence: boolean[]): boolean {
+  return evidence.every((present) => present === wanted);
 }

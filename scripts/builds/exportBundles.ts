@@ -2,7 +2,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { FONTS } from './expectations';
-import { type Phone, PHONES } from './plan';
+import { type Platform, PLATFORMS } from './plan';
 import { completeSettings, inTemporaryFolder, ROOT, runExpo, type Settings } from './sandbox';
 
 /** The Android bytecode and assets of Siphon, an open-source fuel price app on the same Expo SDK. */
@@ -13,22 +13,22 @@ type AppSize = { bytecode: number; assets: number; fonts: number; total: number 
 
 const filesIn = (folder: string): string[] => readdirSync(folder).map((name) => join(folder, name));
 
-export function exportedFile(folder: string, phone: Phone, extension: string): string {
-  const bundles = filesIn(join(folder, '_expo/static/js', phone));
+export function exportedFile(folder: string, platform: Platform, extension: string): string {
+  const bundles = filesIn(join(folder, '_expo/static/js', platform));
   const file = bundles.find((path) => path.endsWith(extension));
-  if (!file) throw new Error(`The ${phone} export has no ${extension} file.`);
+  if (!file) throw new Error(`The ${platform} export has no ${extension} file.`);
   return file;
 }
 
 /** The path of every module in each phone's release bundle. */
-export function bundledModules(settings: Settings): Promise<[Phone, string[]][]> {
+export function bundledModules(settings: Settings): Promise<[Platform, string[]][]> {
   return inTemporaryFolder((folder) => {
-    const platforms = PHONES.flatMap((phone) => ['--platform', phone]);
+    const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
     const options = ['--no-bytecode', '--source-maps', '--output-dir', folder];
-    runExpo(['export', ...platforms, ...options], ROOT, settings);
-    return PHONES.map((phone) => {
-      const map = readFileSync(exportedFile(folder, phone, '.map'), 'utf8');
-      return [phone, (JSON.parse(map) as { sources: string[] }).sources];
+    runExpo(['export', ...platformOptions, ...options], ROOT, settings);
+    return PLATFORMS.map((platform) => {
+      const map = readFileSync(exportedFile(folder, platform, '.map'), 'utf8');
+      return [platform, (JSON.parse(map) as { sources: string[] }).sources];
     });
   });
 }

@@ -4,11 +4,11 @@ import { resolve } from 'node:path';
 import appConfig, { setting } from '../../app.config';
 import type { BuildSettings } from '../../src/config/settings';
 
-export const PHONES = ['android', 'ios'] as const;
-export type Phone = (typeof PHONES)[number];
+export const PLATFORMS = ['android', 'ios'] as const;
+export type Platform = (typeof PLATFORMS)[number];
 export type Step = { command: string; args: string[]; cwd?: string };
 
-/** Prebuild derives this from the app's name. The build checks fail if the two part ways. */
+/** Prebuild derives this from the app's name. The build checks fail if the two differ. */
 export const XCODE_PROJECT = 'GasPrices';
 
 const FILE_SETTINGS = {
@@ -16,8 +16,8 @@ const FILE_SETTINGS = {
   ios: ['FIREBASE_IOS_FILE'],
 };
 
-function requiredSettings(phone: Phone, { iosMapProvider }: BuildSettings): string[] {
-  if (phone === 'ios') {
+function requiredSettings(platform: Platform, { iosMapProvider }: BuildSettings): string[] {
+  if (platform === 'ios') {
     const mapKey = iosMapProvider === 'google' ? ['GOOGLE_MAPS_IOS_KEY'] : [];
     return ['OPINET_API_KEY', ...mapKey, 'APPLE_TEAM_ID'];
   }
@@ -32,10 +32,10 @@ function requiredSettings(phone: Phone, { iosMapProvider }: BuildSettings): stri
 }
 
 /** Everything that stands in the way of a release, one sentence each. */
-export function releaseProblems(phone: Phone): string[] {
+export function releaseProblems(platform: Platform): string[] {
   const settings = appConfig().extra as BuildSettings;
-  const missing = requiredSettings(phone, settings).filter((name) => !setting(name));
-  const notFound = FILE_SETTINGS[phone].filter((name) => {
+  const missing = requiredSettings(platform, settings).filter((name) => !setting(name));
+  const notFound = FILE_SETTINGS[platform].filter((name) => {
     const path = setting(name);
     return path && !existsSync(path);
   });
@@ -53,10 +53,11 @@ export function expoStep(...args: string[]): Step {
 }
 
 /** Always clean: a plugin does not undo its changes when its setting is removed. */
-const prebuild = (phone: Phone): Step => expoStep('prebuild', '--clean', '--platform', phone);
+const prebuild = (platform: Platform): Step =>
+  expoStep('prebuild', '--clean', '--platform', platform);
 
-export function developmentSteps(phone: Phone, runOptions: string[]): Step[] {
-  return [prebuild(phone), expoStep(`run:${phone}`, ...runOptions)];
+export function developmentSteps(platform: Platform, runOptions: string[]): Step[] {
+  return [prebuild(platform), expoStep(`run:${platform}`, ...runOptions)];
 }
 
 function gradleBundle(): Step {
@@ -87,6 +88,6 @@ function xcodeArchive(): Step {
   };
 }
 
-export function releaseSteps(phone: Phone): Step[] {
-  return [prebuild(phone), phone === 'android' ? gradleBundle() : xcodeArchive()];
+export function releaseSteps(platform: Platform): Step[] {
+  return [prebuild(platform), platform === 'android' ? gradleBundle() : xcodeArchive()];
 }

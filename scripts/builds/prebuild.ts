@@ -1,7 +1,7 @@
 import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { Phone } from './plan';
+import type { Platform } from './plan';
 import { ROOT, runExpo, runNode, type Settings } from './sandbox';
 
 /** A generated native project. */
@@ -11,7 +11,7 @@ export type Project = {
   has(file: string): boolean;
   read(file: string): string;
   /** The folder of each native library that autolinking adds, by package name. */
-  libraries(phone: Phone): Map<string, string>;
+  libraries(platform: Platform): Map<string, string>;
 };
 
 const INPUTS = ['app.config.ts', 'assets', 'config', 'package.json', 'react-native.config.js'];
@@ -35,9 +35,9 @@ export function prebuild(folder: string, settings: Settings): Project {
     path,
     has: (file) => existsSync(path(file)),
     read: (file) => readFileSync(path(file), 'utf8'),
-    libraries: (phone) => {
-      const { dependencies } = autolinking('react-native-config', phone) as ReactNativeLinks;
-      const expo = autolinking('search', phone) as Record<string, { path: string }>;
+    libraries: (platform) => {
+      const { dependencies } = autolinking('react-native-config', platform) as ReactNativeLinks;
+      const expo = autolinking('search', platform) as Record<string, { path: string }>;
       return new Map([
         ...Object.entries(dependencies).map(([name, { root }]) => [name, root] as const),
         ...Object.entries(expo).map(([name, library]) => [name, library.path] as const),

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { parseEnv } from 'node:util';
 
-import { expoStep, type Phone, PHONES } from './plan';
+import { type Platform, PLATFORMS } from './plan';
 
 export type Settings = Record<string, string>;
 
@@ -17,20 +17,20 @@ export const PLACEHOLDER_KEYS = {
 };
 
 /** Writes stand-ins for Firebase's files, and returns the settings that name them. */
-export function placeholderFirebase(folder: string, phones: readonly Phone[]): Settings {
+export function placeholderFirebase(folder: string, platforms: readonly Platform[]): Settings {
   const contents = { android: '{}', ios: '<plist version="1.0"><dict/></plist>' };
   return Object.fromEntries(
-    phones.map((phone) => {
-      const path = join(folder, `firebase-${phone}`);
-      writeFileSync(path, contents[phone]);
-      return [`FIREBASE_${phone.toUpperCase()}_FILE`, path];
+    platforms.map((platform) => {
+      const path = join(folder, `firebase-${platform}`);
+      writeFileSync(path, contents[platform]);
+      return [`FIREBASE_${platform.toUpperCase()}_FILE`, path];
     }),
   );
 }
 
 /** Every key and both Firebase files. Exports with equal settings share Metro's cache. */
 export function completeSettings(folder: string): Settings {
-  return { ...PLACEHOLDER_KEYS, ...placeholderFirebase(folder, PHONES) };
+  return { ...PLACEHOLDER_KEYS, ...placeholderFirebase(folder, PLATFORMS) };
 }
 
 /** The environment without any of the app's settings, so that a developer's own keys stay out. */
@@ -62,6 +62,11 @@ export function runNode(args: string[], cwd: string, settings: Settings): string
   return execFileSync(process.execPath, args, { cwd, env, encoding: 'utf8', stdio: 'pipe' });
 }
 
-export function runExpo(args: string[], cwd: string, settings: Settings): void {
-  runNode(expoStep(...args).args, cwd, settings);
+/** Runs the Expo CLI that is installed in `project`. */
+export function runExpo(args: string[], project: string, settings: Settings): string {
+  return runNode(
+    [require.resolve('expo/bin/cli', { paths: [project] }), ...args],
+    project,
+    settings,
+  );
 }

@@ -1,0 +1,51 @@
+import { cheapestIn, chooseGuro, expect, GURO, test } from './fixtures';
+
+test("Android's Back undoes one step at a time, and only then leaves", async ({ app, device }) => {
+  test.skip(device.platform !== 'android', 'iOS has no Back button.');
+  await chooseGuro(app);
+
+  await app.tap('area-chip', 'region-02');
+  await app.pressBack();
+  expect(app.find('region-02')).toBeDefined();
+  await app.pressBack();
+  expect(app.find('area-picker')).toBeUndefined();
+
+  await app.tap('rank-marker-1');
+  await app.pressBack();
+  expect(app.find('station-sheet')).toBeUndefined();
+
+  await app.tap('tab-settings');
+  await app.pressBack();
+  expect(app.find('default-fuel-DIESEL')).toBeUndefined();
+  expect(device.hasLeftApp).toBe(false);
+
+  await app.pressBack();
+  expect(device.hasLeftApp).toBe(true);
+});
+
+test('a double tap on Delete spares the row that slides under the finger', async ({
+  app,
+  device,
+}) => {
+  const [first, second] = cheapestIn(device, GURO).map(({ id }) => id);
+  await chooseGuro(app);
+  for (const row of ['rank-row-1', 'rank-row-2'])
+    await app.tap(row, 'station-star', 'station-close');
+  await app.tap('tab-favourites');
+
+  await app.touch(`delete-${second}`);
+  await app.wait(100);
+  await app.tap(`delete-${first}`);
+  expect(app.testIDs(/^favourite-T/)).toEqual([`favourite-${first}`]);
+
+  await app.tap(`delete-${first}`);
+  expect(app.text()).toContain('No favourites yet — tap the star on any station.');
+});
+
+test("a double tap on a row does not press the opening sheet's star", async ({ app }) => {
+  await chooseGuro(app);
+  await app.touch('rank-row-1');
+  await app.wait(100);
+  await app.tap('station-star', 'station-close', 'tab-favourites');
+  expect(app.text()).toContain('No favourites yet');
+});

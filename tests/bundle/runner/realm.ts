@@ -1,0 +1,42 @@
+import { createContext, runInContext } from 'node:vm';
+
+export const BUNDLE_FILE = 'main.jsbundle';
+
+/** Takes away what Node has and Hermes lacks, and puts dates on the test's clock. */
+const LIKE_HERMES = `
+  delete globalThis.console;
+  delete Array.prototype.toSorted;
+  delete Array.fromAsync;
+  delete Object.groupBy;
+  delete Map.groupBy;
+  for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames', 'Locale'])
+    delete Intl[name];
+  Date = class extends Date {
+    static now = () => wallClock();
+    constructor(...parts) { super(...(parts.length ? parts : [Date.now()])); }
+  };`;
+
+/** The JavaScript world of one run, apart from the test's own. */
+export class Realm {
+  readonly globals = createContext();
+  private readonly objectPrototype = this.evaluate('Object.prototype') as object;
+
+  constructor(wallClock: () => number) {
+    this.globals.wallClock = wallClock;
+    this.evaluate(LIKE_HERMES);
+  }
+
+  /** Runs code under the bundle's file name. */
+  evaluate(code: string): unknown {
+    return runInContext(code, this.globals, { filename: BUNDLE_FILE, displayErrors: false });
+  }
+
+  /** Rebuilds a value's objects in this realm. Worklets refuses those of another. */
+  copy<Value>(value: Value): Value {
+    if (typeof value !== 'object' || value === null) return value;
+    if (Array.isArray(value)) return value.map((item) => this.copy(item)) as Value;
+    const copy = Object.create(this.objectPrototype);
+    for (const key in value) copy[key] = this.copy(value[key]);
+    return copy;
+  }
+}

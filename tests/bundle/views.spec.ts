@@ -1,0 +1,25 @@
+import { median } from '../../scripts/bench/report';
+import { playActions } from './actions';
+import { expect, test } from './fixtures';
+
+/** Making views is most of what an action costs, and unlike times, the counts do not vary. */
+const MAX_NEW_VIEWS = {
+  start: 109,
+  'open-picker': 94,
+  'new-area': 356,
+  'new-fuel': 347,
+  'cached-fuel': 181,
+  'unchanged-refresh': 8,
+  'open-station': 110,
+};
+
+test('no action makes more native views than its limit', async ({ bundle, device }) => {
+  const counts = {};
+  await playActions(bundle, device, async (action, work) => {
+    (counts[action] ??= []).push(await work());
+  });
+  for (const [action, limit] of Object.entries(MAX_NEW_VIEWS)) {
+    const label = `${action}, the median of ${counts[action]}`;
+    expect.soft(median(counts[action]), label).toBeLessThanOrEqual(limit);
+  }
+});

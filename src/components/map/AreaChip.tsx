@@ -33,7 +33,7 @@ export const AreaChip = memo(function AreaChip(): ReactElement {
       {isLong && area?.district ? (
         <View>
           <AppText size="tiny" limitScale numberOfLines={1}>
-            {`${placeName(area.region)} · `}
+            {placeName(area.region)}
           </AppText>
           <AppText size="small" bold limitScale numberOfLines={1}>
             {placeName(area.district)}

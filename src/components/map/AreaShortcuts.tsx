@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useAppActions } from '@/hooks/useAppActions';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -9,6 +10,9 @@ import { DISTRICTS, type Area } from '@/model/areas/areas';
 
 import { MapPill } from './MapPill';
 import { AppText } from '../ui/AppText';
+
+/** In characters. A longer name has the price below it, so that more of the row is in view. */
+const MAX_INLINE_LENGTH = 6;
 
 /** Five districts are called 중구, so those need their region's name. */
 function isAmbiguous({ district }: Area): boolean {
@@ -22,6 +26,8 @@ const AreaShortcut = memo(function AreaShortcut(props: AreaShortcutProps): React
   const { t, areaName, placeName } = useFormatters();
   const { chooseArea } = useAppActions();
   const fullName = areaName(area);
+  const name = area.district && !isAmbiguous(area) ? placeName(area.district) : fullName;
+  const isStacked = name.length > MAX_INLINE_LENGTH;
   const amount = lowestKrw && formatAmount(lowestKrw);
   return (
     <MapPill
@@ -29,13 +35,20 @@ const AreaShortcut = memo(function AreaShortcut(props: AreaShortcutProps): React
       aria-label={amount ? t('map.shortcutSpoken', { area: fullName, amount }) : fullName}
       // The shortcuts change places when one is tapped.
       guardDoubleTap
+      style={isStacked && styles.stacked}
       onPress={() => chooseArea(area)}
     >
       <AppText size="small" bold limitScale numberOfLines={1}>
-        {area.district && !isAmbiguous(area) ? placeName(area.district) : fullName}
+        {name}
       </AppText>
       {amount ? (
-        <AppText size="small" tone="muted" tabular limitScale numberOfLines={1}>
+        <AppText
+          size={isStacked ? 'tiny' : 'small'}
+          tone="muted"
+          tabular
+          limitScale
+          numberOfLines={1}
+        >
           {t('map.shortcutPrice', { amount })}
         </AppText>
       ) : null}
@@ -54,3 +67,5 @@ export function AreaShortcuts(): ReactElement[] {
     );
   });
 }
+
+const styles = StyleSheet.create({ stacked: { flexDirection: 'column', gap: 0 } });

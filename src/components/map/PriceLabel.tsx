@@ -142,6 +142,6 @@ const styles = StyleSheet.create({
     borderRadius: LABEL.cornerRadius,
   },
   boldPill: { inset: LABEL.inset - 1, borderRadius: LABEL.cornerRadius + 1 },
-  besideText: { position: 'absolute', start: LABEL.paddingStart + 1 },
+  besideText: { position: 'absolute', start: LABEL.paddingStart },
   caution: { ...disc(CAUTION_SIZE, LABEL.nameFontSize), position: 'absolute', top: 0, start: 0 },
 });

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    right: CELL_PADDING - 2,
+    right: CELL_PADDING / 2,
     justifyContent: 'center',
   },
 });

@@ -3,7 +3,8 @@ import { GUTTER, MAX_COLUMN_WIDTH, TYPE_SCALE } from '@/theme/metrics';
 export const HALF_WIDTH_PERCENT = 49;
 export const CELL_PADDING = 12;
 export const TICK_SIZE = 18;
-export const TICK_ROOM = 20;
+/** What the tick takes from the text. The rest of it lies in the padding. */
+export const TICK_ROOM = 14;
 
 /** Average letter widths in em, rounded up. */
 const HANGUL_EM = 0.88;

@@ -5,28 +5,27 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, ROW_GAP } from '@/theme/metrics';
 import { useColours } from '@/theme/useColours';
 
-import { CELL_PADDING, HALF_WIDTH_PERCENT, TICK_ROOM, TICK_SIZE } from './columns';
+import { CELL_PADDING, HALF_WIDTH_PERCENT, CELL_GAP, TICK_SIZE } from './columns';
 import { AppIcon } from '../ui/AppIcon';
 import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
 import { AppView } from '../ui/AppView';
 
 const styles = StyleSheet.create({
-  // The note and the price drop under the name when the line is full, so nothing is ever cut.
+  // The details drop under the name when the line is full, so nothing is ever cut.
   cell: {
     width: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    columnGap: 8,
+    columnGap: CELL_GAP,
     marginBottom: ROW_GAP,
     paddingHorizontal: CELL_PADDING,
     paddingVertical: 3,
     borderRadius: RADIUS.card,
   },
   half: { width: `${HALF_WIDTH_PERCENT}%` },
-  current: { paddingRight: CELL_PADDING + TICK_ROOM },
   name: { flexGrow: 1, flexShrink: 1 },
   note: { flexShrink: 1 },
   details: {
@@ -34,14 +33,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     flexShrink: 1,
     alignItems: 'center',
-    columnGap: 8,
-  },
-  tick: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    right: CELL_PADDING / 2,
-    justifyContent: 'center',
+    columnGap: CELL_GAP,
   },
 });
 
@@ -63,43 +55,30 @@ export const AreaOption = memo(function AreaOption(props: AreaOptionProps): Reac
   const { testID, code, name, note, price, isPriceBold, spokenLabel, isCurrent, isHalf, onPress } =
     props;
   const { card } = useColours();
-  const noteText = note !== undefined && (
-    <AppText size="small" tone="muted" style={styles.note}>
-      {note}
-    </AppText>
-  );
-  const priceText = price !== undefined && (
-    <AppText tabular {...(isPriceBold ? { bold: true } : { size: 'small', tone: 'muted' })}>
-      {price}
-    </AppText>
-  );
   return (
     <AppPressable
       testID={testID}
       aria-label={spokenLabel}
       onPress={() => onPress(code)}
       guardDoubleTap
-      style={[
-        styles.cell,
-        isHalf && styles.half,
-        isCurrent && styles.current,
-        { backgroundColor: card },
-      ]}
+      style={[styles.cell, isHalf && styles.half, { backgroundColor: card }]}
     >
       <AppText tone={isCurrent ? 'accent' : 'ink'} style={styles.name}>
         {name}
       </AppText>
-      {noteText && priceText ? (
+      {(note || price || isCurrent) && (
         <AppView style={styles.details}>
-          {noteText}
-          {priceText}
-        </AppView>
-      ) : (
-        noteText || priceText
-      )}
-      {isCurrent && (
-        <AppView style={styles.tick}>
-          <AppIcon icon={Check} size={TICK_SIZE} colour="accent" />
+          {note && (
+            <AppText size="small" tone="muted" style={styles.note}>
+              {note}
+            </AppText>
+          )}
+          {price && (
+            <AppText tabular {...(isPriceBold ? { bold: true } : { size: 'small', tone: 'muted' })}>
+              {price}
+            </AppText>
+          )}
+          {isCurrent && <AppIcon icon={Check} size={TICK_SIZE} colour="accent" />}
         </AppView>
       )}
     </AppPressable>

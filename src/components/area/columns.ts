@@ -2,13 +2,12 @@ import { GUTTER, MAX_COLUMN_WIDTH, TYPE_SCALE } from '@/theme/metrics';
 
 export const HALF_WIDTH_PERCENT = 49;
 export const CELL_PADDING = 12;
-export const TICK_SIZE = 18;
-/** What the tick takes from the text. The rest of it lies in the padding. */
-export const TICK_ROOM = 14;
+export const TICK_SIZE = 16;
+export const CELL_GAP = 6;
 
 /** Average letter widths in em, rounded up. */
 const HANGUL_EM = 0.88;
-const LATIN_EM = 0.56;
+const LATIN_EM = 0.57;
 /** The width of 1,819원~ in the smaller type, which may stand under a name. */
 const PRICE_EM = 4;
 
@@ -22,7 +21,7 @@ export function fitsTwoColumns(
   textScale: number,
 ): boolean {
   const rowWidth = Math.min(screenWidth, MAX_COLUMN_WIDTH) - 2 * GUTTER;
-  const room = (rowWidth * HALF_WIDTH_PERCENT) / 100 - 2 * CELL_PADDING - TICK_ROOM;
+  const room = (rowWidth * HALF_WIDTH_PERCENT) / 100 - 2 * CELL_PADDING - CELL_GAP - TICK_SIZE;
   const roomEm = room / (TYPE_SCALE.body[0] * textScale);
   return (
     PRICE_EM <= roomEm &&

@@ -33,8 +33,8 @@ function isUsed(key) {
   );
 }
 
-/** Korean says "yesterday" where English gives the date, and names the empty area and fuel. */
-const WORDED_APART = ['time.yesterday', 'ranking.empty'];
+/** Korean says "yesterday" where English gives the date, and names the area or fuel. */
+const WORDED_APART = ['time.yesterday', 'ranking.empty', 'area.entire'];
 
 test('both languages have the same keys, each with the same placeholders', () => {
   const shape = (messages) =>

@@ -172,15 +172,7 @@ for (const [reducedMotion, outcome] of [
 test('12. the 51st star says "Favourites full", and the count stays 50', async ({ app, page }) => {
   await app.openOn(GURO);
   await app.star(1);
-  await page.evaluate(() => {
-    const [saved] = JSON.parse(localStorage['live/favourites/2']);
-    const fifty = Array.from({ length: 50 }, (_, n) => ({
-      ...saved,
-      record: { ...saved.record, station: { ...saved.record.station, id: `F${n}` } },
-    }));
-    localStorage['live/favourites/2'] = JSON.stringify(fifty);
-  });
-  await page.reload();
+  await app.seedFavourites(50);
 
   await app.tap('rank-row-2');
   await app.tap('station-star');

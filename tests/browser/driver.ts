@@ -48,6 +48,19 @@ class Driver {
     await this.tap('station-close');
   }
 
+  /** Replaces the one saved favourite by copies with the ids F0, F1 and so on, and restarts. */
+  async seedFavourites(count: number) {
+    await this.page.evaluate((length) => {
+      const [saved] = JSON.parse(localStorage['live/favourites/2']);
+      const copies = Array.from({ length }, (_, n) => ({
+        ...saved,
+        record: { ...saved.record, station: { ...saved.record.station, id: `F${n}` } },
+      }));
+      localStorage['live/favourites/2'] = JSON.stringify(copies);
+    }, count);
+    await this.page.reload();
+  }
+
   /** The right list, worked out from the served stations without the app's code. */
   ten(areaCode: string, fuel = 'GASOLINE') {
     return this.opinet.stations

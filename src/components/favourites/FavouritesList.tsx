@@ -21,6 +21,15 @@ const TOAST_ROOM = 56;
 // Anchoring would hide a row that is added or restored at the top.
 const NO_ANCHORING = { disabled: true };
 
+/** Scrolls as little as it takes. `scrollToIndex` does not know that the tab bar covers the list. */
+function revealRow(list: FlashListRef<Favourite> | null, index: number, covered: number): void {
+  const row = list?.getLayout(index);
+  if (!list || !row) return;
+  const minOffset = row.y + row.height + covered - list.getWindowSize().height;
+  const offset = Math.min(Math.max(list.getAbsoluteLastScrollOffset(), minOffset), row.y);
+  list.scrollToOffset({ offset, animated: false });
+}
+
 export function FavouritesList(): ReactElement {
   const { aboveTabs } = useScreenEdges();
   const { refreshFavourites } = useAppActions();
@@ -38,8 +47,8 @@ export function FavouritesList(): ReactElement {
   useEffect(() => {
     const index = removed.current ? favourites.indexOf(removed.current) : -1;
     removed.current = lastRemoval?.favourite;
-    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-  }, [favourites, lastRemoval]);
+    if (index >= 0) requestAnimationFrame(() => revealRow(list.current, index, aboveTabs));
+  }, [favourites, lastRemoval, aboveTabs]);
 
   return (
     <FlashList

@@ -82,12 +82,13 @@ export const RankRow = memo(function RankRow(props: RankRowProps): ReactElement 
       </AppView>
       {isLarge ? (
         <>
-          {nameText}
+          {/* The price leads, since a long name can fill the resting sheet. */}
           <AppView style={[styles.line, styles.wrapping]}>
             {priceText}
             {sign}
             {noteText}
           </AppView>
+          {nameText}
           {factsText}
         </>
       ) : (

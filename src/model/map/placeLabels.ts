@@ -1,3 +1,5 @@
+import { memoize } from '@/utils/memoize';
+
 import type { LatLng } from '../geo';
 import { toLatLng, toScreen, type Camera } from './camera';
 import { middleOf, type MapSpace, type Size } from './geometry';
@@ -13,6 +15,14 @@ export type LabelScene = {
 
 export type PlacedLabel = { centre: LatLng; size: Size; form: LabelForm; lineEnd: LatLng };
 
+const MAX_CACHED_LAYOUTS = 20;
+
+/** The search is the costliest part of drawing a list, and drivers often return to a recent view. */
+const cachedLayout = memoize(
+  (json: string) => layOutLabels(...(JSON.parse(json) as Parameters<typeof layOutLabels>)),
+  MAX_CACHED_LAYOUTS,
+);
+
 /**
  * Where each station's label goes on the map, or null if the station is out of view. Earlier
  * stations keep their full label longer when room runs out.
@@ -27,7 +37,7 @@ export function placeLabels(
     sizes: labelSizes(text, textScale),
   }));
   const keepClear = userPosition ? [toScreen(camera, view, userPosition)] : [];
-  return layOutLabels(requests, space, keepClear).map(
+  return cachedLayout(JSON.stringify([requests, space, keepClear])).map(
     (placed) =>
       placed && {
         centre: toLatLng(camera, view, middleOf(placed.box)),

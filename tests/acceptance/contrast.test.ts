@@ -122,7 +122,7 @@ test.each(['light', 'dark'])('all text reaches 4.5:1 in the %s theme', async (th
     ['onMarker', 'marker'],
     ['marker', 'onMarker'],
     ['onAccent', 'accent'],
-    ['onAccent', 'danger'],
+    ['onTint', 'tint'],
     ['cheapest', 'card'],
     ['danger', 'card'],
     ['danger', 'screen'],
@@ -132,4 +132,14 @@ test.each(['light', 'dark'])('all text reaches 4.5:1 in the %s theme', async (th
   const isSeen = ([ink, paper]) =>
     pairs.some((pair) => pair.ink === colours[ink] && pair.paper === colours[paper]);
   expect(rarer.filter((pair) => !isSeen(pair))).toEqual([]);
+});
+
+test.each([
+  ['onAccent', 'danger'],
+  ['warning', 'card'],
+  ['warning', 'screen'],
+])('%s on %s, which the tour does not reach, has 4.5:1 too', (ink, paper) => {
+  for (const colours of Object.values(PALETTE)) {
+    expect(contrast(colours[ink], colours[paper])).toBeGreaterThanOrEqual(4.5);
+  }
 });

@@ -41,7 +41,7 @@ test('a name full of markup stays text, and the address is copied', async ({
   context,
 }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  const name = '<img src=x onerror=alert(1)> & #{{rank}} ($t(appName))';
+  const name = '<img src=x onerror=alert(1)> & #{{rank}} $t(appName)';
   const first = app.opinet.stations.find(({ district }) => district === GURO);
   Object.assign(first, { name, prices: { B027: 1500 } });
   await app.openOn(GURO);

@@ -1,23 +1,30 @@
-import { addRecords, listKey } from '@/model/priceBook';
+import { addRecords, listKey, type PriceBook } from '@/model/priceBook';
 
 import type { AppStorage } from './storage/appStorage';
+import { toFavourite } from './storage/favouritesFormat';
 import type { StoredData } from './storage/readStorage';
 import type { Stores } from './stores';
 
+/**
+ * A run that could not read a list may have saved its stations anew, without that list's fuel.
+ * What remained of the list would be the wrong ten.
+ */
+function withoutBrokenLists({ stations, lists }: PriceBook): PriceBook {
+  const whole = [...lists].filter(([, { stationIds, fuel }]) =>
+    stationIds.every((id) => stations.get(id)?.quotes[fuel]),
+  );
+  return { stations, lists: new Map(whole) };
+}
+
 export function restoreFavourites({ book, favourites }: Stores, data: StoredData): void {
   const entries = data.favourites ?? [];
-  book.setState(
-    addRecords(
-      book.getState(),
-      entries.map(({ record }) => record),
-    ),
-  );
+  const records = entries.map(({ record }) => record);
+  book.setState(withoutBrokenLists(addRecords(book.getState(), records)));
   favourites.setState({
-    favourites: entries.map(({ record, ...entry }) => ({ ...entry, stationId: record.station.id })),
+    favourites: entries.map(toFavourite),
     isUnreadable: data.favourites === null,
+    wasDamaged: data.damagedFavourites !== null,
   });
-  // Replaces the damaged text, so that the driver is told only once.
-  if (data.damagedFavourites !== null) void favourites.getState().save();
 }
 
 export function restoreAll(stores: Stores, data: StoredData): void {
@@ -33,11 +40,9 @@ export function restoreAll(stores: Stores, data: StoredData): void {
 
 /** Saves what replies change. What the driver changes is saved by her action, which can tell her. */
 export function saveChanges({ book, favourites, requests }: Stores, storage: AppStorage): void {
-  book.subscribe(({ stations }, before) => {
+  book.subscribe(() => {
+    void favourites.getState().save();
     void storage.saveLists(book.getState);
-    const hasChanged = ({ stationId }: { stationId: string }): boolean =>
-      stations.get(stationId) !== before.stations.get(stationId);
-    if (favourites.getState().favourites.some(hasChanged)) void favourites.getState().save();
   });
   requests.subscribe(({ backoff }, before) => {
     if (backoff !== before.backoff) void storage.saveBackoff(backoff);

@@ -5,53 +5,51 @@ import type { PriceBook } from '@/model/priceBook';
 import type { StationRecord } from '@/model/stationRecord';
 import { parseEach } from '@/utils/parseEach';
 
-import { EPOCH, Json, StoredFuel, StoredRecord, StoredStation, StoredTimestamp } from './schemas';
+import { isStationRecord } from './recordGuards';
+import { Json, StoredFuel, StoredStation, StoredTimestamp } from './schemas';
 
 export const FAVOURITES_KEY = 'favourites/2';
 
 export type FavouriteEntry = Omit<Favourite, 'stationId'> & { record: StationRecord };
 
-export type DecodedFavourites<Entry> = { entries: Entry[]; isDamaged: boolean };
+const WholeEntry = v.object({
+  fuel: StoredFuel,
+  createdAt: StoredTimestamp,
+  record: v.custom<StationRecord>(isStationRecord),
+});
 
-const WholeEntry = v.object({ fuel: StoredFuel, createdAt: StoredTimestamp, record: StoredRecord });
-
-/** A damaged entry needs only its station. It loses its prices, which the next refresh brings back. */
-export const SalvagedEntry = v.pipe(
+/** A damaged entry needs only its station. It loses its prices, which a refresh brings back. */
+const SalvagedEntry = v.pipe(
+  v.looseObject({ record: v.fallback(v.looseObject({}), {}) }),
+  // Format 1 holds the station in the entry itself.
+  v.transform((entry): unknown => ({ station: entry.record.station, ...entry })),
   v.object({
     fuel: v.fallback(StoredFuel, 'GASOLINE'),
-    createdAt: v.fallback(StoredTimestamp, EPOCH),
+    createdAt: v.fallback(StoredTimestamp, new Date(0).toISOString()),
     station: StoredStation,
   }),
-  v.transform(({ station, ...entry }): FavouriteEntry => {
-    return { ...entry, record: { station, quotes: {}, fetchedAt: entry.createdAt, revision: 0 } };
+  v.transform(({ station, fuel, createdAt }): FavouriteEntry => {
+    return { fuel, createdAt, record: { station, quotes: {}, fetchedAt: createdAt, revision: 0 } };
   }),
-);
-
-const SalvagedRecordEntry = v.pipe(
-  v.looseObject({ record: v.looseObject({}) }),
-  v.transform((entry): unknown => ({ ...entry, station: entry.record.station })),
-  SalvagedEntry,
 );
 
 /** Reads a JSON array with one entry a line, so that damage to one line leaves the others readable. */
-export function decodeLines<Whole, Salvaged>(
+export function decodeFavourites(
   text: string,
-  whole: v.GenericSchema<unknown, Whole>,
-  salvaged: v.GenericSchema<unknown, Salvaged>,
-): DecodedFavourites<Whole | Salvaged> {
+  whole: v.GenericSchema<unknown, FavouriteEntry> = WholeEntry,
+): { entries: FavouriteEntry[]; isDamaged: boolean } {
   const json = v.parse(Json, text);
-  const intact = v.safeParse(v.array(whole), json);
-  if (intact.success) return { entries: intact.output, isDamaged: false };
-  const lines = Array.isArray(json)
-    ? json
-    : text.split(/,?\n|,$/).map((line) => v.parse(Json, line));
-  return { entries: parseEach(v.union([whole, salvaged]), lines), isDamaged: true };
+  const isArray = Array.isArray(json);
+  const lines = isArray ? json : text.split(/,?\n|,$/).map((line) => v.parse(Json, line));
+  const intact = parseEach(whole, lines);
+  const isWhole = isArray && intact.length === lines.length;
+  const all = isWhole ? intact : parseEach(v.union([whole, SalvagedEntry]), lines);
+  const entries = [...new Map(all.map((entry) => [entry.record.station.id, entry])).values()];
+  return { entries, isDamaged: !isWhole || entries.length < all.length };
 }
 
-export function decodeFavourites(text: string): DecodedFavourites<FavouriteEntry> {
-  const { entries, isDamaged } = decodeLines(text, WholeEntry, SalvagedRecordEntry);
-  const unique = [...new Map(entries.map((entry) => [entry.record.station.id, entry])).values()];
-  return { entries: unique, isDamaged: isDamaged || unique.length < entries.length };
+export function toFavourite({ record, fuel, createdAt }: FavouriteEntry): Favourite {
+  return { stationId: record.station.id, fuel, createdAt };
 }
 
 export function encodeFavourites(favourites: readonly Favourite[], book: PriceBook): string {

@@ -6,3 +6,6 @@ export type KeyValueStorage = {
   write: (key: string, text: string) => Promise<void>;
   remove: (keys: readonly string[]) => Promise<void>;
 };
+
+/** What storage holds, by key. Null stands for a text that is there but could not be read. */
+export type StoredTexts = ReadonlyMap<string, string | null>;

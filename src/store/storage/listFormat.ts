@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 
-import { FUEL_TYPES } from '@/model/fuel';
 import { listKey, type PriceBook, type SavedList } from '@/model/priceBook';
-import { isUnreported, type StationRecord } from '@/model/stationRecord';
+import type { StationRecord } from '@/model/stationRecord';
 
-import { Json, StoredFuel, StoredRecord, StoredTimestamp } from './schemas';
+import { isStationRecord } from './recordGuards';
+import { Json, StoredFuel, StoredTimestamp } from './schemas';
 
 export const LIST_KEY_PREFIX = 'list/2/';
 
@@ -16,8 +16,10 @@ const StoredList = v.object({
   fuel: StoredFuel,
   cutoffKrw: v.nullable(v.number()),
   fetchedAt: StoredTimestamp,
-  records: v.array(StoredRecord),
+  records: v.custom<StationRecord[]>((all) => Array.isArray(all) && all.every(isStationRecord)),
 });
+
+export const isListKey = (key: string): boolean => key.startsWith(LIST_KEY_PREFIX);
 
 export function listEntry(list: SavedList, { stations }: PriceBook): ListEntry {
   return { list, records: list.stationIds.flatMap((id) => stations.get(id) ?? []) };
@@ -28,29 +30,9 @@ export function encodeList({ list: { stationIds, ...list }, records }: ListEntry
 }
 
 /** A list with one damaged record is dropped whole: what remained would be the wrong ten. */
-export function decodeList(key: string, text: string | null | undefined): ListEntry | null {
+export function decodeList(key: string, text: string | null): ListEntry | null {
   const parsed = v.safeParse(StoredList, v.parse(Json, text));
   if (!parsed.success || key !== LIST_KEY_PREFIX + listKey(parsed.output)) return null;
   const { records, ...list } = parsed.output;
   return { list: { ...list, stationIds: records.map(({ station }) => station.id) }, records };
-}
-
-function contradicts(copy: StationRecord, record: StationRecord): boolean {
-  return (
-    copy.detailFetchedAt !== record.detailFetchedAt ||
-    copy.notFound !== record.notFound ||
-    FUEL_TYPES.some(
-      (fuel) =>
-        isUnreported(copy, fuel) !== isUnreported(record, fuel) ||
-        (copy.quotes[fuel] && copy.quotes[fuel].priceKrw !== record.quotes[fuel]?.priceKrw),
-    )
-  );
-}
-
-/** Whether a stored list would bring back an old price. A later time alone is not worth a write. */
-export function isOutdated(stored: ListEntry, { stations }: PriceBook): boolean {
-  return stored.records.some((copy) => {
-    const record = stations.get(copy.station.id);
-    return record !== undefined && record !== copy && contradicts(copy, record);
-  });
 }

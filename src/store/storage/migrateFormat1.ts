@@ -1,19 +1,25 @@
 import * as v from 'valibot';
 
+import { supersedes } from '@/model/freshness';
 import { areaCodeOf } from '@/model/prefs';
-import { addList, addRecords, EMPTY_BOOK, listKey, type PriceBook } from '@/model/priceBook';
+import { addList, addRecords, EMPTY_BOOK, type PriceBook } from '@/model/priceBook';
 import { RANKING_LENGTH } from '@/model/ranking';
 import { withPrice, withStation } from '@/model/stationRecord';
 import { parseEach } from '@/utils/parseEach';
 
-import { decodeLines, encodeFavourites, FAVOURITES_KEY, SalvagedEntry } from './favouritesFormat';
+import {
+  decodeFavourites,
+  encodeFavourites,
+  FAVOURITES_KEY,
+  toFavourite,
+  type FavouriteEntry,
+} from './favouritesFormat';
+import type { StoredTexts } from './keyValueStorage';
 import { encodeList, LIST_KEY_PREFIX, listEntry } from './listFormat';
 import { decodePrefs, PREFS_KEY } from './prefsFormat';
 import { Json, StoredFuel, StoredStation, StoredTimestamp } from './schemas';
 
-export const FORMAT_1_KEYS = { prefs: 'prefs/1', favourites: 'favourites/1', prices: 'prices/1' };
-
-export type Format1Texts = Partial<Record<keyof typeof FORMAT_1_KEYS, string | null>>;
+export const FORMAT_1_KEYS = { prices: 'prices/1', prefs: 'prefs/1', favourites: 'favourites/1' };
 
 const Price = v.pipe(v.number(), v.minValue(1));
 
@@ -24,14 +30,24 @@ const List = v.object({
   fetchedAt: StoredTimestamp,
 });
 
-const Favourite = v.object({
-  station: StoredStation,
-  fuel: StoredFuel,
-  lastPriceKrw: v.nullable(Price),
-  lastCheckedAt: v.nullable(StoredTimestamp),
-  createdAt: StoredTimestamp,
-  notFound: v.optional(v.boolean()),
-});
+const Favourite = v.pipe(
+  v.object({
+    station: StoredStation,
+    fuel: StoredFuel,
+    lastPriceKrw: v.nullable(Price),
+    lastCheckedAt: v.nullable(StoredTimestamp),
+    createdAt: StoredTimestamp,
+    notFound: v.optional(v.boolean()),
+  }),
+  v.transform((entry): FavouriteEntry => {
+    const { station, fuel, lastPriceKrw: priceKrw, lastCheckedAt, createdAt, notFound } = entry;
+    const fetchedAt = lastCheckedAt ?? createdAt;
+    const quotes = priceKrw ? { [fuel]: { priceKrw, fetchedAt, reportedAt: null } } : {};
+    const unreported = lastCheckedAt && !priceKrw ? [fuel] : [];
+    const record = { station, quotes, unreported, notFound, fetchedAt, revision: 0 };
+    return { fuel, createdAt, record };
+  }),
+);
 
 function convertPrefs(text: string): string {
   const prefs = decodePrefs(text);
@@ -41,57 +57,56 @@ function convertPrefs(text: string): string {
   return JSON.stringify({ ...prefs, defaultFuel, recentAreas: areaCode ? [areaCode] : [] });
 }
 
-function bookOfLists(text: string | null | undefined, now: number): PriceBook {
-  const json = v.parse(Json, text);
-  return parseEach(List, Array.isArray(json) ? json : []).reduce((book, list) => {
-    // Only ten rows were kept, so nothing is known beyond the tenth.
-    const cutoffKrw = list.items[RANKING_LENGTH - 1]?.priceKrw ?? null;
-    return addList(book, list, { rows: list.items, cutoffKrw, fetchedAt: list.fetchedAt }, now);
-  }, EMPTY_BOOK);
-}
-
 function addFavourite(
   book: PriceBook,
-  { station, fuel, notFound, ...entry }: v.InferOutput<typeof Favourite>,
+  { fuel, record: old }: FavouriteEntry,
   now: number,
 ): PriceBook {
-  const { lastPriceKrw: priceKrw, lastCheckedAt, createdAt } = entry;
-  const fetchedAt = lastCheckedAt ?? createdAt;
-  let record = withStation(book.stations.get(station.id), { station, fetchedAt }, now);
-  if (priceKrw)
-    record = withPrice(record, { fuel, priceKrw, fetchedAt, reportedAt: null }, now).record;
-  else if (lastCheckedAt) record = { ...record, unreported: [fuel] };
-  return addRecords(book, [{ ...record, notFound }]);
+  const quote = old.quotes[fuel];
+  const held = withStation(book.stations.get(old.station.id), old, now);
+  const record = quote ? withPrice(held, { ...quote, fuel }, now).record : held;
+  const isNewest = supersedes(old.fetchedAt, held.quotes[fuel]?.fetchedAt, now);
+  const unreported = isNewest ? old.unreported : [];
+  return addRecords(book, [{ ...record, unreported, notFound: old.notFound }]);
 }
 
-/**
- * Format 2's texts for what format 1 held, by key. The prices pass through the price book, so a
- * station that had one price in a list and another as a favourite keeps the newest valid one.
- */
-export function migrateFormat1(
-  old: Format1Texts,
-  now: number,
-): { texts: Map<string, string>; isDamaged: boolean } {
-  const texts = new Map<string, string>();
-  let book = bookOfLists(old.prices, now);
-
-  const { entries, isDamaged } = decodeLines(old.favourites ?? '[]', Favourite, SalvagedEntry);
-  const favourites = entries.map((entry) => {
-    book = 'record' in entry ? addRecords(book, [entry.record]) : addFavourite(book, entry, now);
-    const { station } = 'record' in entry ? entry.record : entry;
-    return { stationId: station.id, fuel: entry.fuel, createdAt: entry.createdAt };
-  });
-  // A migration may be repeated on a later day, and must then lose to all that was saved since.
-  const stations = [...book.stations].map(
-    ([id, record]) => [id, { ...record, revision: 1 }] as const,
-  );
-  book = { ...book, stations: new Map(stations) };
-
-  if (typeof old.prefs === 'string') texts.set(PREFS_KEY, convertPrefs(old.prefs));
-  if (typeof old.favourites === 'string')
-    texts.set(FAVOURITES_KEY, encodeFavourites(favourites, book));
-  for (const list of book.lists.values()) {
-    texts.set(LIST_KEY_PREFIX + listKey(list), encodeList(listEntry(list, book)));
+/** A station that had one price in a list and another as a favourite keeps the newest valid one. */
+function toBook(lists: unknown, favourites: readonly FavouriteEntry[], now: number): PriceBook {
+  let book = EMPTY_BOOK;
+  for (const { items, fetchedAt, ...query } of parseEach(List, Array.isArray(lists) ? lists : [])) {
+    // Only ten rows were kept, so nothing is known beyond the tenth.
+    const cutoffKrw = items[RANKING_LENGTH - 1]?.priceKrw ?? null;
+    book = addList(book, query, { rows: items, cutoffKrw, fetchedAt }, now);
   }
-  return { texts, isDamaged };
+  for (const entry of favourites) book = addFavourite(book, entry, now);
+  // A repeated migration must lose to all that was saved since, but win if it could read more.
+  const revision = favourites.length;
+  const records = [...book.stations.values()].map((record) => ({ ...record, revision }));
+  return addRecords({ ...book, stations: new Map() }, records);
+}
+
+/** The format-2 texts that are not stored yet. One whose source is unreadable is unreadable too. */
+export function migrateFormat1(
+  stored: StoredTexts,
+  now: number,
+): { texts: StoredTexts; damagedFavourites: string | null } {
+  const prefs = stored.get(FORMAT_1_KEYS.prefs);
+  const favourites = stored.get(FORMAT_1_KEYS.favourites);
+  const { entries, isDamaged } = decodeFavourites(favourites ?? '[]', Favourite);
+  const book = toBook(v.parse(Json, stored.get(FORMAT_1_KEYS.prices)), entries, now);
+
+  const texts = new Map<string, string | null>();
+  if (prefs !== undefined) texts.set(PREFS_KEY, prefs === null ? null : convertPrefs(prefs));
+  if (favourites !== undefined) {
+    const text = encodeFavourites(entries.map(toFavourite), book);
+    texts.set(FAVOURITES_KEY, favourites === null ? null : text);
+  }
+  for (const [key, list] of book.lists) {
+    texts.set(LIST_KEY_PREFIX + key, encodeList(listEntry(list, book)));
+  }
+  for (const key of stored.keys()) texts.delete(key);
+  return {
+    texts,
+    damagedFavourites: isDamaged && texts.has(FAVOURITES_KEY) ? (favourites ?? null) : null,
+  };
 }

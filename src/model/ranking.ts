@@ -1,4 +1,4 @@
-import { isOldReport } from './freshness';
+import { isFresh, isOldReport } from './freshness';
 import { metresBetween, type LatLng } from './geo';
 import { unusualBelow } from './price';
 import { listKey, sortedRows, type ListQuery, type PriceBook } from './priceBook';
@@ -52,6 +52,14 @@ export function rankList(book: PriceBook, key: string, now: number): TopTen | un
   const count = rows.slice(RANKING_LENGTH).filter((row) => row.priceKrw === priceKrw).length;
   const tie = count > 0 ? { count, priceKrw, isOpenEnded: priceKrw === cutoffKrw } : null;
   return { key: listKey(list), areaCode, fuel, items, tie };
+}
+
+/** A cut-off list that newer prices have left short of ten is out of date, however young it is. */
+export function hasFreshList(book: PriceBook, key: string, now: number): boolean {
+  const list = book.lists.get(key);
+  if (!list || !isFresh(list.fetchedAt, now)) return false;
+  const minRows = Math.min(RANKING_LENGTH, list.stationIds.length);
+  return list.cutoffKrw === null || sortedRows(book, list).length >= minRows;
 }
 
 export type Caution = 'notFound' | 'unusual' | 'oldReport';

@@ -1,6 +1,6 @@
 import { isFresh, isOldReport, supersedes } from './freshness';
 import { FUEL_TYPES, type FuelType } from './fuel';
-import { isInPriceRange, isValidPrice } from './price';
+import { isValidPrice } from './price';
 import type { DetailReply, Facility, ReportedPrice, Station, Timestamp } from './station';
 
 export type PriceQuote = ReportedPrice & {
@@ -73,7 +73,7 @@ function stationReference(
     const isItself = each === fuel && quote?.isUnverified && quote.priceKrw === priceKrw;
     return quote && !isItself ? quote.priceKrw : [];
   });
-  const others = [...held, ...otherPrices.filter(isInPriceRange)];
+  const others = [...held, ...otherPrices];
   return others.length > 0 ? Math.min(...others) : null;
 }
 
@@ -126,8 +126,9 @@ export function withListRow(held: StationRecord, row: IncomingPrice, now: number
   const { record, isValid } = withPrice(found, row, now);
 
   const agrees = held.quotes[fuel]?.priceKrw === priceKrw && !isUnreported(held, fuel);
-  const isAfterDetail = held.detailFetchedAt && supersedes(fetchedAt, held.detailFetchedAt, now);
-  if (!isValid || agrees || !isAfterDetail) return { record, isValid };
+  const isAfterDetail = supersedes(fetchedAt, held.detailFetchedAt, now);
+  const hasDetailFacts = Boolean(held.detailFetchedAt ?? held.unreported);
+  if (!isValid || agrees || !hasDetailFacts || !isAfterDetail) return { record, isValid };
   const unreported = held.unreported?.filter((each) => each !== fuel);
   return { record: { ...record, unreported, isDetailOutdated: true }, isValid };
 }
@@ -136,6 +137,11 @@ export function withDetail(held: StationRecord, detail: DetailReply, now: number
   const { prices, phone, facilities, fetchedAt } = detail;
   if (!supersedes(fetchedAt, held.detailFetchedAt, now)) return held;
 
+  // A price that is a slip beside its own last price must not vouch for another slip.
+  const plausiblePrice = (fuel: FuelType): number | [] => {
+    const priceKrw = prices[fuel]?.priceKrw ?? 0;
+    return isValidPrice(priceKrw, held.quotes[fuel]?.priceKrw ?? null) ? priceKrw : [];
+  };
   let record = held;
   let isDetailOutdated = false;
   const unreported: FuelType[] = [];
@@ -144,9 +150,10 @@ export function withDetail(held: StationRecord, detail: DetailReply, now: number
     const isNewest = supersedes(fetchedAt, held.quotes[fuel]?.fetchedAt, now);
     isDetailOutdated ||= !isNewest && price?.priceKrw !== held.quotes[fuel]?.priceKrw;
     if (price) {
-      const others = FUEL_TYPES.filter((each) => each !== fuel);
-      const otherPrices = others.flatMap((each) => prices[each]?.priceKrw ?? []);
-      record = withPrice(record, { ...price, fuel, fetchedAt, otherPrices }, now).record;
+      const otherPrices = FUEL_TYPES.filter((each) => each !== fuel).flatMap(plausiblePrice);
+      const judged = withPrice(record, { ...price, fuel, fetchedAt, otherPrices }, now);
+      record = judged.record;
+      if (!judged.isValid && isUnreported(held, fuel)) unreported.push(fuel);
     } else if (isNewest) unreported.push(fuel);
   }
   const facts = { phone, facilities, unreported, isDetailOutdated, notFound: false };

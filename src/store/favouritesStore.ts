@@ -13,6 +13,8 @@ export type FavouritesState = {
   isUnreadable: boolean;
   /** Some of what was stored could not be read at this start. */
   wasDamaged: boolean;
+  /** Those whose star is tapped but not yet saved. The price book must keep their stations. */
+  toggling: readonly Favourite[];
   /** What Undo would restore. */
   lastRemoval: Removal | null;
   /** Adds the favourite, or removes it if its station is saved. */
@@ -56,12 +58,17 @@ export function createFavouritesStore(save: SaveFavourites): StoreApi<Favourites
       favourites: [],
       isUnreadable: false,
       wasDamaged: false,
+      toggling: [],
       lastRemoval: null,
-      toggle: (favourite) =>
-        queue(() => {
+      toggle(favourite) {
+        set({ toggling: [...get().toggling, favourite] });
+        return queue(async () => {
           const index = indexOf(favourite.stationId);
-          return index < 0 ? insert(favourite, 0) : removeAt(index);
-        }),
+          const result = await (index < 0 ? insert(favourite, 0) : removeAt(index));
+          set({ toggling: get().toggling.slice(1) });
+          return result;
+        });
+      },
       remove: (stationId) => queue(() => removeAt(indexOf(stationId))),
       undoRemoval: () =>
         queue((): Promise<EditResult> | EditResult => {

@@ -2,8 +2,8 @@ import type { DetailListener, FuelSource } from '@/api/fuelSource';
 import { districtsOf } from '@/model/areas/areas';
 import { isFresh } from '@/model/freshness';
 import * as priceBook from '@/model/priceBook';
-import { rankList } from '@/model/ranking';
-import type { ListReply } from '@/model/station';
+import { hasFreshList } from '@/model/ranking';
+import type { ListReply, Timestamp } from '@/model/station';
 import { hasFreshDetail } from '@/model/stationRecord';
 
 import { FAVOURITES_REQUEST, selectInUse, selectQuery, stationKey } from './selectors';
@@ -37,11 +37,14 @@ export function createRequestJobs(
 ): RequestJobs {
   const { prefs, session, book, favourites } = stores;
   const { listKey } = priceBook;
-  /** Merged regions that one call could not settle, so that a retry does not repeat that call. */
-  const needsMerge = new Set<string>();
+  /** When one call failed to settle a merged region, so that a retry does not repeat that call. */
+  const mergeStarts = new Map<string, Timestamp>();
+
+  const setBook = (next: priceBook.PriceBook): void =>
+    book.setState(priceBook.pruneBook(next, selectInUse(stores)));
 
   function commit(key: string, next: priceBook.PriceBook): void {
-    book.setState(priceBook.pruneBook(next, selectInUse(stores)));
+    setBook(next);
     onReply(key);
   }
 
@@ -56,9 +59,7 @@ export function createRequestJobs(
         : priceBook.markNotFound(book.getState(), id, Date.now()),
     );
 
-  const isListFresh = (key: string): boolean =>
-    isFresh(book.getState().lists.get(key)?.fetchedAt, Date.now()) &&
-    rankList(book.getState(), key, Date.now()) !== undefined;
+  const isListFresh = (key: string): boolean => hasFreshList(book.getState(), key, Date.now());
 
   const isDetailFresh = (id: string): boolean =>
     hasFreshDetail(book.getState().stations.get(id), Date.now());
@@ -73,11 +74,12 @@ export function createRequestJobs(
 
     async function run({ signal, isOwed, onProgress }: RunOptions): Promise<void> {
       let missing = codes.filter((code) => isOwed(partKey(code)) || !isListFresh(partKey(code)));
-      if (codes.length === 0 || (missing.length > 1 && !needsMerge.has(key))) {
+      const isMerging = isFresh(mergeStarts.get(key), Date.now());
+      if (codes.length === 0 || (missing.length > 1 && !isMerging)) {
         const reply = await source.topTen(areaCode, fuel, signal);
         if (signal.aborted) return;
         if (reply) return addList(query, reply);
-        needsMerge.add(key);
+        mergeStarts.set(key, new Date().toISOString());
       }
       // A part that was saved long ago can be pushed out of the book by those that arrive.
       while (missing.length > 0) {
@@ -92,9 +94,9 @@ export function createRequestJobs(
         if (signal.aborted) return;
         missing = codes.filter((code) => !book.getState().lists.has(partKey(code)));
       }
-      needsMerge.delete(key);
+      mergeStarts.delete(key);
       const parts = codes.flatMap((code) => book.getState().lists.get(partKey(code)) ?? []);
-      book.setState(priceBook.addMergedList(book.getState(), query, parts));
+      setBook(priceBook.addMergedList(book.getState(), query, parts));
     }
 
     return { key, isFresh: isListFresh(key), partKeys: codes.map(partKey), run };

@@ -63,8 +63,11 @@ export function createRevalidate(
   async function start(target: RequestTarget, job: RequestJob, isManual: boolean): Promise<void> {
     const request = { target, job, isManual, abort: new AbortController() };
     const { signal } = request.abort;
-    const onProgress = (progress: Progress | null): void =>
+    const onProgress = (progress: Progress | null): void => {
+      if (signal.aborted) return;
       requests.setState(({ pending }) => ({ pending: withEntry(pending, job.key, progress) }));
+    };
+    const backoffAtStart = requests.getState().backoff;
     running.set(job.key, request);
     onProgress(null);
 
@@ -75,11 +78,15 @@ export function createRevalidate(
     if (signal.aborted) return;
     const { errors, backoff } = requests.getState();
     if (!error) job.partKeys.forEach((key) => owed.delete(key));
+    // Requests that fail side by side lengthen the wait only once.
+    const isCounted = backoff !== null && backoff !== backoffAtStart;
     finish(request, {
       errors: withEntry(errors, job.key, error),
-      backoff: error ? backoffAfter(error, backoff, Date.now()) : backoff,
+      backoff: error && !isCounted ? backoffAfter(error, backoff, Date.now()) : backoff,
     });
     onResult({ target, error: error ?? null, isManual: request.isManual });
+    // A new list may have outdated the open station's detail.
+    if (target === 'list' && !error) revalidate('resume', ['station']);
   }
 
   function shouldAsk(reason: RevalidateReason, { key, isFresh }: RequestJob): boolean {
@@ -95,7 +102,7 @@ export function createRevalidate(
     return false;
   }
 
-  return (reason, targets = ['list', 'station']) => {
+  const revalidate: Revalidate = (reason, targets = ['list', 'station']) => {
     if (!session.getState().isReady) return;
     const chosenKey = reason === 'clear' ? '' : selectListKey(prefs.getState());
     for (const request of [...running.values()]) {
@@ -118,4 +125,5 @@ export function createRevalidate(
       void start(target, job, isManual);
     }
   };
+  return revalidate;
 }

@@ -16,7 +16,7 @@ export type UserPosition = {
 export type Toast = {
   text: string;
   /** What it speaks of, so that it can be taken away when it is no longer true. */
-  topic?: 'list' | 'favourites' | 'locate' | 'save';
+  topic?: 'list' | 'station' | 'favourites' | 'locate' | 'save';
   offersPicker?: boolean;
 };
 

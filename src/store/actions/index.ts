@@ -1,13 +1,13 @@
 import type { FuelSource } from '@/api/fuelSource';
 
-import { createRevalidate, type RequestResult } from '../revalidate';
-import { selectListKey } from '../selectors';
+import { createRevalidate } from '../revalidate';
 import type { AppStorage } from '../storage/appStorage';
 import type { Stores } from '../stores';
 import type { ActionContext, Device } from './context';
 import { createFavouriteActions, type FavouriteActions } from './favouriteActions';
 import { createLifecycleActions, type LifecycleActions } from './lifecycleActions';
 import { createLocateActions, type LocateActions } from './locateActions';
+import { reportResult } from './reportResult';
 import { createSelectionActions, type SelectionActions } from './selectionActions';
 import { createStationActions, type StationActions } from './stationActions';
 
@@ -17,30 +17,6 @@ export type AppActions = SelectionActions &
   FavouriteActions &
   LifecycleActions &
   Pick<LocateActions, 'locate'> & { returnToForeground: () => void; dismissToast: () => void };
-
-/** Tells the driver how a request ended, unless the screen already holds a lasting message. */
-function reportResult(context: ActionContext, { target, error, isManual }: RequestResult): void {
-  const { book, prefs, session, revalidate, showToast, hideToast, t } = context;
-  if (target === 'station') {
-    if (isManual && error === 'offline')
-      showToast({ text: t('fetchError.stillOffline'), topic: 'list' });
-    return;
-  }
-  if (!error) {
-    hideToast(target);
-    if (target === 'favourites') context.announce(t('favourites.refreshed'));
-    // The new list may have outdated the open station's detail.
-    else if (session.getState().activeStation) revalidate('resume', ['station']);
-    return;
-  }
-  if (target === 'list' && !session.getState().isMapInFront) return;
-  if (target === 'favourites' || book.getState().lists.has(selectListKey(prefs.getState()))) {
-    showToast({ text: t(`fetchError.${error}`), topic: target });
-  } else if (isManual) {
-    const text = t(error === 'offline' ? 'fetchError.stillOffline' : 'fetchError.stillFailing');
-    showToast({ text, topic: target });
-  }
-}
 
 type Dependencies = { source: FuelSource; storage: AppStorage; device: Device };
 

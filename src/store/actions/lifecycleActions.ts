@@ -4,7 +4,6 @@ import { pruneBook } from '@/model/priceBook';
 import { restoreAll, restoreFavourites, saveChanges } from '../persistence';
 import { selectArea, selectInUse } from '../selectors';
 import type { ActionContext } from './context';
-import type { StoredData } from '../storage/readStorage';
 
 export type LifecycleActions = {
   start: () => Promise<void>;
@@ -19,18 +18,18 @@ export function createLifecycleActions(context: ActionContext): LifecycleActions
   const { session, prefs, book, requests, favourites } = context;
   const { storage, revalidate, showToast, hideToast, t } = context;
 
-  function reportDamage({ damagedFavourites }: StoredData): void {
-    if (damagedFavourites === null) return;
-    favourites.setState({ wasDamaged: true });
+  function reportDamage(): void {
+    if (!favourites.getState().wasDamaged) return;
     showToast({ text: t('favourites.damaged') });
+    // Replaces the damaged text, so that the driver is told only once.
+    void favourites.getState().save();
   }
 
   return {
     async start() {
-      const data = await storage.load();
-      restoreAll(context, data);
+      restoreAll(context, await storage.load());
       saveChanges(context, storage);
-      reportDamage(data);
+      reportDamage();
       const isAreaGone = areaCodeOf(prefs.getState()) !== null && !selectArea(prefs.getState());
       session.setState({ isReady: true, isPickerOpen: isAreaGone });
       revalidate('resume');
@@ -39,7 +38,7 @@ export function createLifecycleActions(context: ActionContext): LifecycleActions
     async reloadFavourites() {
       const data = await storage.load();
       restoreFavourites(context, data);
-      reportDamage(data);
+      reportDamage();
       if (!data.favourites) showToast({ text: t('favourites.unreadable'), topic: 'save' });
       else hideToast('save');
     },
@@ -53,6 +52,8 @@ export function createLifecycleActions(context: ActionContext): LifecycleActions
         requests.setState({ errors: new Map() });
       }
       showToast({ text: t(isCleared ? 'settings.cleared' : 'settings.notCleared') });
+      // The driver may be back on the map by now.
+      revalidate('resume');
     },
 
     setMapInFront(isMapInFront) {
@@ -60,7 +61,7 @@ export function createLifecycleActions(context: ActionContext): LifecycleActions
         session.setState({ isMapInFront });
         revalidate('resume');
       } else {
-        hideToast('list');
+        hideToast('list', 'station');
         session.setState({ isMapInFront, activeStation: null, isPickerOpen: false });
       }
     },
@@ -69,7 +70,7 @@ export function createLifecycleActions(context: ActionContext): LifecycleActions
       if (isOnline === session.getState().isOnline) return;
       session.setState({ isOnline });
       if (!isOnline) return;
-      hideToast('list', 'favourites');
+      hideToast('list', 'station', 'favourites');
       revalidate('reconnect');
     },
 

@@ -31,7 +31,7 @@ export function createSelectionActions(context: ActionContext): SelectionActions
 
   return {
     openPicker() {
-      hideToast('locate', 'list');
+      hideToast('locate', 'list', 'station');
       session.setState({ isPickerOpen: true, activeStation: null });
     },
 
@@ -40,7 +40,7 @@ export function createSelectionActions(context: ActionContext): SelectionActions
     chooseArea(area) {
       const { areaChoice, userPosition, isMapInFront } = session.getState();
       const includesUser = userPosition?.nearbyCodes.includes(area.code) ?? false;
-      hideToast('locate', 'list');
+      hideToast('locate', 'list', 'station');
       session.setState({
         isPickerOpen: false,
         isListExpanded: false,
@@ -53,7 +53,7 @@ export function createSelectionActions(context: ActionContext): SelectionActions
     },
 
     chooseFuel(fuel) {
-      hideToast('list');
+      hideToast('list', 'station');
       session.setState({ activeStation: null });
       changePrefs({ fuel });
       revalidate('choice');

@@ -17,10 +17,11 @@ export type StationActions = {
 };
 
 export function createStationActions(context: ActionContext): StationActions {
-  const { session, prefs, book, revalidate, showToast, t } = context;
+  const { session, prefs, book, revalidate, showToast, hideToast, t } = context;
 
   function open(stationId: string, fuel: FuelType, isFromFavourites: boolean): void {
     const openedAtKrw = book.getState().stations.get(stationId)?.quotes[fuel]?.priceKrw ?? null;
+    hideToast('station');
     session.setState({ activeStation: { stationId, fuel, openedAtKrw, isFromFavourites } });
     revalidate('choice', ['station']);
     context.triggerHaptic('impact');
@@ -29,8 +30,9 @@ export function createStationActions(context: ActionContext): StationActions {
   return {
     openStation(stationId) {
       // A tap on the open station's own marker must not change its fuel.
-      if (session.getState().activeStation?.stationId === stationId) return;
-      open(stationId, prefs.getState().fuel, false);
+      if (session.getState().activeStation?.stationId === stationId)
+        revalidate('choice', ['station']);
+      else open(stationId, prefs.getState().fuel, false);
     },
 
     openFavourite({ stationId, fuel }) {
@@ -38,7 +40,10 @@ export function createStationActions(context: ActionContext): StationActions {
       context.showMapTab();
     },
 
-    closeStation: () => session.setState({ activeStation: null }),
+    closeStation() {
+      hideToast('station');
+      session.setState({ activeStation: null });
+    },
 
     refreshStation: () => revalidate('refresh', ['station']),
 

@@ -1,5 +1,5 @@
 import { minute, NOON } from '../../tests/faults/builders';
-import { isFresh, supersedes } from './freshness';
+import { isFresh, isOldReport, supersedes } from './freshness';
 
 test.each([
   [0, true],
@@ -8,6 +8,11 @@ test.each([
   [-1, false],
 ])('at an age of %d ms, fresh is %s', (age, verdict) => {
   expect(isFresh(minute(0), NOON + age)).toBe(verdict);
+});
+
+test('a report is old after 30 days, and one of unknown age is not', () => {
+  const reports = [minute(-30 * 24 * 60), minute(-30 * 24 * 60 - 1), null];
+  expect(reports.map((at) => isOldReport(at, NOON))).toEqual([false, true, false]);
 });
 
 test('an unreadable time is never fresh', () => {

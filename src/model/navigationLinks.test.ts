@@ -5,6 +5,7 @@ import { cleanText } from '@/utils/cleanText';
 import { navigatorLink, phoneLink, systemMapsLink } from './navigationLinks';
 
 const to = { name: '(주)S&K #1 <b>', lat: 37.4943429, lng: 127.0350928 };
+const ANDROID = { appId: 'app.prices', platform: 'android' };
 const NAME = '%28%EC%A3%BC%29S%26K%20%231%20%3Cb%3E';
 
 test.each([
@@ -19,7 +20,17 @@ test.each([
   ['naver', `nmap://route/car?dlat=37.4943429&dlng=127.0350928&dname=${NAME}&appname=app.prices`],
   ['kakao', 'kakaomap://route?ep=37.4943429,127.0350928&by=car'],
 ])('%s', (app, link) => {
-  expect(navigatorLink(app, to, 'app.prices')).toBe(link);
+  expect(navigatorLink(app, to, ANDROID)).toBe(link);
+});
+
+test('on iOS, TMAP gets both sets of parameter names, and the other links are the same', () => {
+  const ios = { ...ANDROID, platform: 'ios' };
+  expect(navigatorLink('tmap', to, ios)).toBe(
+    `${navigatorLink('tmap', to, ANDROID)}&rGoName=${NAME}&rGoX=127.0350928&rGoY=37.4943429`,
+  );
+  for (const app of ['naver', 'kakao']) {
+    expect(navigatorLink(app, to, ios)).toBe(navigatorLink(app, to, ANDROID));
+  }
 });
 
 test('any name that a reply can give stays inside its parameter', () => {
@@ -30,7 +41,7 @@ test('any name that a reply can give stays inside its parameter', () => {
   fc.assert(
     fc.property(fc.string({ unit, maxLength: 40, size: 'max' }), (raw) => {
       const name = cleanText(raw, 20);
-      const link = navigatorLink('tmap', { ...to, name }, '');
+      const link = navigatorLink('tmap', { ...to, name }, ANDROID);
       const [, sent] = /^tmap:\/\/route\?goalname=([\w%.~-]*)&goalx=[\d.]+&goaly=[\d.]+$/.exec(
         link,
       );

@@ -16,15 +16,27 @@ export const station = (id: string, overrides = {}) => ({
   ...overrides,
 });
 
-export const sighting = (
-  id: string,
-  priceKrw = 1689,
-  fetchedAt = minute(0),
-  fuel = 'GASOLINE',
-) => ({
-  station: station(id),
-  quote: { stationId: id, fuel, priceKrw, fetchedAt },
+/** A list reply, from prices by station id. */
+export const listReply = (prices, fetchedAt = minute(0), cutoffKrw = null) => ({
+  rows: Object.entries(prices).map(([id, priceKrw]) => ({ station: station(id), priceKrw })),
+  cutoffKrw,
+  fetchedAt,
 });
+
+/** A detail reply, from prices by fuel. */
+export const detailReply = (id, prices, fetchedAt = minute(0), reportedAt = null) => ({
+  station: station(id),
+  prices: Object.fromEntries(
+    Object.entries(prices).map(([fuel, priceKrw]) => [fuel, { priceKrw, reportedAt }]),
+  ),
+  phone: null,
+  facilities: [],
+  fetchedAt,
+});
+
+/** The prices under the ids S00, S01 and so on. */
+export const byId = (prices) =>
+  Object.fromEntries(numbered(prices.length).map((id, index) => [id, prices[index]]));
 
 export const numbered = (count: number, prefix = 'S') =>
   Array.from({ length: count }, (_, index) => `${prefix}${String(index).padStart(2, '0')}`);

@@ -1,68 +1,101 @@
 import { SourceError } from '@/api/fuelSource';
 import { opinetAreaCode } from '@/api/opinet/areaCodes';
+import { PRODUCT_CODES } from '@/api/opinet/productCodes';
+import { districtsOf } from '@/model/areas/areas';
+import { FUEL_TYPES } from '@/model/fuel';
 
 import { numbered } from './builders';
 
-const FUELS = { B027: 'GASOLINE', D047: 'DIESEL', B034: 'PREMIUM' };
+const DISTRICTS = ['01', '10', '16', '07'].flatMap((region) => districtsOf(region));
+/** Guro has more than a reply holds. Other districts of Seoul and Busan have none. */
+const STATION_COUNTS = { '0116': 23, '0113': 4, '1009': 11 };
+
+function inventStations() {
+  return DISTRICTS.flatMap(({ code, name }) => {
+    const area = opinetAreaCode(code);
+    const count = STATION_COUNTS[code] ?? (area.startsWith('20') ? 4 : 0);
+    return numbered(count, `${code}-`).map((id, index) => {
+      const priceKrw = 1800 + ((index * 13 + Number(code) * 7) % 40) * 3;
+      return { id, area, address: `전남광주 ${name}`, priceKrw };
+    });
+  });
+}
 
 /**
- * An Opinet client whose calls wait until the test answers them, in any order. A station's name
- * holds the number of the call that brought it, so every price can be traced to its call.
+ * An Opinet client whose calls wait until the test answers them, in any order. A reply holds the
+ * prices of the moment at which it was asked for.
  */
 export function heldOpinet() {
-  const calls = [];
-  // One station's three fuels never cost the same, so a price also tells its fuel.
-  const priceOf = (serial, id, product) =>
-    1500 +
-    ((serial * 7 + Number(id.slice(-2)) * 13) % 40) * 3 +
-    Object.keys(FUELS).indexOf(product);
+  const stations = inventStations();
+  /** At most one in a district, so that every list has a sound median. */
+  const slips = new Map();
+  /** The requests that have had their one empty reply. */
+  const blanked = new Set();
 
-  function rowsFor({ serial, params: { id, area = '00', prodcd } }) {
-    const place = (UNI_ID) => ({
-      UNI_ID,
-      OS_NM: String(serial),
-      NEW_ADR: '전남광주 광산구',
+  function quote(station, fuel) {
+    const slip = slips.get(station.area);
+    const isValid = slip?.station !== station || slip.fuel !== fuel;
+    const priceKrw = isValid ? station.priceKrw + FUEL_TYPES.indexOf(fuel) : slip.priceKrw;
+    return priceKrw === null ? [] : { station, fuel, priceKrw, isValid };
+  }
+
+  function quotesFor({ id, area = '', prodcd, cnt }) {
+    if (id) return FUEL_TYPES.flatMap((fuel) => quote(opinet.station(id), fuel));
+    const fuel = FUEL_TYPES.find((each) => PRODUCT_CODES[each] === prodcd);
+    return stations
+      .flatMap((station) => (station.area.startsWith(area) ? quote(station, fuel) : []))
+      .sort((a, b) => a.priceKrw - b.priceKrw)
+      .slice(0, cnt);
+  }
+
+  function rowsFor({ params, quotes }) {
+    const place = ({ station: { id, address } }) => ({
+      UNI_ID: id,
+      NEW_ADR: address,
       GIS_X_COOR: 314_871,
       GIS_Y_COOR: 544_012,
     });
-    const price = (each, PRODCD) => ({ PRODCD, PRICE: priceOf(serial, each, PRODCD) });
-    return id
-      ? [{ ...place(id), OIL_PRICE: Object.keys(FUELS).map((product) => price(id, product)) }]
-      : numbered(11, `${area}-`).map((each) => ({ ...place(each), ...price(each, prodcd) }));
+    const price = ({ fuel, priceKrw }) => ({ PRODCD: PRODUCT_CODES[fuel], PRICE: priceKrw });
+    return params.id
+      ? [{ ...place(quotes[0]), OIL_PRICE: quotes.map(price) }]
+      : quotes.map((each) => ({ ...place(each), ...price(each) }));
   }
 
   const opinet = {
+    stations,
+    station: (id) => stations.find((each) => each.id === id),
     /** A cancelled call stays here, as when its reply was already on the way. */
     open: [],
-    /** While set, every reply is an empty list. */
-    isSpent: false,
+    isQuotaSpent: false,
+
+    /** Null leaves the fuel out. */
+    slip: (station, fuel, priceKrw) => slips.set(station.area, { station, fuel, priceKrw }),
 
     call: (_, params, signal) =>
       new Promise((resolve, reject) => {
-        if (signal?.aborted) return reject(new SourceError('unreachable'));
-        const call = { serial: calls.length, askedAt: Date.now(), params, signal, resolve, reject };
-        calls.push(call);
-        opinet.open.push(call);
+        if (signal.aborted) return reject(new SourceError('unreachable'));
+        const quotes = quotesFor(params);
+        opinet.open.push({ askedAt: Date.now(), params, quotes, signal, resolve, reject });
       }),
 
-    /** Answers one open call with 'rows' or a kind of failure. False if none is open. */
+    /** Answers one open call with 'rows', 'blank' or a kind of error. Returns it if it got rows. */
     reply(index, how) {
       const [call] = opinet.open.splice(index % opinet.open.length, 1);
-      if (!call) return false;
-      if (opinet.isSpent) call.resolve([]);
-      else if (how === 'rows') call.resolve(rowsFor(call));
-      else call.reject(new SourceError(how));
-      return true;
+      if (!call) return null;
+      const request = JSON.stringify(call.params);
+      const isBlank = how === 'blank' && !blanked.has(request);
+      if (isBlank) blanked.add(request);
+
+      if (opinet.isQuotaSpent || isBlank) call.resolve([]);
+      else if (how !== 'rows' && how !== 'blank') call.reject(new SourceError(how));
+      else return (call.resolve(rowsFor(call)), call);
+      return null;
     },
 
-    /** The call that gave this price, and the fuel that it gave it for, if any. */
-    sourceOf({ id, name }, priceKrw) {
-      const { serial, askedAt } = calls[Number(name)];
-      const product = Object.keys(FUELS).find((each) => priceOf(serial, id, each) === priceKrw);
-      const [area] = id.split('-');
-      const isIn = (code) =>
-        code === '07' ? /^20\d\d$/.test(area) : opinetAreaCode(code) === area;
-      return { askedAt, fuel: FUELS[product], isIn };
+    /** Two empties for one request around a good control call are believed, so none is played. */
+    setQuotaSpent(isSpent) {
+      if (opinet.open.length === 0) blanked.clear();
+      if (isSpent ? blanked.size === 0 : opinet.open.length === 0) opinet.isQuotaSpent = isSpent;
     },
   };
   return opinet;

@@ -14,18 +14,29 @@ export function loopbackOpinet() {
       opinet.server.calls
         .splice(0)
         .map(({ searchParams: query }) => query.get('area') ?? query.get('id') ?? 'control'),
+    within: (code) => opinet.server.stations.filter(({ district }) => district.startsWith(code)),
+    served: (id) => opinet.server.stations.find((each) => each.id === id),
+    /** The ids of an area's ten, worked out from what the server holds, apart from the app. */
+    cheapestIn: (code, product = 'B027') =>
+      opinet
+        .within(code)
+        .filter(({ prices }) => prices[product] >= 1000)
+        .map(({ id, prices }) => `${prices[product]} ${id}`)
+        .sort()
+        .slice(0, 10)
+        .map((line) => line.slice(5)),
     connect: (settings = {}) =>
       createOpinetClient({ key: TEST_KEY, baseUrl: opinet.server.baseUrl, ...settings }),
   };
 
   beforeEach(async () => {
     process.env.no_proxy = '127.0.0.1';
-    Object.assign(opinet, { server: await startOpinetServer(), mostOpen: 0 });
+    Object.assign(opinet, { server: await startOpinetServer(), maxOpen: 0 });
     let open = 0;
     opinet.source = createOpinetSource((...call) => {
       // Only a call that will never be answered gets a short deadline, so a busy machine fails none.
       const timeoutMs = opinet.server.fault === 'hang' ? 20 : 100_000;
-      opinet.mostOpen = Math.max(opinet.mostOpen, ++open);
+      opinet.maxOpen = Math.max(opinet.maxOpen, ++open);
       return opinet
         .connect({ timeoutMs })(...call)
         .finally(() => open--);
@@ -39,7 +50,7 @@ export function loopbackOpinet() {
 export const nextCallHangs = (server) =>
   new Promise((arrived) => (server.fault = () => (arrived(), 'hang')));
 
-export const KIND_OF_FAULT = Object.entries({
+export const FAULT_KINDS = Object.entries({
   refuse: 'refused',
   error: 'failed',
   html: 'failed',

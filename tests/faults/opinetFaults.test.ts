@@ -1,160 +1,169 @@
-import { chooseFuel, locate, openStation } from '@/store/choices';
+import { FAVOURITES_REQUEST, stationKey } from '@/store/selectors';
 
-import { holdClock, minute, passMinutes, settle, sighting } from './builders';
-import { KIND_OF_FAULT, loopbackOpinet, nextCallHangs } from './loopback';
-import { GURO, launched } from './phone';
+import { holdClock, minute, passMinutes } from './builders';
+import { FAULT_KINDS, loopbackOpinet, nextCallHangs } from './loopback';
+import { diskWithFavourites } from './memoryDisk';
+import { GURO, launched } from './testApp';
 
 const opinet = loopbackOpinet();
 const STARRED = 'T0116000';
-let phone;
+let app;
 
 beforeEach(async () => {
   holdClock();
-  phone = await launched(opinet.source);
+  app = await launched(opinet.source);
 });
 
-async function starFirst(count) {
-  const ids = opinet.server.stations.slice(0, count).map(({ id }) => id);
-  for (const id of ids) await phone.stars().toggle(sighting(id));
-  passMinutes(5);
+async function startWithFifty() {
+  const ids = opinet.server.stations.slice(0, 50).map(({ id }) => id);
+  app = await launched(opinet.source, diskWithFavourites(ids));
   return ids;
 }
 
 async function refreshFavourites() {
-  const trouble = await phone.stars().refresh();
-  await settle();
-  const { favourites } = phone.stars();
+  await app.run('refreshFavourites');
+  const ids = app.favouriteIds();
   return {
-    trouble,
-    renewed: favourites.filter(({ lastCheckedAt }) => lastCheckedAt === minute(5)).length,
-    notFound: favourites.filter(({ notFound }) => notFound).map(({ stationId }) => stationId),
+    error: app.error(FAVOURITES_REQUEST),
+    renewed: ids.filter((id) => app.quote(id).fetchedAt === minute(0)).length,
+    notFound: ids.filter((id) => app.record(id).notFound),
   };
 }
 
 /** Each fault, as something that sets in after the given number of good calls. */
-const BREAKDOWNS = [
-  ...KIND_OF_FAULT.map(([fault, kind]) => [fault, kind, () => (opinet.server.fault = fault)]),
+const FAULTS = [
+  ...FAULT_KINDS.map(([fault, kind]) => [fault, kind, () => (opinet.server.fault = fault)]),
   [
     'a quota that runs out midway',
     'refused',
     (goodCalls = 0) => (opinet.server.quota = opinet.server.calls.length + goodCalls),
   ],
 ];
-const mend = () => Object.assign(opinet.server, { fault: null, quota: Infinity });
+const repair = () => Object.assign(opinet.server, { fault: null, quota: Infinity });
 
-describe.each(BREAKDOWNS)('%s is told as %s', (_, kind, breakDown) => {
+describe.each(FAULTS)('%s is told as %s', (_, kind, breakDown) => {
   test('on a first load, which saves no list and works on retry', async () => {
     breakDown();
-    await phone.choose(GURO);
-    expect([phone.trouble(), phone.shown(), phone.list().request]).toEqual([kind, undefined, null]);
-    expect(phone.disk.written).toEqual(['prefs/1']);
+    await app.choose(GURO);
+    expect([app.error(), app.topTen()]).toEqual([kind, undefined]);
+    expect(app.disk.written.filter((key) => key !== 'backoff/2')).toEqual(['prefs/2']);
 
-    mend();
-    await phone.list().refresh();
-    expect([phone.trouble(), phone.shown().items.length]).toEqual([null, 10]);
+    repair();
+    await app.run('refreshList');
+    expect([app.error(), app.rankedIds().length]).toEqual([null, 10]);
   });
 
   test.each([
     ['a district', GURO, 0],
     ['entire South Jeolla', '07', 10],
   ])('on a refresh of %s, which keeps the list and its time', async (_name, code, goodCalls) => {
-    await phone.choose(code);
-    const before = [phone.shown(), { ...phone.disk.texts }];
+    await app.choose(code);
+    const stored = () => app.disk.texts[`list/2/${code}|GASOLINE`];
+    const before = [app.topTen(), stored()];
     passMinutes(5);
     breakDown(goodCalls);
-    await phone.list().refresh();
-    await settle();
-    expect([phone.trouble(), phone.shown(), phone.disk.texts]).toEqual([kind, ...before]);
-    expect(phone.shown().fetchedAt).toBe(minute(0));
+    await app.run('refreshList');
+    expect([app.topTen(), stored()]).toEqual(before);
+    expect([app.error(), app.toast(), app.list().fetchedAt]).toEqual([
+      kind,
+      `fetchError.${kind}`,
+      minute(0),
+    ]);
   });
 
   test('on a first load of entire South Jeolla, which shows no partial ranking', async () => {
     breakDown(21);
-    await phone.choose('07');
-    expect([phone.trouble(), phone.shown()]).toEqual([kind, undefined]);
+    await app.choose('07');
+    expect([app.error(), app.topTen()]).toEqual([kind, undefined]);
   });
 
   test("on a station's detail, which leaves its favourite alone and works on retry", async () => {
-    await phone.stars().toggle(sighting(STARRED));
-    const before = phone.stars().favourites;
-    const { lookUp } = phone.stores.details.getState();
+    app = await launched(opinet.source, diskWithFavourites([STARRED]));
+    const before = app.record(STARRED);
     breakDown();
-    await lookUp(STARRED);
-    await settle();
-    expect(phone.lookup(STARRED)).toEqual({ status: 'failed', trouble: kind });
-    expect(phone.stars().favourites).toEqual(before);
+    await app.openFavourite(STARRED);
+    expect([app.error(stationKey(STARRED)), app.record(STARRED)]).toEqual([kind, before]);
 
-    mend();
-    await lookUp(STARRED);
-    expect(phone.lookup(STARRED).detail.station.id).toBe(STARRED);
+    repair();
+    await app.run('refreshStation');
+    expect([app.error(stationKey(STARRED)), app.record(STARRED).phone]).toEqual([
+      null,
+      '02-000-0000',
+    ]);
   });
 
   test('on a refresh of 50 favourites, which stops early and loses nothing', async () => {
-    await starFirst(50);
-    const before = { ...phone.disk.texts };
+    await startWithFifty();
+    const before = app.disk.texts['favourites/2'];
     breakDown();
-    expect(await refreshFavourites()).toEqual({ trouble: kind, renewed: 0, notFound: [] });
-    expect([phone.disk.texts, phone.stars().isRefreshing]).toEqual([before, false]);
+    expect(await refreshFavourites()).toEqual({ error: kind, renewed: 0, notFound: [] });
+    expect(app.disk.texts['favourites/2']).toBe(before);
     expect(opinet.asked().length).toBeLessThanOrEqual(6);
-    expect(opinet.mostOpen).toBe(3);
+    expect(opinet.maxOpen).toBe(3);
   });
 });
 
 describe('refreshing 50 favourites', () => {
   test('takes 50 calls, three at a time, however often it is pulled meanwhile', async () => {
-    await starFirst(50);
-    void phone.stars().refresh();
-    expect(await refreshFavourites()).toEqual({ trouble: null, renewed: 50, notFound: [] });
-    expect([opinet.asked().length, opinet.mostOpen]).toEqual([50, 3]);
+    await startWithFifty();
+    app.actions.refreshFavourites();
+    expect(await refreshFavourites()).toEqual({ error: null, renewed: 50, notFound: [] });
+    expect([opinet.asked().length, opinet.maxOpen]).toEqual([50, 3]);
+    await refreshFavourites();
+    expect(opinet.asked()).toHaveLength(50);
   });
 
   test('keeps the prices that came before the quota ran out, and stops', async () => {
-    await starFirst(50);
+    await startWithFifty();
     opinet.server.quota = 20;
-    expect(await refreshFavourites()).toEqual({ trouble: 'refused', renewed: 20, notFound: [] });
+    expect(await refreshFavourites()).toEqual({ error: 'refused', renewed: 20, notFound: [] });
     // Good replies that arrive late can break the first run of empties.
     expect(opinet.asked().length).toBeLessThan(35);
   });
 
-  test('marks stations that are truly gone, with one control call', async () => {
-    const [oldest] = await starFirst(50);
+  test('marks a station that is truly gone, after one control call and a repeat', async () => {
+    const [gone] = await startWithFifty();
     opinet.server.stations.shift();
-    expect(await refreshFavourites()).toEqual({ trouble: null, renewed: 49, notFound: [oldest] });
-    expect([opinet.asked().length, phone.starredIds().length]).toEqual([51, 50]);
+    expect(await refreshFavourites()).toEqual({ error: null, renewed: 49, notFound: [gone] });
+    expect([opinet.asked().slice(50), app.favouriteIds().length]).toEqual([['control', gone], 50]);
   });
 
   test("goes on past one station's bad reply", async () => {
-    await starFirst(50);
+    await startWithFifty();
     opinet.server.stations[40].detail = { GIS_X_COOR: null };
-    expect(await refreshFavourites()).toEqual({ trouble: 'failed', renewed: 49, notFound: [] });
+    expect(await refreshFavourites()).toEqual({ error: 'failed', renewed: 49, notFound: [] });
   });
 });
 
-test('switching fuel cancels the call for the old one, and tells of no failure', async () => {
-  const arrival = nextCallHangs(opinet.server);
-  const choosing = phone.choose(GURO);
-  await arrival;
-  mend();
-  chooseFuel(phone.stores, 'DIESEL');
-  await Promise.all([choosing, phone.rest()]);
-  expect([phone.trouble(), phone.shown().fuel]).toEqual([null, 'DIESEL']);
-  expect([...phone.stores.savedLists.getState().lists.keys()]).toEqual(['0116|DIESEL']);
-});
+test.each([
+  ['fuel', () => app.run('chooseFuel', 'DIESEL'), '0116|DIESEL'],
+  ['area', () => app.choose('01'), '01|GASOLINE'],
+])(
+  'switching the %s cancels the call for the old one, and tells of no failure',
+  async (_, change, key) => {
+    const arrival = nextCallHangs(opinet.server);
+    const choosing = app.choose(GURO);
+    await arrival;
+    repair();
+    await Promise.all([choosing, change()]);
+    expect([app.error('0116|GASOLINE'), app.toast(), app.topTen().key]).toEqual([null, null, key]);
+    expect([...app.book().lists.keys()]).toEqual([key]);
+  },
+);
 
 test("the driver's position reaches neither storage nor a request", async () => {
-  await locate(phone.stores, async () => ({ position: { lat: 35.1631919, lng: 129.1635757 } }));
-  await phone.rest();
-  const [{ station, priceKrw }] = phone.shown().items;
-  const tapped = { ...sighting(station.id, priceKrw), station };
-  openStation(phone.stores, tapped);
-  await phone.stars().toggle(tapped);
+  const position = { lat: 35.1631919, lng: 129.1635757 };
+  app.device.readPosition.mockResolvedValue({ position, accuracyM: 5 });
+  const timers = jest.spyOn(globalThis, 'setTimeout');
+  await app.run('locate');
+  // The position's expiry would keep Jest running.
+  timers.mock.results.forEach(({ value }) => value.unref());
+  timers.mockRestore();
+  await app.toggleStar(app.rankedIds()[0]);
   await refreshFavourites();
 
-  expect(phone.shown().areaCode).toBe('1009');
-  expect(Object.keys(phone.disk.texts)).toEqual(['prefs/1', 'prices/1', 'favourites/1']);
-  expect(JSON.stringify([phone.disk.texts, opinet.server.calls])).not.toMatch(
-    /35\.16319|129\.16357/,
-  );
+  expect(Object.keys(app.disk.texts)).toEqual(['prefs/2', 'list/2/1009|GASOLINE', 'favourites/2']);
+  expect(JSON.stringify([app.disk.texts, opinet.server.calls])).not.toMatch(/35\.16319|129\.16357/);
   const names = opinet.server.calls.flatMap(({ searchParams }) => [...searchParams.keys()]);
-  expect([...new Set(names)].join()).toBe('out,code,certkey,prodcd,area,cnt,id');
+  expect([...new Set(names)].join()).toBe('out,code,certkey,prodcd,area,cnt,_,id');
 });

@@ -1,66 +1,94 @@
 import { readListRows } from '@/api/opinet/replies';
 import { DISTRICTS } from '@/model/areas/areas';
-import { rankStations } from '@/model/ranking';
-import { clearSavedPrices } from '@/store/choices';
-import { decodeFavourites } from '@/store/storage/favouritesFormat';
-import { decodePrefs } from '@/store/storage/prefsFormat';
-import { decodePrices } from '@/store/storage/pricesFormat';
+import { FIRST_RUN_PREFS } from '@/model/prefs';
+import { addDetail, addList, pruneBook } from '@/model/priceBook';
+import { readStorage } from '@/store/storage/readStorage';
 
-// What the first release stores. Never edit it: add a sample of each new format beside it.
+// What each format stores. Never edit these: add a sample of each new format beside them.
 import FORMAT_1 from '../fixtures/stored-format-1.json';
-import { holdClock, minute, numbered, passMinutes, settle, sighting } from './builders';
-import { fakeOpinet, GURO, launch, launched, memoryDisk } from './phone';
+import FORMAT_2 from '../fixtures/stored-format-2.json';
+import { detailReply, holdClock, listReply, minute, NOON, numbered, settle } from './builders';
+import { memoryDisk } from './memoryDisk';
+import { fakeOpinet, GURO, launch, launched } from './testApp';
 
-const [PREFS, FAVOURITES, PRICES] = ['prefs/1', 'favourites/1', 'prices/1'];
+const [PREFS, FAVOURITES, LIST] = ['prefs/2', 'favourites/2', 'list/2/07|DIESEL'];
 const IDS = ['T0000001', 'T0000002', 'T0000003'];
-const CUT_SHORT = FORMAT_1[FAVOURITES].slice(0, -40);
+const CUT_SHORT = FORMAT_2[FAVOURITES].slice(0, -40);
 
-const open = (changes = {}) =>
-  launched(fakeOpinet().source, memoryDisk({ ...FORMAT_1, ...changes }));
-const reopen = ({ disk }) => launched(fakeOpinet().source, disk);
-const edited = (key, from, to) => ({ [key]: FORMAT_1[key].replace(from, to) });
-const prefsOf = ({ stores }) => stores.prefs.getState().prefs;
-const listsOf = ({ stores }) => [...stores.savedLists.getState().lists.values()];
+const openDisk = (disk) => launched(fakeOpinet().source, disk);
+const open = (texts) => openDisk(memoryDisk(texts));
+const edited = (texts, key, from, to) => ({ ...texts, [key]: texts[key].replace(from, to) });
+const listKeysOf = (app) => [...app.book().lists.keys()];
 const setAside = ({ disk }) =>
   Object.entries(disk.texts).flatMap(([key, text]) => (key.includes('/damaged/') ? [text] : []));
 
-/** Every start of the stored text, cut by bytes so that characters are split too. */
-function cuts(key) {
-  const bytes = Buffer.from(FORMAT_1[key]);
-  return Array.from(bytes, (_, end) => bytes.subarray(0, end).toString());
+/** Stars S00 from Seoul's list. */
+async function starOne(app) {
+  await app.choose('01');
+  await app.toggleStar('S00');
+}
+
+/** What is read from each start of the text, cut by bytes so that characters are split too. */
+function readCuts(key, whole) {
+  const bytes = Buffer.from(whole);
+  const texts = Array.from(bytes, (_, end) => bytes.subarray(0, end).toString());
+  return Promise.all(
+    texts.map(async (text) => ({ text, ...(await readStorage(memoryDisk({ [key]: text }))) })),
+  );
 }
 
 beforeEach(() => holdClock());
 
-test('format 1 opens whole, and opening it writes nothing', async () => {
-  const phone = await open();
-  expect(prefsOf(phone)).toEqual(JSON.parse(FORMAT_1[PREFS]));
-  expect(phone.stars().favourites).toEqual(JSON.parse(FORMAT_1[FAVOURITES]));
-  expect(listsOf(phone)).toEqual(JSON.parse(FORMAT_1[PRICES]));
-  expect([phone.shown().key, phone.disk.written]).toEqual(['0116|DIESEL', []]);
+test('format 2 opens whole, and opening it writes nothing', async () => {
+  const app = await open(FORMAT_2);
+  expect(app.prefs()).toEqual(JSON.parse(FORMAT_2[PREFS]));
+  expect(app.stores.requests.getState().backoff).toEqual(JSON.parse(FORMAT_2['backoff/2']));
+  const entries = app
+    .favourites()
+    .favourites.map(({ stationId, ...entry }) => ({ ...entry, record: app.record(stationId) }));
+  expect(entries).toEqual(JSON.parse(FORMAT_2[FAVOURITES]));
+  expect(listKeysOf(app)).toEqual(['07|DIESEL', '0116|PREMIUM', '0116|DIESEL']);
+  expect(app.topTen().items.map(({ priceKrw }) => priceKrw)).toEqual([1589, 1599]);
+  expect(app.disk.texts).toEqual(FORMAT_2);
+  expect(app.disk.written).toEqual([]);
 });
 
-describe('cut short at any byte', () => {
-  test('favourites keep every entry that is whole', () => {
-    const entries = JSON.parse(FORMAT_1[FAVOURITES]);
-    for (const text of cuts(FAVOURITES)) {
-      const whole = entries.filter((entry) => text.includes(JSON.stringify(entry)));
-      expect(decodeFavourites(text)).toEqual(whole);
+describe.each([
+  [1, FORMAT_1, 'prices/1'],
+  [2, FORMAT_2, LIST],
+])('format %d', (format, stored, pricesKey) => {
+  const [prefsKey, favouritesKey] = [`prefs/${format}`, `favourites/${format}`];
+
+  test('cut short at any byte, favourites keep every entry that is whole', async () => {
+    const lines = JSON.parse(stored[favouritesKey]).map((entry) => JSON.stringify(entry));
+    const { favourites: all } = await readStorage(
+      memoryDisk({ [favouritesKey]: stored[favouritesKey] }),
+    );
+    const brief = (entries) =>
+      JSON.stringify(entries, (key, value) => (key === 'revision' ? 0 : value));
+    for (const { text, favourites, damagedFavourites } of await readCuts(
+      favouritesKey,
+      stored[favouritesKey],
+    )) {
+      const whole = all.filter((_, index) => text.includes(lines[index]));
+      expect([brief(favourites), damagedFavourites]).toEqual([brief(whole), text]);
     }
   });
 
-  test('the cache is dropped, and prefs are those of a first run', () => {
-    expect(cuts(PRICES).flatMap((text) => decodePrices(text))).toEqual([]);
-    for (const text of cuts(PREFS)) expect(decodePrefs(text)).toEqual(decodePrefs(null));
+  test('cut short at any byte, the cache is dropped, and prefs are those of a first run', async () => {
+    expect((await readCuts(pricesKey, stored[pricesKey])).flatMap(({ lists }) => lists)).toEqual(
+      [],
+    );
+    for (const { prefs } of await readCuts(prefsKey, stored[prefsKey]))
+      expect(prefs).toEqual(FIRST_RUN_PREFS);
   });
-});
 
-describe('damaged', () => {
-  test.each(['', 'null', '7', '{}', '[null,[]]', '\u0000\ufffd'])('to %j', async (text) => {
-    const phone = await open({ [PREFS]: text, [FAVOURITES]: text, [PRICES]: text });
-    expect([phone.list().query, listsOf(phone), phone.starredIds()]).toEqual([null, [], []]);
-    await phone.stars().toggle(sighting('A'));
-    expect([(await reopen(phone)).starredIds(), setAside(phone)]).toEqual([['A'], [text]]);
+  test.each(['', 'null', '7', '{}', '[null,[]]', '\u0000\ufffd'])('damaged to %j', async (text) => {
+    const app = await open({ [prefsKey]: text, [favouritesKey]: text, [pricesKey]: text });
+    expect([app.listKey(), listKeysOf(app), app.favouriteIds()]).toEqual(['', [], []]);
+    expect(app.disk.texts[pricesKey]).toBeUndefined();
+    await starOne(app);
+    expect([(await app.restart()).favouriteIds(), setAside(app)]).toEqual([['S00'], [text]]);
   });
 
   test.each([
@@ -68,146 +96,232 @@ describe('damaged', () => {
     ['a point outside Korea', '37.4901', '3.4901', [IDS[0], IDS[2]]],
     ['a repeated id', /T0000002/g, 'T0000001', [IDS[0], IDS[2]]],
     ['an impossible price', '1689', '-1689', IDS],
-  ])('favourites with %s keep the rest, and the original aside', async (_, from, to, ids) => {
-    const damage = edited(FAVOURITES, from, to);
-    const phone = await reopen(await open(damage));
-    expect([phone.starredIds(), setAside(phone)]).toEqual([ids, [damage[FAVOURITES]]]);
-  });
+  ])(
+    'favourites with %s keep the rest and the original, and say so once',
+    async (_, from, to, ids) => {
+      const texts = edited(stored, favouritesKey, from, to);
+      const app = await open(texts);
+      const next = await app.restart();
+      expect([app.toast(), next.toast()]).toEqual(['favourites.damaged', null]);
+      expect([next.favouriteIds(), setAside(next)]).toEqual([ids, [texts[favouritesKey]]]);
+    },
+  );
 
   test.each([
     ['fuel', '"GASOLINE"', '"LPG"'],
-    ['time', '2027-01-06T02:50', '2027-13-06T02:50'],
+    ['time', '2027-01-06T02:5', '2027-13-06T02:5'],
   ])('a favourite shows no price without its %s', async (_, from, to) => {
-    const [first] = (await open(edited(FAVOURITES, from, to))).stars().favourites;
-    expect(first).toMatchObject({ stationId: IDS[0], lastPriceKrw: null, lastCheckedAt: null });
-  });
-
-  test.each([
-    ['cut short', CUT_SHORT],
-    ['erased', undefined],
-  ])('favourites %s while the app runs are written again', async (_, text) => {
-    const phone = await open();
-    phone.disk.texts[FAVOURITES] = text;
-    await phone.stars().toggle(sighting('A'));
-    expect((await reopen(phone)).starredIds()).toEqual(['A', ...IDS]);
-  });
-
-  test.each([
-    ['a rank out of order', '1549,"rank":1', '1549,"rank":2'],
-    ['an impossible price', '1549', '0'],
-    ['the key of another fuel', '07|DIESEL', '07|GASOLINE'],
-  ])('a list with %s is dropped alone', async (_, from, to) => {
-    const keys = listsOf(await open(edited(PRICES, from, to))).map(({ key }) => key);
-    expect(keys).toEqual(['0116|PREMIUM', '0116|DIESEL']);
-  });
-
-  test('a pref falls back alone', async () => {
-    const phone = await open(edited(PREFS, '"DIESEL"', '7'));
-    expect(prefsOf(phone)).toEqual({ ...JSON.parse(FORMAT_1[PREFS]), fuel: 'GASOLINE' });
-  });
-});
-
-describe('from a newer version', () => {
-  test('later formats are left as they are', async () => {
-    const later = { 'favourites/2': '{"lists":[]}', 'prefs/2': '{}', 'prices/2': '{}' };
-    const phone = await open(later);
-    await phone.choose('01');
-    await phone.stars().remove(IDS[0]);
-    await clearSavedPrices(phone.stores);
-    expect(phone.disk.texts).toMatchObject(later);
+    const app = await open(
+      edited({ [favouritesKey]: stored[favouritesKey] }, favouritesKey, from, to),
+    );
+    expect([app.favouriteIds(), app.record(IDS[0]).quotes]).toEqual([IDS, {}]);
   });
 
   test('unknown fields and brands lose no favourite', async () => {
-    const newer = edited(FAVOURITES, '"brand":"SOIL"', '"brand":"NEW","hours":24');
-    const phone = await open(newer);
-    expect([phone.starredIds(), setAside(phone)]).toEqual([IDS, [newer[FAVOURITES]]]);
+    const app = await open(
+      edited(stored, favouritesKey, '"brand":"SOIL"', '"brand":"NEW","hours":24'),
+    );
+    expect(app.favouriteIds()).toEqual(IDS);
   });
-});
 
-test('an area code that no longer exists leads to the picker, and is never asked for', async () => {
-  const { source, lists } = fakeOpinet();
-  const phone = await launched(source, memoryDisk(edited(PREFS, '0116', '1501')));
-  expect([phone.list().query, phone.stores.session.getState().isPickerOpen]).toEqual([null, true]);
-  expect(lists).not.toHaveBeenCalled();
-});
+  test('a pref falls back alone', async () => {
+    const app = await open(edited(stored, prefsKey, '"word"', '7'));
+    expect(app.prefs()).toMatchObject({ ...JSON.parse(stored[prefsKey]), priceUnit: null });
+  });
 
-test('slow: nothing is asked or written before the read, and early changes are kept', async () => {
-  const { source, lists } = fakeOpinet();
-  const disk = memoryDisk(FORMAT_1);
-  const resume = disk.stall();
-  const phone = launch(source, disk);
-  void phone.stars().toggle(sighting('A'));
-  void phone.stores.prefs.getState().change({ priceUnit: 'symbol' });
-  await settle();
-  expect([disk.written, phone.stores.session.getState().isReady]).toEqual([[], false]);
+  test('an area code that no longer exists leads to the picker, and is never asked for', async () => {
+    const { source, lists } = fakeOpinet();
+    const app = await launched(source, memoryDisk(edited(stored, prefsKey, '0116', '1501')));
+    expect([app.listKey(), app.session().isPickerOpen]).toEqual(['', true]);
+    expect(lists).not.toHaveBeenCalled();
+  });
 
-  await resume();
-  const next = await reopen(phone);
-  expect(next.starredIds()).toEqual(['A', ...IDS]);
-  expect(prefsOf(next)).toMatchObject({ districtCode: GURO, priceUnit: 'symbol' });
-  expect(lists).not.toHaveBeenCalled();
-});
+  test('slow: nothing is asked or written before the read', async () => {
+    const { source, lists } = fakeOpinet();
+    const disk = memoryDisk(stored);
+    const resume = disk.stall();
+    const app = launch(source, disk);
+    app.actions.chooseFuel('PREMIUM');
+    app.actions.refreshList();
+    await settle();
+    expect([disk.written, app.session().isReady]).toEqual([[], false]);
 
-test('unreadable: prices work, favourites and prefs are left alone, and a retry opens them', async () => {
-  const disk = Object.assign(memoryDisk(FORMAT_1), { isUnreadable: true });
-  const phone = await launched(fakeOpinet().source, disk);
-  expect([await phone.choose('01'), phone.shown().items.length]).toEqual([false, 10]);
-  expect(await phone.stars().toggle(sighting('A'))).toEqual({ kind: 'notSaved' });
-  expect([phone.stars().status, disk.written]).toEqual(['unreadable', [PRICES]]);
-
-  disk.isUnreadable = false;
-  await phone.stars().load();
-  expect([phone.stars().status, phone.starredIds()]).toEqual(['ready', IDS]);
-});
-
-describe('full', () => {
-  test('each change says that it was not saved, and prices still show', async () => {
-    const phone = await open();
-    phone.disk.isFull = () => true;
-    expect(await phone.stars().toggle(sighting('A'))).toEqual({ kind: 'notSaved' });
-    expect(await phone.stars().remove(IDS[0])).toEqual({ kind: 'notSaved' });
-    expect([await phone.choose('01'), phone.shown().items.length]).toEqual([false, 10]);
-    expect(await clearSavedPrices(phone.stores)).toBe(false);
-    expect([phone.starredIds(), phone.disk.texts]).toEqual([IDS, FORMAT_1]);
+    await resume();
+    const next = await app.restart();
+    expect([next.favouriteIds(), next.listKey()]).toEqual([IDS, '0116|DIESEL']);
+    expect(lists).not.toHaveBeenCalled();
   });
 
   test.each([
-    ['the original cannot be set aside', (key) => key !== FAVOURITES, []],
-    ['only its copy fits, which is made once', (key) => key === FAVOURITES, [CUT_SHORT]],
-  ])('damaged favourites stay as they are if %s', async (_, isFull, copies) => {
-    const disk = Object.assign(memoryDisk({ [FAVOURITES]: CUT_SHORT }), { isFull });
-    const phone = await reopen({ disk });
-    passMinutes(1);
-    expect(await phone.stars().toggle(sighting('A'))).toEqual({ kind: 'notSaved' });
-    expect(phone.starredIds()).toEqual(IDS.slice(0, 2));
-    expect([disk.texts[FAVOURITES], setAside(phone)]).toEqual([CUT_SHORT, copies]);
-  });
+    ['the keys', () => true],
+    ['each text', (key) => key !== undefined],
+  ])(
+    'unreadable (%s): prices work, favourites and prefs are left alone, and Retry opens them',
+    async (_, isUnreadable) => {
+      const disk = Object.assign(memoryDisk(stored), { isUnreadable });
+      const app = await openDisk(disk);
+      await app.choose('01');
+      expect([app.toast(), app.rankedIds().length]).toEqual(['settings.notSaved', 10]);
+      await app.toggleStar('S00');
+      expect([app.toast(), app.favourites().isUnreadable]).toEqual(['favourites.notSaved', true]);
+      expect([...new Set(disk.written)]).toEqual(['list/2/01|GASOLINE']);
+      await app.run('reloadFavourites');
+      expect(app.toast()).toBe('favourites.unreadable');
 
-  test('later damage is set aside beside the earlier', async () => {
-    const phone = await open({ [FAVOURITES]: CUT_SHORT });
-    phone.disk.texts[FAVOURITES] = 'junk';
-    expect(setAside(await reopen(phone))).toEqual([CUT_SHORT, 'junk']);
+      disk.isUnreadable = () => false;
+      await app.run('reloadFavourites');
+      expect([app.favourites().isUnreadable, app.favouriteIds(), app.toast()]).toEqual([
+        false,
+        IDS,
+        null,
+      ]);
+      await app.toggleStar('S00');
+      const next = await app.restart();
+      expect([next.favouriteIds(), next.prefs().districtCode]).toEqual([['S00', ...IDS], GURO]);
+    },
+  );
+
+  test('full: each change says that it was not saved, and prices still show', async () => {
+    const app = await openDisk(Object.assign(memoryDisk(stored), { isFull: () => true }));
+    await app.choose('01');
+    expect([app.toast(), app.rankedIds().length]).toEqual(['settings.notSaved', 10]);
+    for (const edit of [() => app.toggleStar('S00'), () => app.run('removeFavourite', IDS[0])]) {
+      app.actions.dismissToast();
+      await edit();
+      expect(app.toast()).toBe('favourites.notSaved');
+    }
+    expect([app.favouriteIds(), app.disk.texts]).toEqual([IDS, stored]);
   });
 });
 
-test('the 100 most recent lists are kept, under 2 MB even with the longest texts', async () => {
-  const long = '😀'.repeat(500);
-  const fields = { OS_NM: long, NEW_ADR: long, VAN_ADR: long, POLL_DIV_CD: 'RTX', PRICE: 1689 };
-  const point = { GIS_X_COOR: 314871.8, GIS_Y_COOR: 544012 };
-  const rows = numbered(10).map((id) => ({ UNI_ID: id + long, ...fields, ...point }));
-  const items = rankStations(readListRows(rows));
+test('a list with any field of a record damaged is dropped alone', async () => {
+  const key = 'list/2/0116|DIESEL';
+  const pathsIn = (value, path) =>
+    Object.entries(value ?? {}).flatMap(([name, inner]) => [
+      [...path, name],
+      ...(typeof inner === 'object' ? pathsIn(inner, [...path, name]) : []),
+    ]);
+  const paths = pathsIn(JSON.parse(FORMAT_2[key]), []);
+  expect(paths.length).toBeGreaterThan(50);
+  for (const path of paths) {
+    const list = JSON.parse(FORMAT_2[key]);
+    path.slice(0, -1).reduce((parent, name) => parent[name], list)[path.at(-1)] = [[]];
+    const { lists } = await readStorage(memoryDisk({ ...FORMAT_2, [key]: JSON.stringify(list) }));
+    expect([path, lists.length]).toEqual([path, 2]);
+  }
+});
+
+test.each([
+  ['an impossible price', '1549', '0'],
+  ['the key of another fuel', '"fuel":"DIESEL"', '"fuel":"GASOLINE"'],
+])('a list with %s is dropped alone', async (_, from, to) => {
+  expect(listKeysOf(await open(edited(FORMAT_2, LIST, from, to)))).toEqual([
+    '0116|PREMIUM',
+    '0116|DIESEL',
+  ]);
+});
+
+test.each([
+  ['cut short', CUT_SHORT],
+  ['erased', undefined],
+])('favourites %s while the app runs are written again', async (_, text) => {
+  const app = await open(FORMAT_2);
+  app.disk.texts[FAVOURITES] = text;
+  await starOne(app);
+  expect((await app.restart()).favouriteIds()).toEqual(['S00', ...IDS]);
+});
+
+test('a list is dropped if a run that could not read it saved its station without that fuel', async () => {
+  const opinet = fakeOpinet();
+  opinet.stations[0].id = IDS[2];
+  const disk = Object.assign(memoryDisk(FORMAT_2), { isUnreadable: () => true });
+  const app = await launched(opinet.source, disk);
+  await app.choose('01');
+  disk.isUnreadable = () => false;
+  expect(listKeysOf(await app.restart())).toEqual(['0116|PREMIUM', '0116|DIESEL', '01|GASOLINE']);
+});
+
+test('later formats are left as they are', async () => {
+  const later = { 'favourites/3': '{"lists":[]}', 'prefs/3': '{}', 'list/3/01': '{}' };
+  const app = await open({ ...FORMAT_2, ...later });
+  await starOne(app);
+  await app.run('clearCache');
+  expect(app.disk.texts).toMatchObject(later);
+});
+
+test.each([
+  ['the original cannot be set aside', (key) => key !== FAVOURITES, []],
+  ['only its copy fits, which is made once', (key) => key === FAVOURITES, [CUT_SHORT]],
+])('damaged favourites stay as they are if %s', async (_, isFull, copies) => {
+  const disk = Object.assign(memoryDisk({ [FAVOURITES]: CUT_SHORT }), { isFull });
+  const app = await (await openDisk(disk)).restart();
+  await starOne(app);
+  expect([app.toast(), app.favouriteIds()]).toEqual(['favourites.notSaved', IDS.slice(0, 2)]);
+  expect([disk.texts[FAVOURITES], setAside(app)]).toEqual([CUT_SHORT, copies]);
+});
+
+test('later damage is set aside beside the earlier', async () => {
+  const app = await open({ [FAVOURITES]: CUT_SHORT });
+  app.disk.texts[FAVOURITES] = 'junk';
+  expect(setAside(await app.restart())).toEqual([CUT_SHORT, 'junk']);
+});
+
+describe('a full book', () => {
   const codes = DISTRICTS.slice(0, 101).map(({ code }) => code);
+  let app;
 
-  const phone = await launched(fakeOpinet().source);
-  for (const areaCode of [...codes.slice(0, 100), codes[0], codes[100]]) {
-    const list = { key: `${areaCode}|GASOLINE`, areaCode, fuel: 'GASOLINE', fetchedAt: minute(0) };
-    phone.stores.savedLists.getState().keep({ ...list, items });
+  /** Changes the book as a reply would. Resolves to the keys that were written. */
+  async function change(update) {
+    app.disk.written.length = 0;
+    app.stores.book.setState(pruneBook(update(app.book()), { listKey: '', stationIds: [] }));
+    await settle();
+    return app.disk.written;
   }
-  await settle();
+  const add = (areaCode, reply) =>
+    change((book) => addList(book, { areaCode, fuel: 'GASOLINE' }, reply, NOON));
 
-  const kept = listsOf(await reopen(phone)).map(({ areaCode }) => areaCode);
-  expect(kept).toEqual([...codes.slice(2, 100), codes[0], codes[100]]);
-  for (const encoding of ['utf8', 'utf16le']) {
-    expect(Buffer.byteLength(phone.disk.texts[PRICES], encoding)).toBeLessThan(2_000_000);
-  }
+  // One station is in every list.
+  beforeEach(async () => {
+    app = await open({});
+    for (const [index, code] of codes.slice(0, 100).entries()) {
+      await add(code, listReply({ SHARED: 1700, [code]: 1710 }, minute(index - 200)));
+    }
+    app = await app.restart();
+  });
+
+  test('keeps the 100 most recent lists', async () => {
+    await add(codes[0], listReply({}, minute(-1)));
+    await add(codes[100], listReply({}));
+    const kept = [...(await app.restart()).book().lists.values()].map(({ areaCode }) => areaCode);
+    expect(kept).toEqual([...codes.slice(2, 100), codes[0], codes[100]]);
+    expect(Object.keys(app.disk.texts)).toHaveLength(100);
+  });
+
+  test('writes one key for a new price, from a list or a detail', async () => {
+    expect(await add(codes[7], listReply({ SHARED: 1750 }))).toEqual([
+      `list/2/${codes[7]}|GASOLINE`,
+    ]);
+    expect(
+      await change((book) => addDetail(book, detailReply('SHARED', { GASOLINE: 1760 }), NOON)),
+    ).toHaveLength(1);
+    expect((await app.restart()).quote('SHARED').priceKrw).toBe(1760);
+  });
+
+  test('keeps a new price when its station leaves the list that brought it', async () => {
+    await add(codes[7], listReply({ SHARED: 1750 }));
+    expect(await add(codes[7], listReply({}))).toHaveLength(2);
+    expect((await app.restart()).quote('SHARED').priceKrw).toBe(1750);
+  });
+
+  test('stores a list of the longest texts in under 100 KB', async () => {
+    const long = '😀'.repeat(500);
+    const fields = { OS_NM: long, NEW_ADR: long, VAN_ADR: long, POLL_DIV_CD: 'RTX', PRICE: 1689 };
+    const point = { GIS_X_COOR: 314871.8, GIS_Y_COOR: 544012 };
+    const rows = readListRows(
+      numbered(20).map((id) => ({ UNI_ID: id + long, ...fields, ...point })),
+    );
+    const [key] = await add(codes[0], { ...listReply({}), rows });
+    expect(JSON.parse(app.disk.texts[key]).records).toHaveLength(20);
+    expect(Buffer.byteLength(app.disk.texts[key])).toBeLessThan(100_000);
+  });
 });

@@ -39,7 +39,7 @@ export function gridPoint(position: { lat: number; lng: number }): { x: number; 
 /** Fourteen invented stations in every district, with ties, and premium in two districts of three. */
 export function inventedStations(seed = 1): ServedStation[] {
   let state = seed * 7919;
-  const upTo = (most: number): number => (state = (state * 48_271) % 2_147_483_647) % most;
+  const upTo = (max: number): number => (state = (state * 48_271) % 2_147_483_647) % max;
 
   return DISTRICTS.flatMap(({ code, name }) => {
     const centre = gridPoint(centreOf(code));

@@ -18,6 +18,8 @@ export type OpinetServer = {
   areas: { code: string; name: string }[];
   /** A fault for every call, or a function that picks one for each. */
   fault: Fault | null | ((call: URL) => Fault | null);
+  /** The next call for this Opinet area code or station id answers empty, once. */
+  blank: string | null;
   delayMs: number;
   /** Calls beyond this many are refused. */
   quota: number;
@@ -133,8 +135,11 @@ export async function startOpinetServer(
 
     server.calls.push(call);
     server.maxConcurrent = Math.max(server.maxConcurrent, ++open);
+    const isBlank =
+      (call.searchParams.get('area') ?? call.searchParams.get('id') ?? '') === server.blank;
+    if (isBlank) server.blank = null;
     const isRefused =
-      call.searchParams.get('code') !== TEST_KEY || server.calls.length > server.quota;
+      isBlank || call.searchParams.get('code') !== TEST_KEY || server.calls.length > server.quota;
     const fault = typeof server.fault === 'function' ? server.fault(call) : server.fault;
     const delay = setTimeout(
       answer,
@@ -157,6 +162,7 @@ export async function startOpinetServer(
     stations: inventedStations(),
     areas: knownAreas(),
     fault: null,
+    blank: null,
     delayMs: 0,
     quota: Infinity,
     calls: [],

@@ -1,7 +1,7 @@
 import { inspect } from 'node:util';
 
-import { settle } from '../../../tests/faults/builders';
-import { KIND_OF_FAULT, loopbackOpinet, nextCallHangs } from '../../../tests/faults/loopback';
+import { holdClock, passMinutes, settle } from '../../../tests/faults/builders';
+import { FAULT_KINDS, loopbackOpinet, nextCallHangs } from '../../../tests/faults/loopback';
 import { startOpinetServer, TEST_KEY } from '../../../tests/support/opinetServer';
 
 const opinet = loopbackOpinet();
@@ -14,7 +14,43 @@ test('sends the key under both names, with or without a slash after the base add
   expect(await opinet.connect()('lowTop10', QUERY)).toHaveLength(14);
   await opinet.connect({ baseUrl: `${server.baseUrl}/` })('lowTop10', QUERY);
   const sent = `/api/lowTop10.do?out=json&code=${TEST_KEY}&certkey=${TEST_KEY}&prodcd=B027&area=0116&cnt=20`;
-  expect(server.calls.map(({ pathname, search }) => pathname + search)).toEqual([sent, sent]);
+  const addresses = server.calls.map(({ pathname, search }) => pathname + search);
+  expect(addresses.map((address) => address.replace(/&_=\d+$/, ''))).toEqual([sent, sent]);
+});
+
+test('no two calls share an address, in one millisecond, after a restart or with the clock put back', async () => {
+  holdClock();
+  const call = opinet.connect();
+  await Promise.all([call('lowTop10', QUERY), call('lowTop10', QUERY)]);
+  passMinutes(1);
+  await opinet.connect()('lowTop10', QUERY);
+  passMinutes(-1);
+  await call('lowTop10', QUERY);
+  expect(new Set(opinet.server.calls.map(String)).size).toBe(4);
+});
+
+test("a phone's request has no cookies, and no header that would bypass an owner's cache", async () => {
+  const sent = [];
+  // React Native's XMLHttpRequest, which sends cookies unless told not to.
+  globalThis.XMLHttpRequest = class {
+    withCredentials = true;
+    headers = [];
+    onloadend = null;
+    status = 200;
+    responseText = '{"RESULT":{"OIL":[]}}';
+    open() {}
+    addEventListener() {}
+    setRequestHeader = (name) => this.headers.push(name);
+    send = () => (sent.push(this), this.onloadend());
+  };
+  // axios picks its adapter when it is loaded.
+  jest.resetModules();
+  const call = require('./client').createOpinetClient({
+    key: TEST_KEY,
+    baseUrl: opinet.server.baseUrl,
+  });
+  await call('lowTop10', QUERY).finally(() => delete globalThis.XMLHttpRequest);
+  expect(sent).toMatchObject([{ withCredentials: false, headers: ['Accept'] }]);
 });
 
 test('an id cannot add parameters of its own', async () => {
@@ -22,7 +58,7 @@ test('an id cannot add parameters of its own', async () => {
   expect(opinet.asked()).toEqual(['A&area=01#(가)']);
 });
 
-test.each(KIND_OF_FAULT.slice(1))('%s is told as %s, without key or area', async (fault, kind) => {
+test.each(FAULT_KINDS.slice(1))('%s is told as %s, without key or area', async (fault, kind) => {
   opinet.server.fault = fault;
   const error = await opinet.source.topTen('0116', 'GASOLINE').catch((thrown) => thrown);
   expect(error).toMatchObject({ name: 'SourceError', kind });

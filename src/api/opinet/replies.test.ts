@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 
-import { rankStations } from '@/model/ranking';
+import { addDetail, EMPTY_BOOK } from '@/model/priceBook';
 
-import { minute } from '../../../tests/faults/builders';
+import { minute, NOON } from '../../../tests/faults/builders';
+import { rankReply } from '../../../tests/faults/ranked';
 import { SourceError } from '../fuelSource';
 import { readDetail, readEnvelope, readListRows } from './replies';
 
@@ -30,6 +31,7 @@ const DETAIL = { ...PLACE, POLL_DIV_CO: 'SOL', TEL: '02-000-0000', OIL_PRICE: [P
 
 const bodyOf = (rows) => JSON.stringify({ RESULT: { OIL: rows } });
 const list = (...rows) => readListRows(readEnvelope(bodyOf(rows)));
+const rank = (rows) => rankReply({ rows, cutoffKrw: null, fetchedAt: minute(0) });
 const detail = (changes) =>
   readDetail(readEnvelope(bodyOf([{ ...DETAIL, ...changes }])), 'T1', minute(0));
 
@@ -99,7 +101,7 @@ describe('a list', () => {
 
   test('a repeated id is ranked once, and a price of 0 not at all', () => {
     const rows = list(ROW, { ...ROW, UNI_ID: ' T1 ' }, { ...GOOD_ROW, PRICE: 0 });
-    expect(rankStations(rows)).toEqual([{ rank: 1, station: STATION, priceKrw: 1689 }]);
+    expect(rank(rows)).toMatchObject([{ rank: 1, station: STATION, priceKrw: 1689 }]);
   });
 });
 
@@ -120,7 +122,15 @@ describe('a detail', () => {
     });
   });
 
-  test.each(['', 0, null, undefined, 199, 19_990])('premium at %p is not reported', (won) => {
+  test.each([
+    { POLL_DIV_CO: 'GSC' },
+    { POLL_DIV_CO: undefined, POLL_DIV_CD: 'GSC' },
+    { POLL_DIV_CO: '  ', POLL_DIV_CD: 'GSC' },
+  ])('reads the brand from %j', (fields) => {
+    expect(detail(fields).station.brand).toBe('GS');
+  });
+
+  test.each(['', 0, null, undefined])('premium at %p is not reported', (won) => {
     const { prices } = detail({ OIL_PRICE: [{ ...PRICE, PRODCD: 'B034', PRICE: won }, PRICE] });
     expect(Object.keys(prices)).toEqual(['GASOLINE']);
   });
@@ -162,7 +172,7 @@ describe('fuzzing', () => {
     fc.integer({ min: -10, max: 900_000 }),
     fc.constantFrom(undefined, '', '\ud800', '1,689', '20270105'),
   );
-  const spoilt = (row) =>
+  const damaged = (row) =>
     fc
       .dictionary(fc.constantFrom(...Object.keys(row)), junk, { maxKeys: 3 })
       .map((changes) => ({ ...row, ...changes }));
@@ -172,7 +182,9 @@ describe('fuzzing', () => {
     expect(id && name).toBeTruthy();
     expect([id, name, roadAddress, lotAddress].join('|')).not.toMatch(/[\p{Cc}\p{Cf}\p{Cs}]| {2}/u);
     expect(lat >= 33 && lat <= 39 && lng >= 124 && lng <= 132).toBe(true);
-    expect(prices.filter((won) => !(Number.isInteger(won) && won > 0 && won <= 5000))).toEqual([]);
+    expect(prices.filter((won) => !(Number.isInteger(won) && won >= 500 && won <= 5000))).toEqual(
+      [],
+    );
   }
 
   /** The result, or null for a SourceError. Any other error is a fault. */
@@ -185,23 +197,27 @@ describe('fuzzing', () => {
     }
   }
 
-  test('spoilt rows never cost the good one, and what is ranked is sound', () => {
-    const rows = fc.array(fc.oneof(spoilt(ROW), junk), { maxLength: 9 });
+  test('damaged rows never cost the good one, and what is ranked is sound', () => {
+    const rows = fc.array(fc.oneof(damaged(ROW), junk), { maxLength: 9 });
     const holds = (others) => {
       const read = list(...others, GOOD_ROW);
       expect(read.at(-1)).toEqual({ station: { ...STATION, id: 'GOOD' }, priceKrw: 1689 });
-      for (const { station, priceKrw } of rankStations(read)) expectSound(station, [priceKrw]);
+      for (const { station, priceKrw } of rank(read)) expectSound(station, [priceKrw]);
     };
     fc.assert(fc.property(rows, holds), RUNS);
   });
 
-  test('a spoilt detail is sound or a failure', () => {
+  test('a damaged detail is sound or a failure', () => {
     const holds = (place, OIL_PRICE) => {
       const read = attempt(() => detail({ OIL_PRICE, ...place }));
-      const prices = Object.values(read?.prices ?? {}).map(({ priceKrw }) => priceKrw);
-      if (read) expectSound(read.station, prices);
+      if (!read) return;
+      const { station, quotes } = addDetail(EMPTY_BOOK, read, NOON).stations.get('T1');
+      expectSound(
+        station,
+        Object.values(quotes).map(({ priceKrw }) => priceKrw),
+      );
     };
-    fc.assert(fc.property(spoilt(PLACE), fc.array(fc.oneof(spoilt(PRICE), junk)), holds), RUNS);
+    fc.assert(fc.property(damaged(PLACE), fc.array(fc.oneof(damaged(PRICE), junk)), holds), RUNS);
   });
 
   test('a body with noise spliced in is sound or a failure', () => {
@@ -209,7 +225,7 @@ describe('fuzzing', () => {
     const holds = (at, dropped, noise) => {
       const noisy = body.slice(0, at) + noise + body.slice(at + dropped);
       const rows = attempt(() => readListRows(readEnvelope(noisy))) ?? [];
-      for (const { station, priceKrw } of rankStations(rows)) expectSound(station, [priceKrw]);
+      for (const { station, priceKrw } of rank(rows)) expectSound(station, [priceKrw]);
     };
     const noise = fc.string({ unit: 'binary-ascii', maxLength: 4 });
     fc.assert(fc.property(fc.nat(body.length), fc.nat(8), noise, holds), RUNS);

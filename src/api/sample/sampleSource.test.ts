@@ -1,11 +1,10 @@
 import { DISTRICTS, REGIONS } from '@/model/areas/areas';
 import { districtAt } from '@/model/areas/locate';
-import { rankStations } from '@/model/ranking';
 
+import { rankReply } from '../../../tests/faults/ranked';
 import { createSampleSource } from './sampleSource';
 
-const ten = async (source, code, fuel = 'GASOLINE') =>
-  rankStations((await source.topTen(code, fuel)).rows);
+const ten = async (source, code, fuel = 'GASOLINE') => rankReply(await source.topTen(code, fuel));
 
 test('every district has ten stations inside it, each named as a sample', async () => {
   const source = createSampleSource();

@@ -2,8 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createSampleSource } from '@/api/sample/sampleSource';
 
-import { sighting } from '../../../tests/faults/builders';
-import { GURO, launched } from '../../../tests/faults/phone';
+import { GURO, launched } from '../../../tests/faults/testApp';
 import { openDeviceStorage } from './deviceStorage';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -11,17 +10,20 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 
 test('samples are stored apart from real prices and favourites', async () => {
-  const sampling = await launched(createSampleSource(), openDeviceStorage('sample'));
-  await sampling.choose(GURO);
-  await sampling.stars().toggle(sighting('SAMPLE'));
+  const sample = await launched(createSampleSource(), openDeviceStorage('sample'));
+  await sample.choose(GURO);
+  await sample.toggleStar(sample.rankedIds()[0]);
 
   const live = await launched(createSampleSource(), openDeviceStorage('live'));
-  expect([live.starredIds(), live.stores.savedLists.getState().lists.size]).toEqual([[], 0]);
-  await live.stars().toggle(sighting('A'));
+  expect([live.favouriteIds(), live.book().lists.size]).toEqual([[], 0]);
+  await live.choose(GURO);
+  live.actions.setMapInFront(false);
+  await live.run('clearCache');
   expect((await AsyncStorage.getAllKeys()).sort()).toEqual([
-    'live/favourites/1',
-    'sample/favourites/1',
-    'sample/prefs/1',
-    'sample/prices/1',
+    'live/prefs/2',
+    'sample/favourites/2',
+    'sample/list/2/0116|GASOLINE',
+    'sample/prefs/2',
   ]);
+  expect((await sample.restart()).book()).toEqual(sample.book());
 });

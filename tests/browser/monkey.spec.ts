@@ -1,5 +1,5 @@
 // Uses the app at random, with animations on, and checks after each step that it is still usable.
-// A long run: STEPS=10000 SEED=7 npm run test:browser -- monkey --workers=4
+// A long run: STEPS=10000 SEED=7 npm run test:browser -- monkey --workers=6
 import { expect, test } from './driver';
 import { perform, randomSteps } from './monkeyActions';
 import { deadControls, sheetsAtRest, strandedSheets } from './sheetChecks';

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, ROW_GAP } from '@/theme/metrics';
 import { useColours } from '@/theme/useColours';
@@ -9,7 +9,6 @@ import { CELL_PADDING, HALF_WIDTH_PERCENT, CELL_GAP, TICK_SIZE } from './columns
 import { AppIcon } from '../ui/AppIcon';
 import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
-import { AppView } from '../ui/AppView';
 
 const styles = StyleSheet.create({
   // The details drop under the name when the line is full, so nothing is ever cut.
@@ -67,7 +66,7 @@ export const AreaOption = memo(function AreaOption(props: AreaOptionProps): Reac
         {name}
       </AppText>
       {(note || price || isCurrent) && (
-        <AppView style={styles.details}>
+        <View style={styles.details}>
           {note && (
             <AppText size="small" tone="muted" style={styles.note}>
               {note}
@@ -79,7 +78,7 @@ export const AreaOption = memo(function AreaOption(props: AreaOptionProps): Reac
             </AppText>
           )}
           {isCurrent && <AppIcon icon={Check} size={TICK_SIZE} colour="accent" />}
-        </AppView>
+        </View>
       )}
     </AppPressable>
   );

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ROW_GAP } from '@/theme/metrics';
 
 import { AreaOption } from './AreaOption';
 import type { PickerSection } from './pickerSections';
 import { AppText } from '../ui/AppText';
-import { AppView } from '../ui/AppView';
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
@@ -15,7 +14,7 @@ const styles = StyleSheet.create({
 
 export function AreaSection({ caption, options }: PickerSection): ReactElement {
   return (
-    <AppView style={styles.grid}>
+    <View style={styles.grid}>
       <AppText role="heading" size="small" tone="muted" style={styles.caption}>
         {caption}
       </AppText>
@@ -23,6 +22,6 @@ export function AreaSection({ caption, options }: PickerSection): ReactElement {
         // Keyed by position, so that a new step or keystroke reuses the mounted cells.
         <AreaOption key={position} {...option} />
       ))}
-    </AppView>
+    </View>
   );
 }

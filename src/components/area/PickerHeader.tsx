@@ -2,12 +2,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppActions } from '@/hooks/useAppActions';
 import { GUTTER } from '@/theme/metrics';
 
-import { AppView } from '../ui/AppView';
 import { IconButton } from '../ui/IconButton';
 import { SheetHeading } from '../ui/SheetHeading';
 
@@ -30,14 +29,14 @@ export const PickerHeader = memo(function PickerHeader(props: PickerHeaderProps)
   const { t } = useTranslation();
   const { closePicker } = useAppActions();
   return (
-    <AppView style={[styles.header, backLabel !== null && styles.withBack]}>
+    <View style={[styles.header, backLabel !== null && styles.withBack]}>
       {backLabel !== null && (
         <IconButton testID="picker-back" icon={ChevronLeft} label={backLabel} onPress={onBack} />
       )}
-      <AppView style={styles.title}>
+      <View style={styles.title}>
         <SheetHeading ref={heading} text={title} />
-      </AppView>
+      </View>
       <IconButton testID="picker-close" icon={X} label={t('action.close')} onPress={closePicker} />
-    </AppView>
+    </View>
   );
 });

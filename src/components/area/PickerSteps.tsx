@@ -8,7 +8,7 @@ import {
   type ReactElement,
   type RefObject,
 } from 'react';
-import { Keyboard, StyleSheet, type TextInput, type View } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 
 import { addBackHandler } from '@/device/backButton';
 import { useKeyboardHeight } from '@/device/keyboard';
@@ -23,7 +23,6 @@ import { GUTTER } from '@/theme/metrics';
 import { AreaList } from './AreaList';
 import { PickerHeader } from './PickerHeader';
 import { SearchField } from './SearchField';
-import { AppView } from '../ui/AppView';
 
 const TYPING_PAUSE_MS = 700;
 
@@ -104,10 +103,10 @@ export function PickerSteps({ heading: headingRef, isOpen }: PickerStepsProps): 
   );
 
   return (
-    <AppView testID="area-picker" role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+    <View testID="area-picker" role="dialog" aria-modal aria-label={title} style={styles.dialog}>
       <PickerHeader heading={headingRef} title={title} backLabel={backLabel} onBack={goBack} />
       <SearchField input={input} hasText={query !== ''} onChange={search} onSubmit={submit} />
       {list}
-    </AppView>
+    </View>
   );
 }

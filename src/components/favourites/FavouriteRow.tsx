@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { memo, useCallback, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppActions } from '@/hooks/useAppActions';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -18,7 +18,6 @@ import { useColours } from '@/theme/useColours';
 import { SwipeToDelete } from './SwipeToDelete';
 import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
-import { AppView } from '../ui/AppView';
 import { IconButton } from '../ui/IconButton';
 
 type FavouriteRowProps = {
@@ -61,29 +60,29 @@ export const FavouriteRow = memo(function FavouriteRow(
   const line = !isStacked && styles.line;
   const fill = !isStacked && styles.fill;
   const renderCard = (isSwiping: boolean): ReactElement => (
-    <AppView style={[styles.card, { backgroundColor: colours.card }]}>
+    <View style={[styles.card, { backgroundColor: colours.card }]}>
       <AppPressable
         testID={`favourite-${stationId}`}
         aria-label={spoken.filter(Boolean).join(', ')}
         onPress={() => isSwiping || openFavourite(favourite)}
         style={styles.content}
       >
-        <AppView style={line}>
+        <View style={line}>
           <AppText bold style={fill}>
             {name}
           </AppText>
           <AppText size={quote ? 'heading' : 'small'} tone={caution ? 'muted' : 'ink'} bold tabular>
             {quote ? price(quote.priceKrw) : noPrice}
           </AppText>
-        </AppView>
-        <AppView style={line}>
+        </View>
+        <View style={line}>
           <AppText size="small" tone="muted" style={fill}>
             {updated}
           </AppText>
           <AppText size="small" tone="muted">
             {fuelName}
           </AppText>
-        </AppView>
+        </View>
         <AppText size="small" tone="muted">
           {joinFacts(facts)}
         </AppText>
@@ -101,13 +100,13 @@ export const FavouriteRow = memo(function FavouriteRow(
         label={`${t('favourites.delete')} ${name}`}
         onPress={remove}
       />
-    </AppView>
+    </View>
   );
 
   return (
-    <AppView style={styles.row}>
+    <View style={styles.row}>
       <SwipeToDelete onDelete={remove}>{renderCard}</SwipeToDelete>
-    </AppView>
+    </View>
   );
 });
 

@@ -1,13 +1,12 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { GUTTER, RADIUS } from '@/theme/metrics';
 import { useColours } from '@/theme/useColours';
 
 import { AppText } from '../ui/AppText';
-import { AppView } from '../ui/AppView';
 
 const DELETE_DISTANCE = 80;
 const START_DISTANCE = 12;
@@ -17,11 +16,11 @@ const CLICK_DELAY_MS = 100;
 function DeleteBackground(): ReactElement {
   const { t } = useTranslation();
   return (
-    <AppView aria-hidden style={[styles.background, { backgroundColor: useColours().danger }]}>
+    <View aria-hidden style={[styles.background, { backgroundColor: useColours().danger }]}>
       <AppText tone="onAccent" bold>
         {t('favourites.delete')}
       </AppText>
-    </AppView>
+    </View>
   );
 }
 

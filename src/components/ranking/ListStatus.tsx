@@ -3,7 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFrame } from '@/device/frame';
 import { useTextScale } from '@/device/textScale';
@@ -19,7 +19,6 @@ import { useColours } from '@/theme/useColours';
 
 import { AppIcon } from '../ui/AppIcon';
 import { AppText } from '../ui/AppText';
-import { AppView } from '../ui/AppView';
 
 /** From this width, the title and today's time fit on one line. */
 const ONE_LINE_WIDTH = 375;
@@ -33,12 +32,12 @@ function StaleBanner({ isOffline, time }: StaleBannerProps): ReactElement {
   // A failure is announced by its toast.
   useAlertAnnouncement(isOffline ? text : null);
   return (
-    <AppView style={[styles.line, styles.banner, { backgroundColor: useColours().caution }]}>
+    <View style={[styles.line, styles.banner, { backgroundColor: useColours().caution }]}>
       <AppIcon icon={isOffline ? WifiOff : CloudOff} size={14} />
       <AppText role="alert" size="small" bold style={styles.shrink}>
         {text}
       </AppText>
-    </AppView>
+    </View>
   );
 }
 
@@ -63,11 +62,11 @@ export const ListStatus = memo(function ListStatus(): ReactElement {
 
   return (
     <>
-      <AppView style={styles.line}>
+      <View style={styles.line}>
         {showsTime && isOld && (
-          <AppView accessible role="img" aria-label={t('ranking.old')}>
+          <View accessible role="img" aria-label={t('ranking.old')}>
             <AppIcon icon={ClockAlert} size={14} colour="danger" />
-          </AppView>
+          </View>
         )}
         {showsTime && (
           <AppText size="small" tone={isOld ? 'danger' : 'muted'} style={styles.shrink}>
@@ -79,7 +78,7 @@ export const ListStatus = memo(function ListStatus(): ReactElement {
             {loading}
           </AppText>
         )}
-      </AppView>
+      </View>
       {hasBanner && <StaleBanner isOffline={error === 'offline'} time={time} />}
     </>
   );

@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFocusReturnRef } from '@/hooks/useSheetFocus';
 import { GUTTER, isLargeText, RADIUS, ROW_GAP, rowPitch } from '@/theme/metrics';
@@ -10,7 +10,6 @@ import type { RankRowText } from './useRankRows';
 import { AppIcon } from '../ui/AppIcon';
 import { AppPressable } from '../ui/AppPressable';
 import { AppText, type Tone } from '../ui/AppText';
-import { AppView } from '../ui/AppView';
 
 const BADGE_SIZE = 28;
 
@@ -74,35 +73,35 @@ export const RankRow = memo(function RankRow(props: RankRowProps): ReactElement 
         { minHeight: rowPitch(textScale) - ROW_GAP, backgroundColor: colours.card },
       ]}
     >
-      <AppView style={styles.rank}>
-        <AppView style={[styles.badge, rank === 1 && { backgroundColor: colours.accent }]}>
+      <View style={styles.rank}>
+        <View style={[styles.badge, rank === 1 && { backgroundColor: colours.accent }]}>
           <AppText tone={rank === 1 ? 'onAccent' : 'ink'} bold limitScale tabular>
             {rank}
           </AppText>
-        </AppView>
-      </AppView>
+        </View>
+      </View>
       {isLarge ? (
         <>
           {/* The price leads, since a long name can fill the resting sheet. */}
-          <AppView style={[styles.line, styles.wrapping]}>
+          <View style={[styles.line, styles.wrapping]}>
             {priceText}
             {sign}
             {noteText}
-          </AppView>
+          </View>
           {nameText}
           {factsText}
         </>
       ) : (
         <>
-          <AppView style={styles.line}>
+          <View style={styles.line}>
             {nameText}
             {priceText}
-          </AppView>
-          <AppView style={styles.line}>
+          </View>
+          <View style={styles.line}>
             {factsText}
             {sign}
             {noteText}
-          </AppView>
+          </View>
         </>
       )}
     </AppPressable>
@@ -115,7 +114,7 @@ type SkeletonRowProps = { textScale: number };
 export const SkeletonRow = memo(function SkeletonRow({ textScale }: SkeletonRowProps) {
   const backgroundColor = useColours().card;
   const height = rowPitch(textScale) - ROW_GAP;
-  return <AppView testID="skeleton-row" style={[styles.card, { height, backgroundColor }]} />;
+  return <View testID="skeleton-row" style={[styles.card, { height, backgroundColor }]} />;
 });
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { announce } from '@/device/screenReader';
 import { useAppActions } from '@/hooks/useAppActions';
@@ -21,7 +21,6 @@ import { BusyButton } from '../shell/BusyButton';
 import { AppIcon } from '../ui/AppIcon';
 import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
-import { AppView } from '../ui/AppView';
 
 function RefreshButton(): ReactElement {
   const { t } = useTranslation();
@@ -85,14 +84,14 @@ function ListToggle({ isExpanded, onToggle }: RankedHeaderProps): ReactElement {
 
 export const RankedHeader = memo(function RankedHeader(props: RankedHeaderProps): ReactElement {
   return (
-    <AppView style={styles.header}>
-      <AppView style={styles.lines}>
+    <View style={styles.header}>
+      <View style={styles.lines}>
         <ListToggle {...props} />
         <ListStatus />
-      </AppView>
+      </View>
       <RefreshButton />
       <ListAnnouncer />
-    </AppView>
+    </View>
   );
 });
 

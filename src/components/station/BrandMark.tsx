@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Brand } from '@/model/brand';
 import { RADIUS } from '@/theme/metrics';
 import { useColours } from '@/theme/useColours';
 
 import { AppText } from '../ui/AppText';
-import { AppView } from '../ui/AppView';
 
 /** Our own marks, told apart by letters and shape. Company logos are not ours to use. */
 const MARKS: Record<Brand, { letters: string; isRound?: boolean }> = {
@@ -27,11 +26,11 @@ export function BrandMark({ brand }: BrandMarkProps): ReactElement {
   const { letters, isRound } = MARKS[brand];
   const border = { borderColor: useColours().muted, borderRadius: isRound ? RADIUS.full : 4 };
   return (
-    <AppView aria-hidden style={[styles.mark, border]}>
+    <View aria-hidden style={[styles.mark, border]}>
       <AppText size="tiny" tone="muted" bold limitScale>
         {letters}
       </AppText>
-    </AppView>
+    </View>
   );
 }
 

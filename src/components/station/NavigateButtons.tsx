@@ -1,7 +1,7 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { settings } from '@/config/settings';
 import { useAppActions } from '@/hooks/useAppActions';
@@ -9,7 +9,6 @@ import { KOREAN_NAVIGATORS, navigatorLink, systemMapsLink } from '@/model/naviga
 import type { Station } from '@/model/station';
 
 import { ActionButton } from '../ui/ActionButton';
-import { AppView } from '../ui/AppView';
 
 type NavigateButtonsProps = { station: Station };
 
@@ -20,7 +19,7 @@ export const NavigateButtons = memo(function NavigateButtons({
   const { openInApp } = useAppActions();
   const caller = { appId: settings.appId, platform: Platform.OS };
   return (
-    <AppView style={[styles.row, styles.atBottom]}>
+    <View style={[styles.row, styles.atBottom]}>
       <ActionButton
         testID="station-navigate"
         guardDoubleTap
@@ -29,7 +28,7 @@ export const NavigateButtons = memo(function NavigateButtons({
         style={styles.main}
         onPress={() => openInApp('maps', systemMapsLink(station, Platform.OS))}
       />
-      <AppView style={[styles.row, styles.others]}>
+      <View style={[styles.row, styles.others]}>
         {KOREAN_NAVIGATORS.map((app) => (
           <ActionButton
             key={app}
@@ -42,8 +41,8 @@ export const NavigateButtons = memo(function NavigateButtons({
             onPress={() => openInApp(app, navigatorLink(app, station, caller))}
           />
         ))}
-      </AppView>
-    </AppView>
+      </View>
+    </View>
   );
 });
 

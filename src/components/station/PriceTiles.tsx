@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
@@ -11,7 +11,6 @@ import { RADIUS } from '@/theme/metrics';
 import { useColours } from '@/theme/useColours';
 
 import { AppText } from '../ui/AppText';
-import { AppView } from '../ui/AppView';
 
 type PriceTileProps = {
   fuel: FuelType;
@@ -31,7 +30,7 @@ const PriceTile = memo(function PriceTile(props: PriceTileProps): ReactElement {
   const spoken = [name, priceKrw ? spokenPrice(priceKrw) : missing, time].filter(Boolean);
   const paint = isLead ? { borderColor: colours.accent } : { backgroundColor: colours.card };
   return (
-    <AppView
+    <View
       accessible
       role="group"
       testID={`price-${fuel}`}
@@ -55,7 +54,7 @@ const PriceTile = memo(function PriceTile(props: PriceTileProps): ReactElement {
           {time}
         </AppText>
       )}
-    </AppView>
+    </View>
   );
 });
 
@@ -67,7 +66,7 @@ export function PriceTiles({ record, leadFuel }: PriceTilesProps): ReactElement 
   const now = useNow();
   const leadFetchedAt = record.quotes[leadFuel]?.fetchedAt;
   return (
-    <AppView style={styles.tiles}>
+    <View style={styles.tiles}>
       {[...new Set([leadFuel, ...FUEL_TYPES])].map((fuel, index) => {
         const isWithdrawn = isUnreported(record, fuel);
         const quote = fuel === leadFuel || !isWithdrawn ? record.quotes[fuel] : undefined;
@@ -84,7 +83,7 @@ export function PriceTiles({ record, leadFuel }: PriceTilesProps): ReactElement 
           />
         );
       })}
-    </AppView>
+    </View>
   );
 }
 

@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement, type Ref } from 'react';
-import { StyleSheet, type View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppActions } from '@/hooks/useAppActions';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -14,7 +14,6 @@ import type { Station } from '@/model/station';
 
 import { BrandMark } from './BrandMark';
 import { AppText } from '../ui/AppText';
-import { AppView } from '../ui/AppView';
 import { IconButton } from '../ui/IconButton';
 import { SheetHeading } from '../ui/SheetHeading';
 
@@ -35,16 +34,16 @@ export const StationHeader = memo(function StationHeader(props: StationHeaderPro
   ];
 
   return (
-    <AppView style={styles.header}>
-      <AppView style={styles.titles}>
+    <View style={styles.header}>
+      <View style={styles.titles}>
         <SheetHeading ref={heading} text={stationName(station.name)} size="heading" />
-        <AppView style={styles.brand}>
+        <View style={styles.brand}>
           <BrandMark brand={station.brand} />
           <AppText size="small" tone="muted" style={styles.shrink}>
             {joinFacts(facts)}
           </AppText>
-        </AppView>
-      </AppView>
+        </View>
+      </View>
       <IconButton
         testID="station-star"
         guardDoubleTap
@@ -61,7 +60,7 @@ export const StationHeader = memo(function StationHeader(props: StationHeaderPro
         label={t('action.close')}
         onPress={closeStation}
       />
-    </AppView>
+    </View>
   );
 });
 

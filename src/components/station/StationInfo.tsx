@@ -2,7 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppActions } from '@/hooks/useAppActions';
 import { useNow } from '@/hooks/useNow';
@@ -17,7 +17,6 @@ import { stationKey } from '@/store/selectors';
 import { TOUCH_SIZE, TYPE_SCALE } from '@/theme/metrics';
 
 import { AppText } from '../ui/AppText';
-import { AppView } from '../ui/AppView';
 import { IconButton } from '../ui/IconButton';
 
 type StationInfoProps = { record: StationRecord; fuel: FuelType };
@@ -45,10 +44,10 @@ export function StationInfo({ record, fuel }: StationInfoProps): ReactElement {
   ]);
 
   return (
-    <AppView>
-      <AppView style={styles.addressRow}>
+    <View>
+      <View style={styles.addressRow}>
         <AppText style={styles.address}>{address ?? t('station.noAddress')}</AppText>
-        <AppView style={styles.callSlot}>
+        <View style={styles.callSlot}>
           {callLink !== null && (
             <IconButton
               guardDoubleTap
@@ -58,7 +57,7 @@ export function StationInfo({ record, fuel }: StationInfoProps): ReactElement {
               onPress={() => openInApp('phone', callLink)}
             />
           )}
-        </AppView>
+        </View>
         {address !== null && (
           <IconButton
             testID="station-copy"
@@ -69,11 +68,11 @@ export function StationInfo({ record, fuel }: StationInfoProps): ReactElement {
             onPress={() => copyAddress(address)}
           />
         )}
-      </AppView>
+      </View>
       <AppText size="small" tone="muted" style={styles.facts}>
         {extras ? `${times}\n${extras}` : times}
       </AppText>
-    </AppView>
+    </View>
   );
 }
 

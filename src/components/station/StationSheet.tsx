@@ -1,6 +1,6 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFrame } from '@/device/frame';
 import { useAppActions } from '@/hooks/useAppActions';
@@ -13,7 +13,6 @@ import { GUTTER, SHEET_HANDLE_HEIGHT } from '@/theme/metrics';
 import { StationDetails } from './StationDetails';
 import { useMapLayout } from '../map/hooks/useMapLayout';
 import { ModalSheet } from '../shell/ModalSheet';
-import { AppView } from '../ui/AppView';
 
 /** Left above the sheet for the controls and the open station's label. */
 const MIN_MAP_HEIGHT = 190;
@@ -48,7 +47,7 @@ export function StationSheet(): ReactElement | null {
       maxDynamicContentSize={maxHeight}
     >
       <BottomSheetScrollView ref={scrollView}>
-        <AppView
+        <View
           testID="station-sheet"
           role="dialog"
           aria-label={stationName(name)}
@@ -63,7 +62,7 @@ export function StationSheet(): ReactElement | null {
             openedAtKrw={shown.openedAtKrw}
             heading={heading}
           />
-        </AppView>
+        </View>
       </BottomSheetScrollView>
     </ModalSheet>
   );

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAlertAnnouncement } from '@/hooks/useAlertAnnouncement';
 import { useAppActions } from '@/hooks/useAppActions';
@@ -18,7 +18,6 @@ import { useColours } from '@/theme/useColours';
 import { ActionButton } from '../ui/ActionButton';
 import { AppIcon } from '../ui/AppIcon';
 import { AppText } from '../ui/AppText';
-import { AppView } from '../ui/AppView';
 
 type StationWarningsProps = {
   record: StationRecord;
@@ -61,7 +60,7 @@ export function StationWarnings(props: StationWarningsProps): ReactElement | nul
 
   const canRetry = !isPending && (error !== null || isStale || record.notFound);
   return (
-    <AppView style={[styles.warning, { backgroundColor: colours.caution }]}>
+    <View style={[styles.warning, { backgroundColor: colours.caution }]}>
       <AppIcon icon={TriangleAlert} size={16} />
       <AppText role="alert" size="small" bold style={styles.text}>
         {text}
@@ -73,7 +72,7 @@ export function StationWarnings(props: StationWarningsProps): ReactElement | nul
           onPress={refreshStation}
         />
       )}
-    </AppView>
+    </View>
   );
 }
 

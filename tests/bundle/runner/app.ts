@@ -15,8 +15,8 @@ const TOUCH_MS = 40;
 
 /** Leaves out closed tabs and spare markers. Other views may be fading in on the native side. */
 const isShown = (view: View): boolean => {
-  const { display, activityState, opacity } = view.props;
-  return display !== 'none' && activityState !== 0 && !(isMarker(view) && opacity === 0);
+  const { display, opacity, pointerEvents } = view.props;
+  return display !== 'none' && !(opacity === 0 && (isMarker(view) || pointerEvents === 'none'));
 };
 const takesTouches = (view: View): boolean => isShown(view) && view.props.pointerEvents !== 'none';
 
@@ -83,8 +83,8 @@ export class App {
   }
 
   /** Puts a finger down and lifts it. With no layout, every control lies under the same point. */
-  async touch(testID: string): Promise<void> {
-    const view = this.get(testID, takesTouches);
+  async touch(target: string | View): Promise<void> {
+    const view = typeof target === 'string' ? this.get(target, takesTouches) : target;
     if (isMarker(view)) return this.views.fire(view, 'topPress', { action: 'marker-press' });
     const send = (type: string, isDown: boolean): void => {
       const point = { pageX: 10, pageY: 10, locationX: 10, locationY: 10 };
@@ -98,9 +98,9 @@ export class App {
   }
 
   /** Taps each in turn, and lets the app settle after each. */
-  async tap(...testIDs: string[]): Promise<void> {
-    for (const testID of testIDs) {
-      await this.touch(testID);
+  async tap(...targets: (string | View)[]): Promise<void> {
+    for (const target of targets) {
+      await this.touch(target);
       await this.wait();
     }
   }

@@ -1,4 +1,4 @@
-import { createContext, runInContext } from 'node:vm';
+import { constants, createContext, runInContext } from 'node:vm';
 
 export const BUNDLE_FILE = 'main.jsbundle';
 
@@ -18,7 +18,8 @@ const LIKE_HERMES = `
 
 /** The JavaScript world of one run, apart from the test's own. */
 export class Realm {
-  readonly globals = createContext();
+  // Node would otherwise intercept every use of a global, and make `Math.max` look expensive.
+  readonly globals = createContext(constants.DONT_CONTEXTIFY);
   private readonly objectPrototype = this.evaluate('Object.prototype') as object;
 
   constructor(wallClock: () => number) {

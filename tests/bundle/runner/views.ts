@@ -38,7 +38,7 @@ export class Views {
   private roots: View[] = [];
   private readonly byHandle = new WeakMap<Handle, View>();
   private readonly fibers = new Map<number, unknown>();
-  private readonly unannounced = new Set<number>();
+  private readonly unannounced: View[] = [];
   private dispatch?: (fiber: unknown, type: string, event: object) => void;
 
   constructor(private readonly realm: Realm) {}
@@ -71,9 +71,7 @@ export class Views {
 
   /** Sends new views the events that a phone sends once it has drawn them. */
   announceNewViews(): void {
-    if (this.unannounced.size === 0) return;
-    const views = this.all().filter(({ tag }) => this.unannounced.delete(tag));
-    for (const view of views) {
+    for (const view of this.unannounced.splice(0)) {
       if (view.name === 'RNCSafeAreaProvider') this.fire(view, 'topInsetsChange', SAFE_AREA);
       if (view.props.onLayout) this.fire(view, 'topLayout', { layout: boxOf(view) });
       if (isMap(view)) this.fire(view, 'topMapReady');
@@ -101,8 +99,9 @@ export class Views {
       createNode: (tag: number, name: string, _root: number, props: object, fiber: unknown) => {
         this.created++;
         this.fibers.set(tag, fiber);
-        this.unannounced.add(tag);
-        return this.handleFor({ tag, name, props: { ...props }, children: [] });
+        const view = { tag, name, props: { ...props }, children: [] };
+        this.unannounced.push(view);
+        return this.handleFor(view);
       },
       cloneNodeWithNewProps: (handle: Handle, props: object) =>
         clone(handle, props, [...this.viewOf(handle).children]),

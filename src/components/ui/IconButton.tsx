@@ -11,14 +11,13 @@ import { AppPressable, type AppPressableProps } from './AppPressable';
 
 const styles = StyleSheet.create({
   button: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  tile: { borderRadius: RADIUS.card },
   floating: { borderRadius: RADIUS.full, ...FLOATING_SHADOW },
 });
 
 export type IconButtonProps = Omit<AppPressableProps, 'children'> & {
   icon: LucideIcon;
   label: string;
-  shape?: 'bare' | 'tile' | 'floating';
+  shape?: 'bare' | 'floating';
   colour?: ColourName;
   fill?: ColourName;
   isSpinning?: boolean;
@@ -27,11 +26,11 @@ export type IconButtonProps = Omit<AppPressableProps, 'children'> & {
 export function IconButton(props: IconButtonProps): ReactElement {
   const { icon, label, shape = 'bare', colour = 'ink', fill, isSpinning, style, ...rest } = props;
   const colours = useColours();
-  const backgroundColor = shape === 'tile' ? colours.card : colours.raised;
+  const floating = [styles.floating, { backgroundColor: colours.raised }];
   return (
     <AppPressable
       aria-label={label}
-      style={[styles.button, shape !== 'bare' && [styles[shape], { backgroundColor }], style]}
+      style={[styles.button, shape === 'floating' && floating, style]}
       {...rest}
     >
       {isSpinning ? (

@@ -83,6 +83,18 @@ test('a price from before the clock was put back gives way', () => {
   expect(quotes.GASOLINE.priceKrw).toBe(1699);
 });
 
+test('a late detail fills in a price that the newer one had wrong, and changes nothing else', () => {
+  const record = recordAfter(
+    detail({ GASOLINE: 168, DIESEL: 1599 }, 0),
+    detail({ GASOLINE: 1689, DIESEL: 1589, PREMIUM: 1989 }, -1),
+  );
+  expect(record).toMatchObject({
+    quotes: { GASOLINE: { priceKrw: 1689, fetchedAt: minute(-1) }, DIESEL: { priceKrw: 1599 } },
+    unreported: ['PREMIUM'],
+    detailFetchedAt: minute(0),
+  });
+});
+
 test('a price typed too high does not make its correction a slip', () => {
   const { quotes } = recordAfter(longList(4799, -10), detail({ GASOLINE: 1799, DIESEL: 1699 }, 0));
   expect([quotes.GASOLINE.priceKrw, quotes.DIESEL.priceKrw]).toEqual([1799, 1699]);

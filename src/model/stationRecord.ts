@@ -135,7 +135,6 @@ export function withListRow(held: StationRecord, row: IncomingPrice, now: number
 
 export function withDetail(held: StationRecord, detail: DetailReply, now: number): StationRecord {
   const { prices, phone, facilities, fetchedAt } = detail;
-  if (!supersedes(fetchedAt, held.detailFetchedAt, now)) return held;
 
   // A price that is a slip beside its own last price must not vouch for another slip.
   const plausiblePrice = (fuel: FuelType): number | [] => {
@@ -156,6 +155,8 @@ export function withDetail(held: StationRecord, detail: DetailReply, now: number
       if (!judged.isValid && isUnreported(held, fuel)) unreported.push(fuel);
     } else if (isNewest) unreported.push(fuel);
   }
+  // A detail that arrives after a newer one can still bring a fuel's newest valid price.
+  if (!supersedes(fetchedAt, held.detailFetchedAt, now)) return record;
   const facts = { phone, facilities, unreported, isDetailOutdated, notFound: false };
   return { ...record, ...facts, detailFetchedAt: fetchedAt };
 }

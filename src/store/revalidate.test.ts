@@ -1,5 +1,5 @@
 import { holdClock, minute, passMinutes } from '../../tests/faults/builders';
-import { fakeOpinet, GURO, HAEUNDAE, launched } from '../../tests/faults/testApp';
+import { GURO, HAEUNDAE, launchedInGuro } from '../../tests/faults/testApp';
 
 let opinet, app;
 const resume = () => app.actions.returnToForeground();
@@ -16,9 +16,7 @@ async function callsOf(action, calls = opinet.lists) {
 
 beforeEach(async () => {
   holdClock();
-  opinet = fakeOpinet();
-  app = await launched(opinet.source);
-  await app.choose(GURO);
+  ({ opinet, app } = await launchedInGuro());
 });
 
 const RETURNS = [

@@ -102,3 +102,11 @@ export async function launched(source, disk = memoryDisk()) {
   await app.idle();
   return app;
 }
+
+/** The app on a fake source, showing Guro's gasoline. */
+export async function launchedInGuro(disk = memoryDisk()) {
+  const opinet = fakeOpinet();
+  const app = await launched(opinet.source, disk);
+  await app.choose(GURO);
+  return { opinet, app };
+}

@@ -1,13 +1,11 @@
 import { holdClock, minute, numbered, passMinutes } from '../../../tests/faults/builders';
 import { diskWithFavourites } from '../../../tests/faults/memoryDisk';
-import { fakeOpinet, GURO, launched } from '../../../tests/faults/testApp';
+import { launchedInGuro } from '../../../tests/faults/testApp';
 
 let opinet, app;
 
 async function startWith(ids, fuel = 'GASOLINE') {
-  opinet = fakeOpinet();
-  app = await launched(opinet.source, diskWithFavourites(ids, fuel));
-  await app.choose(GURO);
+  ({ opinet, app } = await launchedInGuro(diskWithFavourites(ids, fuel)));
 }
 const remove = (id) => app.run('removeFavourite', id);
 const undo = () => app.run('undoRemoval');

@@ -1,13 +1,11 @@
 import { holdClock } from '../../../tests/faults/builders';
-import { fakeOpinet, GURO, launched } from '../../../tests/faults/testApp';
+import { launchedInGuro } from '../../../tests/faults/testApp';
 
 let opinet, app;
 
 beforeEach(async () => {
   holdClock();
-  opinet = fakeOpinet();
-  app = await launched(opinet.source);
-  await app.choose(GURO);
+  ({ opinet, app } = await launchedInGuro());
   await app.toggleStar('S00');
   app.actions.setMapInFront(false);
 });

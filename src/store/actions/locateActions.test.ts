@@ -1,5 +1,5 @@
 import { NOON, passMinutes } from '../../../tests/faults/builders';
-import { fakeOpinet, GURO, HAEUNDAE, launched } from '../../../tests/faults/testApp';
+import { GURO, HAEUNDAE, launchedInGuro } from '../../../tests/faults/testApp';
 
 const IN_HAEUNDAE = { position: { lat: 35.1632, lng: 129.1636 }, accuracyM: 20 };
 const IN_FUKUOKA = { position: { lat: 33.59, lng: 130.4 }, accuracyM: 20 };
@@ -13,9 +13,7 @@ function locate(reading, meanwhile = () => undefined) {
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOON, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-  opinet = fakeOpinet();
-  app = await launched(opinet.source);
-  await app.choose(GURO);
+  ({ opinet, app } = await launchedInGuro());
 });
 
 test('a fix chooses its district with one call, however often it is tapped', async () => {

@@ -1,13 +1,11 @@
 import { holdClock } from '../../../tests/faults/builders';
-import { fakeOpinet, GURO, HAEUNDAE, launched } from '../../../tests/faults/testApp';
+import { HAEUNDAE, launchedInGuro } from '../../../tests/faults/testApp';
 
 let opinet, app;
 
 beforeEach(async () => {
   holdClock();
-  opinet = fakeOpinet();
-  app = await launched(opinet.source);
-  await app.choose(GURO);
+  ({ opinet, app } = await launchedInGuro());
 });
 
 test('a returning diesel driver sees her prices with no tap and no call', async () => {

@@ -37,15 +37,15 @@ test('a first run shows the whole country', async () => {
   expect(markers()).toEqual([]);
 });
 
-test('a lone station keeps its streets around it', async () => {
+test('a single station keeps its streets around it', async () => {
   await launchIn();
   await tap('fuel-PREMIUM');
-  const lone = stationNamed('다온');
+  const only = stationNamed('다온');
 
   expect(screen.getByText(/1 cheapest/)).toBeOnTheScreen();
   expect(pricesIn(markers())).toEqual(['1,949']);
   // About 180 m to either side is in view, and 1.8 km is not.
-  const eastBy = (degrees) => isInView({ ...lone, lng: lone.lng + degrees });
+  const eastBy = (degrees) => isInView({ ...only, lng: only.lng + degrees });
   expect([-0.02, -0.002, 0.002, 0.02].map(eastBy)).toEqual([false, true, true, false]);
 });
 

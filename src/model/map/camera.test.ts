@@ -92,7 +92,7 @@ describe('fitCamera', () => {
     expect(east!.x - west!.x).toBeGreaterThan(0.6 * space.free.width);
   });
 
-  test('keeps a crowd further from the edge than a lone dot', () => {
+  test('keeps a crowd further from the edge than a single dot', () => {
     const dots = fittedDots([{ lat: seoul.lat, lng: 127.3 }, ...Array<LatLng>(9).fill(seoul)]);
     expect(dots[1]!.x).toBeGreaterThan(view.width - dots[0]!.x + 40);
   });
@@ -130,8 +130,8 @@ describe('zoomCamera', () => {
     const middle = middleOf(space.free);
     fc.assert(
       fc.property(anyCamera, fc.integer({ min: -3, max: 3 }), (camera, steps) => {
-        const held = toLatLng(camera, view, middle);
-        const after = toScreen(zoomCamera(camera, steps, space), view, held);
+        const pivot = toLatLng(camera, view, middle);
+        const after = toScreen(zoomCamera(camera, steps, space), view, pivot);
         expect(distanceBetween(after, middle)).toBeLessThan(0.001);
       }),
     );

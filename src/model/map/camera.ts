@@ -18,14 +18,14 @@ export type Camera = { centre: LatLng; zoom: number };
 
 export const MIN_ZOOM = 5;
 export const MAX_ZOOM = 19;
-/** A fit goes no closer, so that a lone station keeps its streets around it. */
+/** A fit goes no closer, so that the streets around a single station stay in view. */
 export const STREET_ZOOM = 15.5;
 
 /** Room for a label beside the outermost dots; most at the top, where labels prefer to be. */
 const MARGIN = { side: 56, top: 56, bottom: 40 };
 /** Dots this close compete for label room, the more so the closer they are. */
 const CROWD_RADIUS = 120;
-/** The further margin that each such neighbour earns a dot. Labels are wider than they are tall. */
+/** Extra margin around a dot for each such neighbour. Labels are wider than they are tall. */
 const CROWD_MARGIN = { x: 18, y: 6 };
 const OBSTACLE_MARGIN = 12;
 
@@ -59,7 +59,7 @@ export function fitCamera(positions: readonly LatLng[], space: MapSpace): Camera
 
   const points = positions.map(project);
   const frame = frameWithin(space.free);
-  // A crowd at the edge has no room for its labels. A plain fit shows where the crowds are.
+  // Crowded dots need a wider margin for their labels. A first fit without it finds the crowds.
   const plainScale = 2 ** fitInto(frame, points, [], space.view).zoom;
   const crowding = points.map((point) => neighboursOf(point, points, CROWD_RADIUS / plainScale));
 

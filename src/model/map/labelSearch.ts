@@ -27,9 +27,9 @@ const STEPS: readonly Point[] = [
 ];
 
 /**
- * Labels negotiate for room. Each takes its cheapest spot even if that clashes with another, and
- * a clash that lasts grows dearer every round, until one of the two gives way. Placing each label
- * once and for all would let the first wall in the dots of the last.
+ * Each label takes its cheapest spot, even if that clashes with another. A clash that lasts costs
+ * more every round, until one of the two moves. If each label were placed only once, the first
+ * could leave no room near the dots of the last.
  */
 export class LabelSearch {
   private readonly labels: Label[] = [];
@@ -37,7 +37,7 @@ export class LabelSearch {
   /** Every label, in order of importance, must have at least one spot. */
   constructor(all: readonly LabelSpots[]) {
     all.forEach((spots, index) => {
-      // The less important of two labels feels their clash more, so it gives way first.
+      // A clash costs the less important label more, so that one moves first.
       const first = FIRST_PENALTY + index / 2;
       const penalties = all.map(() => ({ overlap: first, line: first }));
       this.labels.push({ spots, spot: spots.standard(0, Infinity)!, penalties });
@@ -149,9 +149,9 @@ export class LabelSearch {
 
   /** Takes the better of a slide from where the label is and one from its best standard spot. */
   private move(label: Label): void {
-    const stay = this.slide(label, label.spot);
+    const nearby = this.slide(label, label.spot);
     // A standard spot that costs up to twice as much may yet win after its own slide.
-    let least = stay.cost * 2;
+    let least = nearby.cost * 2;
     let best: Spot | null = null;
     for (let i = 0, spot; (spot = label.spots.standard(i, least)); i++) {
       const cost = this.costOf(label, spot, least);
@@ -161,10 +161,10 @@ export class LabelSearch {
       }
     }
     const jump = best && this.slide(label, best);
-    label.spot = jump && jump.cost < stay.cost ? jump.spot : stay.spot;
+    label.spot = jump && jump.cost < nearby.cost ? jump.spot : nearby.spot;
   }
 
-  /** Edges a spot out of its clashes, which finds the gaps between the standard spots. */
+  /** Shifts a spot just clear of its clashes, which finds the gaps between the standard spots. */
   private slide(label: Label, start: Spot): { spot: Spot; cost: number } {
     let spot = start;
     let cost = this.costOf(label, spot, Infinity);
@@ -194,12 +194,12 @@ export class LabelSearch {
     });
     for (const label of this.labels) {
       this.move(label);
-      this.drawIn(label);
+      this.shortenLine(label);
     }
   }
 
   /** Shortens a line by however much the neighbours allow. */
-  private drawIn(label: Label): void {
+  private shortenLine(label: Label): void {
     let cost = this.costOf(label, label.spot, Infinity);
     const shift = (x: number, y: number) => {
       const next = label.spots.at(label.spot.left + x, label.spot.top + y, cost);

@@ -58,7 +58,7 @@ export function labelSizes(text: LabelText, textScale: number): Record<LabelForm
   const side = touchable(FRAME + 2 * LABEL.paddingStart + badge);
   return {
     full,
-    price: { width: touchable(FRAME + priceWidth + LABEL.padding), height },
+    price: { width: touchable(FRAME + priceWidth + 2 * LABEL.gap), height },
     rank: { width: side, height: side },
   };
 }

@@ -4,7 +4,7 @@ import { LABEL } from './labelSize';
 
 export const DOT_RADIUS = 6;
 
-/** What stays put while labels move: the free part of the map, and the controls and dots in it. */
+/** What is fixed while labels move: the free part of the map, and the controls and dots in it. */
 export type Scene = { free: Edges; blocked: readonly Edges[] };
 
 /** A place where one label fits, other labels aside: its box and the visible part of its line. */
@@ -12,7 +12,7 @@ export type Spot = Edges &
   Line & {
     /** The bounds of box and line, to rule out most clashes with one test. */
     reach: Edges;
-    /** How untidy it looks, in dp of line. */
+    /** How untidy it looks, in units where one dp of extra line costs 1. */
     cost: number;
   };
 
@@ -72,7 +72,7 @@ export class LabelSpots {
   /** The standard spots worked out so far, and what each costs at least. */
   private readonly known: { spot: Spot; leastCost: number }[] = [];
   private positionsTried = 0;
-  /** What the line can keep off, which is not its own dot nor any that overlaps it. */
+  /** The dots and controls that the line should avoid: all but those at its own start. */
   private readonly avoidable: readonly Edges[];
 
   constructor(

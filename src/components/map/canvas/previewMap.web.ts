@@ -14,7 +14,7 @@ export type PreviewMap = {
   moveTo: (camera: Camera, view: Size, isAnimated: boolean) => void;
 };
 
-/** Leaflet's gestures and flights, with the driver's moves told from ours. It asks no host. */
+/** Uses Leaflet for gestures and animation only, so it loads no tiles. Reports the user's moves. */
 export function createPreviewMap(
   element: HTMLElement,
   initial: Camera,
@@ -37,7 +37,7 @@ export function createPreviewMap(
   const { x: width, y: height } = leaflet.getSize();
   let size: Size = { width, height };
   let target = initial;
-  let isOurMove = false;
+  let isAppMove = false;
 
   let wasDragged = false;
   leaflet.on('dragstart', () => (wasDragged = true));
@@ -51,7 +51,7 @@ export function createPreviewMap(
   }
 
   leaflet.on('moveend', () => {
-    if (isOurMove || cameraNow() === target) return;
+    if (isAppMove || cameraNow() === target) return;
     target = cameraNow();
     onUserMove(target);
   });
@@ -61,11 +61,11 @@ export function createPreviewMap(
     if (!isResized && isSameCamera(camera, target, view)) return;
     size = view;
     target = camera;
-    isOurMove = true;
+    isAppMove = true;
     if (isResized) leaflet.invalidateSize({ pan: false });
     const options = { animate: isAnimated && !isResized, duration: FLIGHT_SECONDS };
     leaflet.flyTo(camera.centre, camera.zoom, options);
-    isOurMove = false;
+    isAppMove = false;
   }
 
   return { leaflet, cameraNow, wasDragged: () => wasDragged, moveTo };

@@ -47,5 +47,5 @@ export function isLargeText(textScale: number): boolean {
 /** A list row's height with its gap. */
 export function rowPitch(textScale: number): number {
   const textHeight = isLargeText(textScale) ? 60 : 40;
-  return Math.ceil(textHeight * Math.max(textScale, 1)) + 14 + ROW_GAP;
+  return Math.ceil(textHeight * Math.max(textScale, 1)) + 10 + ROW_GAP;
 }

@@ -10,7 +10,7 @@ export type PriceLabelProps = LabelText & {
   form: LabelForm;
   textScale: number;
   isLowest: boolean;
-  /** The price is unusually low, or was reported long ago. */
+  /** The price is unusually low or was reported long ago, or the station was not found. */
   hasCaution: boolean;
   isActive: boolean;
   colours: Colours;

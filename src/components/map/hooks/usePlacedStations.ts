@@ -9,6 +9,8 @@ import type { LatLng } from '@/model/geo';
 import { labelName } from '@/model/map/labelName';
 import type { LabelText } from '@/model/map/labelSize';
 import { placeLabels, type LabelScene, type PlacedLabel } from '@/model/map/placeLabels';
+import { cautionOf } from '@/model/ranking';
+import { stationName } from '@/model/shortName';
 
 type MapStation = {
   stationId: string;
@@ -38,7 +40,7 @@ function useRankedStations(): MapStation[] {
           rank: item.rank,
         },
         isLowest: item.isLowest,
-        hasCaution: item.isUnusual || item.isOldReport,
+        hasCaution: cautionOf(item) !== null,
         accessibilityLabel: spokenRow(item),
       })),
     [items, spokenRow],
@@ -53,6 +55,7 @@ function useUnrankedStation(): MapStation | null {
   const { t, spokenPrice } = useFormatters();
   return useMemo(() => {
     if (!station || !fuel) return null;
+    const name = stationName(station.name);
     const prefix = fuel === mapFuel ? '' : `${t(`fuel.${fuel}`)} `;
     return {
       stationId: station.id,
@@ -64,9 +67,7 @@ function useUnrankedStation(): MapStation | null {
       },
       isLowest: false,
       hasCaution: false,
-      accessibilityLabel: priceKrw
-        ? `${prefix}${spokenPrice(priceKrw)}. ${station.name}`
-        : station.name,
+      accessibilityLabel: priceKrw ? `${prefix}${spokenPrice(priceKrw)}. ${name}` : name,
     };
   }, [station, fuel, priceKrw, mapFuel, t, spokenPrice]);
 }

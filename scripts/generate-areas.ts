@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { encode } from '@mapbox/polyline';
 
 import { DISTRICTS, REGIONS } from '../src/model/areas/areas';
-import { COORDINATE_DECIMALS, ringsHold, type Ring } from '../src/model/areas/rings';
+import { COORDINATE_DECIMALS, ringsContain, type Ring } from '../src/model/areas/rings';
 import { UNDRAWN_CENTRES } from '../src/model/areas/undrawnDistricts';
 import { metresBetween, type LatLng } from '../src/model/geo';
 import { boxAround, innermostPoint } from './areas/measure';
@@ -26,7 +26,7 @@ function toPair({ lat, lng }: LatLng): [number, number] {
 
 /** Where several new districts share an outline, keeps the points nearest to this one's centre. */
 function ownPoints(rings: readonly Ring[], centre: LatLng): LatLng[] {
-  const otherCentres = [...UNDRAWN_CENTRES.values()].filter((other) => ringsHold(rings, other));
+  const otherCentres = [...UNDRAWN_CENTRES.values()].filter((other) => ringsContain(rings, other));
   return rings
     .flat()
     .filter((point) =>

@@ -4,7 +4,7 @@ import {
   METRES_PER_DEGREE,
   metresPerDegreeEast,
   metresToEdge,
-  ringsHold,
+  ringsContain,
   type Ring,
 } from '../../src/model/areas/rings';
 import type { LatLng } from '../../src/model/geo';
@@ -51,7 +51,7 @@ function gridOver(rings: readonly Ring[]): LatLng[] {
         lng: low.lng + east * (high.lng - low.lng),
       })),
     )
-    .filter((point) => ringsHold(rings, point));
+    .filter((point) => ringsContain(rings, point));
 }
 
 /**
@@ -60,7 +60,7 @@ function gridOver(rings: readonly Ring[]): LatLng[] {
  */
 export function innermostPoint(ringsLargestFirst: readonly Ring[]): LatLng {
   return gridOver(ringsLargestFirst.slice(0, 1))
-    .filter((point) => ringsHold(ringsLargestFirst, point))
+    .filter((point) => ringsContain(ringsLargestFirst, point))
     .map((point) => ({ point, depth: metresToEdge(ringsLargestFirst, point) }))
     .reduce((best, next) => (next.depth > best.depth ? next : best)).point;
 }

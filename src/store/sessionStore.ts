@@ -35,7 +35,7 @@ export type SessionState = {
     stationId: string;
     fuel: FuelType;
     /** Its price when it was tapped, so that the sheet can say what changed. */
-    openedAtKrw: number | null;
+    initialPriceKrw: number | null;
     isFromFavourites: boolean;
   } | null;
   stationSheetHeight: number;

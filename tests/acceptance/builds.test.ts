@@ -17,7 +17,7 @@ import {
 import { GURO } from '../support/fixedStations';
 import { nativeMap } from '../support/mapStandIn';
 import { build, storage } from '../support/phone';
-import { favouriteRows, markers, rows } from '../support/seen';
+import { favouriteRows, markers, rows } from '../support/queries';
 
 jest.mock('@react-native-firebase/crashlytics', () => ({
   getCrashlytics: () => ({}),

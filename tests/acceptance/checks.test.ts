@@ -36,7 +36,7 @@ import {
   spokenLabel,
   stationSheet,
   textsIn,
-} from '../support/seen';
+} from '../support/queries';
 
 const GASOLINE = '1,659 1,675 1,689 1,699 1,715 1,725 1,735 1,745 1,755 1,765'.split(' ');
 const DIESEL = '1,505 1,515 1,525 1,535 1,545 1,555 1,565 1,579 1,589 1,599'.split(' ');

@@ -27,7 +27,7 @@ import {
   priceTiles,
   stationSheet,
   textsIn,
-} from '../support/seen';
+} from '../support/queries';
 
 const [first, second, third] = ['가람', '나래', '다온'].map((name) => stationNamed(name));
 const NOT_SAVED = /^Couldn't save your favourites/;

@@ -14,7 +14,7 @@ import {
   tapButton,
   wait,
 } from '../support/app';
-import { markers, pricesIn, rows } from '../support/seen';
+import { markers, pricesIn, rows } from '../support/queries';
 
 beforeEach(() => launchIn());
 

@@ -12,7 +12,7 @@ import {
   tapButton,
 } from '../support/app';
 import { phone } from '../support/phone';
-import { announcements, favouriteRows, priceTiles, rows, spokenLabel } from '../support/seen';
+import { announcements, favouriteRows, priceTiles, rows, spokenLabel } from '../support/queries';
 
 beforeEach(() => {
   phone.language = 'ko';

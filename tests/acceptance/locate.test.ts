@@ -13,12 +13,12 @@ import {
   starRow,
   tap,
   tapButton,
-  touch,
+  startTap,
   wait,
 } from '../support/app';
 import { gasolineTen, GURO, IN_HAEUNDAE } from '../support/fixedStations';
 import { location, phone, storage } from '../support/phone';
-import { isInView, rows, stationSheet } from '../support/seen';
+import { isInView, rows, stationSheet } from '../support/queries';
 
 const FUKUOKA = { lat: 33.5902, lng: 130.4017 };
 /** 330 m from rank 1, and with digits that nothing else has. */
@@ -76,7 +76,7 @@ test.each([
 test('it gives up after 10 s, and ignores the fix that comes later', async () => {
   phone.location.fixMs = 12 * SECOND;
   await launchIn();
-  await touch('locate');
+  await startTap('locate');
   await wait(10 * SECOND - 1);
   expect(screen.getByTestId('locate')).toBeBusy();
 

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import {
   changeStation,
   fake,
-  happen,
+  actAndSettle,
   HOUR,
   launch,
   launchIn,
@@ -23,9 +23,9 @@ import {
   pointOf,
   pricesIn,
   stationSheet,
-} from '../support/seen';
+} from '../support/queries';
 
-const gesture = (move) => happen(() => nativeMap.current.gesture(move));
+const gesture = (move) => actAndSettle(() => nativeMap.current.gesture(move));
 const scale = () => nativeMap.current.camera.scale;
 const first = stationNamed('가람');
 
@@ -124,7 +124,7 @@ describe.each(['google', 'apple'])('after a gesture, with %s chosen for iOS', (p
 
   test('a rebuilt map returns to where the driver left it', async () => {
     const { x, y } = pointOf(first);
-    await happen(() => nativeMap.current.becomeReady());
+    await actAndSettle(() => nativeMap.current.becomeReady());
     expect(pointOf(first)).toEqual({ x: expect.closeTo(x, 0), y: expect.closeTo(y, 0) });
   });
 });
@@ -134,7 +134,7 @@ describe('the open station is kept in view', () => {
     await launchIn();
     // The southernmost, which a sheet covers first.
     await tap('rank-row-6');
-    await happen(() =>
+    await actAndSettle(() =>
       fireEvent(stationSheet(), 'layout', { nativeEvent: { layout: { height } } }),
     );
 

@@ -2,10 +2,19 @@ import { screen } from 'expo-router/testing-library';
 
 import { centreOf } from '@/model/areas/places';
 
-import { chooseArea, happen, HOUR, launch, launchIn, leaveFor, source, tap } from '../support/app';
+import {
+  chooseArea,
+  actAndSettle,
+  HOUR,
+  launch,
+  launchIn,
+  leaveFor,
+  source,
+  tap,
+} from '../support/app';
 import { GANGNAM, gasolineTen, GURO, HAEUNDAE } from '../support/fixedStations';
 import { nativeMap } from '../support/mapStandIn';
-import { isInView, markers, obscuredLabels, pointOf, spokenLabel } from '../support/seen';
+import { isInView, markers, obscuredLabels, pointOf, spokenLabel } from '../support/queries';
 
 const isShown = (testID) => screen.queryByTestId(testID) !== null;
 
@@ -13,7 +22,7 @@ function dragTo(place) {
   const { left, top, right, bottom } = nativeMap.current.window();
   const { x, y } = pointOf(place);
   const drag = { dx: (left + right) / 2 - x, dy: (top + bottom) / 2 - y };
-  return happen(() => nativeMap.current.gesture(drag));
+  return actAndSettle(() => nativeMap.current.gesture(drag));
 }
 
 test('with no area, the chip asks for one', async () => {
@@ -40,7 +49,7 @@ test('"Show the stations" appears whenever the camera is off its fit, and return
 
 test('"Search here" names the district in the middle, and calls only when tapped', async () => {
   await launchIn();
-  await happen(() => nativeMap.current.gesture({ pinch: 2 }));
+  await actAndSettle(() => nativeMap.current.gesture({ pinch: 2 }));
   await dragTo(centreOf(GURO));
   expect(isShown('search-here')).toBe(false);
   await dragTo({ lat: 36, lng: 125 });

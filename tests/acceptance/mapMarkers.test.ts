@@ -6,19 +6,19 @@ import {
   changeStation,
   chooseArea,
   fake,
-  happen,
+  actAndSettle,
   launch,
   launchIn,
   SECOND,
   starRow,
   tap,
-  touch,
+  startTap,
   wait,
 } from '../support/app';
 import { gasolineTen, HAEUNDAE, IN_GURO } from '../support/fixedStations';
 import { Marker, nativeMap, Polyline } from '../support/mapStandIn';
 import { build, phone } from '../support/phone';
-import { isInView, markers, pricesIn, spokenLabel } from '../support/seen';
+import { isInView, markers, pricesIn, spokenLabel } from '../support/queries';
 
 const isIos = Platform.OS === 'ios';
 const mounted = (type = Marker) => screen.UNSAFE_getAllByType(type).map((each) => each.instance);
@@ -71,7 +71,7 @@ test("while a list loads, the last one's markers cannot be seen, heard or opened
   expect(markers()).toEqual([]);
   expect(mounted().filter(({ props }) => props.opacity > 0 || spokenLabel({ props }))).toEqual([]);
   expect(mounted(Polyline).filter(({ props }) => props.strokeColor !== 'transparent')).toEqual([]);
-  await happen(() => mounted()[0].props.onPress());
+  await actAndSettle(() => mounted()[0].props.onPress());
   expect(screen.queryByTestId('station-sheet')).toBeNull();
 
   await wait(5 * SECOND);
@@ -139,7 +139,7 @@ if (isIos) {
     await launchIn();
     await wait(SECOND);
     expect(tracked()).toEqual([]);
-    await touch('rank-marker-3');
+    await startTap('rank-marker-3');
     expect(tracked()).toContain(markerWith('rank-marker-3'));
     expect(tracked()).toHaveLength(2);
     await wait(SECOND);
@@ -176,7 +176,7 @@ if (isIos) {
   test('a rebuilt map gets new lines, since it would draw the old ones as they first were', async () => {
     await launchIn();
     const before = mounted(Polyline);
-    await happen(() => nativeMap.current.becomeReady());
+    await actAndSettle(() => nativeMap.current.becomeReady());
     expect(mounted(Polyline).filter((line) => before.includes(line))).toEqual([]);
   });
 }

@@ -2,11 +2,18 @@
 import { screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
-import { happen, launch, launchIn, tap } from '../support/app';
+import { actAndSettle, launch, launchIn, tap } from '../support/app';
 import { gasolineTen } from '../support/fixedStations';
 import { nativeMap } from '../support/mapStandIn';
 import { build, INSETS } from '../support/phone';
-import { isInView, markers, obscuredLabels, outsideLastMove, pointOf, rows } from '../support/seen';
+import {
+  isInView,
+  markers,
+  obscuredLabels,
+  outsideLastMove,
+  pointOf,
+  rows,
+} from '../support/queries';
 
 const isIos = Platform.OS === 'ios';
 const [ownKey, otherKey] = isIos
@@ -41,8 +48,8 @@ describe('the provider', () => {
 });
 
 describe('a map that is slow to start', () => {
-  const becomeReady = () => happen(() => nativeMap.current.becomeReady());
-  const takeSize = (size?) => happen(() => nativeMap.current.takeSize(size));
+  const becomeReady = () => actAndSettle(() => nativeMap.current.becomeReady());
+  const takeSize = (size?) => actAndSettle(() => nativeMap.current.takeSize(size));
 
   beforeEach(async () => {
     nativeMap.startsByItself = false;

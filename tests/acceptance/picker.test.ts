@@ -16,7 +16,7 @@ import {
 } from '../support/app';
 import { GURO, HAEUNDAE } from '../support/fixedStations';
 import { phone } from '../support/phone';
-import { announcements, spokenLabel, textsIn } from '../support/seen';
+import { announcements, spokenLabel, textsIn } from '../support/queries';
 
 const cell = (testId) => screen.getByTestId(testId);
 const recentIds = () => screen.queryAllByTestId(/^recent-area-/).map(({ props }) => props.testID);

@@ -13,7 +13,7 @@ import {
 } from '../support/app';
 import { gasolineTen, GURO, stationNamed } from '../support/fixedStations';
 import { listRow, serveRows } from '../support/opinetRows';
-import { markers, pricesIn, rows, spokenLabel, stationSheet } from '../support/seen';
+import { markers, pricesIn, rows, spokenLabel, stationSheet } from '../support/queries';
 
 const first = stationNamed('가람');
 

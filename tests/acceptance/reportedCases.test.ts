@@ -26,7 +26,7 @@ import {
   rows,
   stationSheet,
   textsIn,
-} from '../support/seen';
+} from '../support/queries';
 import { setTimeZone } from '../support/timeZone';
 
 const third = stationNamed('다온');

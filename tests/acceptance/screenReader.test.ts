@@ -1,10 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { chooseArea, fake, happen, launchIn, setOnline, tap } from '../support/app';
+import { chooseArea, fake, actAndSettle, launchIn, setOnline, tap } from '../support/app';
 import { GANGNAM } from '../support/fixedStations';
 import { phone } from '../support/phone';
-import { announcements, focused, rows } from '../support/seen';
+import { announcements, focused, rows } from '../support/queries';
 
 describe('announcements', () => {
   beforeEach(() => launchIn());
@@ -92,7 +92,7 @@ describe('focus', () => {
       await tap('area-chip');
       await tap('region-10');
       jest.clearAllMocks();
-      await happen(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await actAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
       expect(focused()).toHaveTextContent('Choose region');
     });
   }

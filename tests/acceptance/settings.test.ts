@@ -12,7 +12,7 @@ import {
   tapButton,
 } from '../support/app';
 import { fillStorage } from '../support/phone';
-import { favouriteRows, rows } from '../support/seen';
+import { favouriteRows, rows } from '../support/queries';
 
 const choice = (name) => screen.getByRole('radio', { name });
 

@@ -4,18 +4,18 @@ import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
 import {
   changeStation,
-  happen,
+  actAndSettle,
   launchIn,
   MINUTE,
   restart,
   settle,
   tap,
-  touch,
+  startTap,
   wait,
 } from '../support/app';
 import { GANGNAM, stationNamed } from '../support/fixedStations';
 import { emit } from '../support/phone';
-import { pricesIn, rows, stationSheet } from '../support/seen';
+import { pricesIn, rows, stationSheet } from '../support/queries';
 import { SLIDE_MS } from '../support/sheetStandIn';
 
 const isMounted = (testID) =>
@@ -25,7 +25,7 @@ beforeEach(() => launchIn());
 
 test('a second marker tapped while the sheet closes opens its station', async () => {
   await tap('rank-marker-1');
-  await touch('station-close');
+  await startTap('station-close');
   await wait(SLIDE_MS / 2);
   expect(isMounted('station-sheet')).toBe(true);
 
@@ -65,7 +65,7 @@ test('the full list opens without dragging', async () => {
 test('the full list makes way for a station, and returns when that closes', async () => {
   const listStop = () =>
     screen.getAllByTestId('sheet', { includeHiddenElements: true })[0].props.stop;
-  await happen(() => fireEvent(screen.getByTestId('sheet'), 'dragTo', 1));
+  await actAndSettle(() => fireEvent(screen.getByTestId('sheet'), 'dragTo', 1));
   expect(screen.getByTestId('list-toggle')).toBeExpanded();
   await tap('rank-row-8');
   expect(listStop()).toBe(0);
@@ -76,7 +76,7 @@ test('the full list makes way for a station, and returns when that closes', asyn
 test('the picker starts afresh when it is opened again as it closes', async () => {
   await tap('area-chip');
   await tap('region-10');
-  await touch('picker-close');
+  await startTap('picker-close');
   await tap('area-chip');
   expect(screen.getByTestId('region-01')).toBeOnTheScreen();
 });
@@ -88,9 +88,9 @@ test('sheets stop sliding as soon as reduced motion is turned on', async () => {
       .map(({ props }) => props.isInstant);
   await tap('rank-row-1');
   expect(areInstant()).toEqual([false, false]);
-  await happen(() => emit('reduceMotionChanged', true));
+  await actAndSettle(() => emit('reduceMotionChanged', true));
   expect(areInstant()).toEqual([true, true]);
-  await touch('station-close');
+  await startTap('station-close');
   expect(isMounted('station-sheet')).toBe(false);
 });
 
@@ -111,7 +111,7 @@ test('a search from the first step names regions, and chooses a district', async
 
 if (Platform.OS === 'android') {
   describe("Android's back button", () => {
-    const goBack = () => happen(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    const goBack = () => actAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
     beforeEach(() => void jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {}));
 
     test('goes from districts to regions, then to the map, and saves nothing', async () => {
@@ -140,14 +140,14 @@ if (Platform.OS === 'android') {
   test("VoiceOver's escape gesture closes the picker, and saves nothing", async () => {
     await tap('area-chip');
     await tap('region-10');
-    await happen(() => fireEvent(screen.getByTestId('area-picker'), 'accessibilityEscape'));
+    await actAndSettle(() => fireEvent(screen.getByTestId('area-picker'), 'accessibilityEscape'));
     await restart();
     expect(screen.getByTestId('area-chip')).toHaveTextContent('Seoul · Guro-gu');
   });
 
   test("VoiceOver's escape gesture closes the station sheet", async () => {
     await tap('rank-row-1');
-    await happen(() => fireEvent(stationSheet(), 'accessibilityEscape'));
+    await actAndSettle(() => fireEvent(stationSheet(), 'accessibilityEscape'));
     expect(isMounted('station-sheet')).toBe(false);
   });
 }

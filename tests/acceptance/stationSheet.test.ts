@@ -17,7 +17,7 @@ import {
 import { stationNamed } from '../support/fixedStations';
 import { reported, serveDetail } from '../support/opinetRows';
 import { clipboard } from '../support/phone';
-import { priceTiles, stationSheet } from '../support/seen';
+import { priceTiles, stationSheet } from '../support/queries';
 
 const third = stationNamed('다온');
 const FROM_THE_ROW = ['Gasoline, 1,689 won', 'Diesel, Not known yet', 'Premium, Not known yet'];

@@ -65,7 +65,7 @@ describe('a false number one', () => {
     expect(app.rankedIds()[0]).toBe(FIRST);
     served(FIRST).prices.B027 = 2019;
     expect(await callsOf('openStation', FIRST)).toEqual([FIRST]);
-    expect([app.session().activeStation.openedAtKrw, app.quote(FIRST).priceKrw]).toEqual([
+    expect([app.session().activeStation.initialPriceKrw, app.quote(FIRST).priceKrw]).toEqual([
       1599, 2019,
     ]);
     app.actions.closeStation();
@@ -181,7 +181,7 @@ describe('a favourite', () => {
     passMinutes(60);
     app = await app.restart();
     await app.openFavourite(FIRST);
-    expect([app.session().activeStation.openedAtKrw, app.quote(FIRST).priceKrw]).toEqual([
+    expect([app.session().activeStation.initialPriceKrw, app.quote(FIRST).priceKrw]).toEqual([
       1899, 1899,
     ]);
     expect(prices()).not.toContain(1819);

@@ -78,14 +78,14 @@ export async function restart() {
 
 const find = (target) => (typeof target === 'string' ? screen.getByTestId(target) : target);
 
-/** Taps an element or a testID, and leaves whatever starts to slide still sliding. */
-export async function touch(target) {
+/** Taps an element or a testID, without waiting for a sheet to finish sliding. */
+export async function startTap(target) {
   fireEvent.press(find(target));
   await wait();
 }
 
 export async function tap(target) {
-  await touch(target);
+  await startTap(target);
   await settle();
 }
 
@@ -110,7 +110,7 @@ export async function starRow(rank) {
   await tap('station-close');
 }
 
-export async function happen(event) {
+export async function actAndSettle(event) {
   act(() => void event());
   await settle();
 }
@@ -118,12 +118,12 @@ export async function happen(event) {
 export function setOnline(isOnline) {
   phone.isOnline = isOnline;
   fake.failure = isOnline ? null : 'unreachable';
-  return happen(() => emit('network', { isConnected: isOnline }));
+  return actAndSettle(() => emit('network', { isConnected: isOnline }));
 }
 
 /** A phone runs no timers for an app in the background. */
 export async function leaveFor(ms) {
-  await happen(() => emit('change', 'background'));
+  await actAndSettle(() => emit('change', 'background'));
   jest.setSystemTime(Date.now() + ms);
-  await happen(() => emit('change', 'active'));
+  await actAndSettle(() => emit('change', 'active'));
 }

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
-import { happen } from './app';
+import { actAndSettle } from './app';
 import { storage } from './phone';
 
 /** As an earlier run would have left them, in the first format, which every version must open. */
@@ -28,10 +28,10 @@ export function swipeLeft(station, distance = 200) {
   let pan = favouriteRow(station);
   while (pan.props.gesture?.handlerName !== 'PanGestureHandler') pan = pan.parent;
   const drag = [0, distance / 2, distance].map((left) => ({ translationX: -left, velocityX: 0 }));
-  return happen(() => fireGestureHandler(pan.props.gesture, drag));
+  return actAndSettle(() => fireGestureHandler(pan.props.gesture, drag));
 }
 
 export function pullToRefresh() {
   const { refreshControl } = screen.getByTestId('favourites-list').props;
-  return happen(refreshControl.props.onRefresh);
+  return actAndSettle(refreshControl.props.onRefresh);
 }

@@ -16,14 +16,14 @@ import { TankSaving } from './TankSaving';
 type StationDetailsProps = {
   stationId: string;
   fuel: FuelType;
-  openedAtKrw: number | null;
+  initialPriceKrw: number | null;
   heading: Ref<View>;
 };
 
 export const StationDetails = memo(function StationDetails(
   props: StationDetailsProps,
 ): ReactElement | null {
-  const { stationId, fuel, openedAtKrw, heading } = props;
+  const { stationId, fuel, initialPriceKrw, heading } = props;
   const record = useAppStore('book', ({ stations }) => stations.get(stationId));
   const topTen = useTopTen();
   const position = usePrecisePosition();
@@ -40,7 +40,7 @@ export const StationDetails = memo(function StationDetails(
       <StationWarnings
         record={record}
         fuel={fuel}
-        openedAtKrw={openedAtKrw}
+        initialPriceKrw={initialPriceKrw}
         isUnusual={isUnusual}
       />
       {item && position && <TankSaving item={item} items={items} position={position} />}

@@ -59,7 +59,7 @@ export function StationSheet(): ReactElement | null {
           <StationDetails
             stationId={stationId}
             fuel={shown.fuel}
-            openedAtKrw={shown.openedAtKrw}
+            initialPriceKrw={shown.initialPriceKrw}
             heading={heading}
           />
         </View>

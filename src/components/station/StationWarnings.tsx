@@ -22,13 +22,13 @@ import { AppText } from '../ui/AppText';
 type StationWarningsProps = {
   record: StationRecord;
   fuel: FuelType;
-  openedAtKrw: number | null;
+  initialPriceKrw: number | null;
   isUnusual: boolean;
 };
 
 /** What the driver should know before trusting the price, if anything. */
 export function StationWarnings(props: StationWarningsProps): ReactElement | null {
-  const { record, fuel, openedAtKrw, isUnusual } = props;
+  const { record, fuel, initialPriceKrw, isUnusual } = props;
   const { t } = useTranslation();
   const colours = useColours();
   const now = useNow();
@@ -41,11 +41,11 @@ export function StationWarnings(props: StationWarningsProps): ReactElement | nul
   const isSettled = !isPending && !hasFreshDetail(record, now);
   const error = isSettled ? fetchError : null;
   const isStale = isSettled && !error && !isFresh(quote?.fetchedAt, now);
-  const change = quote && openedAtKrw ? quote.priceKrw - openedAtKrw : 0;
+  const change = quote && initialPriceKrw ? quote.priceKrw - initialPriceKrw : 0;
   const text = [
     record.notFound && t('station.gone'),
     quote && isUnreported(record, fuel) && t('station.withdrawn'),
-    !quote && openedAtKrw !== null && t('station.slip'),
+    !quote && initialPriceKrw !== null && t('station.slip'),
     change !== 0 &&
       t(change > 0 ? 'station.rose' : 'station.fell', { amount: formatAmount(Math.abs(change)) }),
     isUnusual && t('station.unusual'),

@@ -5,7 +5,7 @@ import { DISTRICTS } from './areas';
 import { districtAt, districtsNear } from './locate';
 import { outlineOf } from './outlines';
 import { centreOf } from './places';
-import { metresToEdge, ringsHold } from './rings';
+import { metresToEdge, ringsContain } from './rings';
 import { SHARES_OUTLINE_WITH } from './undrawnDistricts';
 
 const between = (min: number, max: number) =>
@@ -112,7 +112,7 @@ describe('districtsNear', () => {
       lng: 126.57 + (index % 80) * STEP,
     }));
     const rings = outlineOf('1513');
-    const land = grid.filter((point) => ringsHold(rings, point));
+    const land = grid.filter((point) => ringsContain(rings, point));
     const codes = land.map((point) => districtAt(point)?.code);
     const positions = fc.noBias(
       fc.record({ lat: between(37.47, 37.65), lng: between(126.64, 126.75) }),

@@ -7,7 +7,7 @@ import {
   metresPerDegreeEast,
   metresToEdge,
   partNearerTo,
-  ringsHold,
+  ringsContain,
   type Ring,
 } from './rings';
 import { SHARES_OUTLINE_WITH } from './undrawnDistricts';
@@ -43,7 +43,7 @@ function nearest(
 
 function candidatesAt(position: LatLng): District[] {
   const holding = districtsAround(position, 0).filter(({ code }) =>
-    ringsHold(outlineOf(code), position),
+    ringsContain(outlineOf(code), position),
   );
   if (holding.length > 0) return holding;
   const metresToOutline = (code: string) => metresToEdge(outlineOf(code), position);

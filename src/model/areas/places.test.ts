@@ -2,7 +2,7 @@ import type { LatLng } from '../geo';
 import { DISTRICTS, REGIONS } from './areas';
 import { hasOwnOutline, outlineOf } from './outlines';
 import { COUNTRY_BOUNDS, boundsOf, centreOf, type Bounds } from './places';
-import { ringsHold } from './rings';
+import { ringsContain } from './rings';
 
 const CODES = [...REGIONS, ...DISTRICTS].map(({ code }) => code);
 
@@ -11,7 +11,7 @@ function within([low, high]: Bounds, { lat, lng }: LatLng): boolean {
 }
 
 test('every centre is inside its outline and its box', () => {
-  expect(CODES.filter((code) => !ringsHold(outlineOf(code), centreOf(code)))).toEqual([]);
+  expect(CODES.filter((code) => !ringsContain(outlineOf(code), centreOf(code)))).toEqual([]);
   expect(CODES.filter((code) => !within(boundsOf(code), centreOf(code)))).toEqual([]);
 });
 

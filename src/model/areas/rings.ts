@@ -13,7 +13,7 @@ export function metresPerDegreeEast(lat: number): number {
 }
 
 /** Even-odd rule, so a ring inside another is a hole, as Gwangju is in South Jeolla. */
-export function ringsHold(rings: readonly Ring[], { lat, lng }: LatLng): boolean {
+export function ringsContain(rings: readonly Ring[], { lat, lng }: LatLng): boolean {
   let inside = false;
   for (const ring of rings) {
     let from: LatLng | undefined;

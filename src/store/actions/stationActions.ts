@@ -20,9 +20,9 @@ export function createStationActions(context: ActionContext): StationActions {
   const { session, prefs, book, revalidate, showToast, hideToast, t } = context;
 
   function open(stationId: string, fuel: FuelType, isFromFavourites: boolean): void {
-    const openedAtKrw = book.getState().stations.get(stationId)?.quotes[fuel]?.priceKrw ?? null;
+    const initialPriceKrw = book.getState().stations.get(stationId)?.quotes[fuel]?.priceKrw ?? null;
     hideToast('station');
-    session.setState({ activeStation: { stationId, fuel, openedAtKrw, isFromFavourites } });
+    session.setState({ activeStation: { stationId, fuel, initialPriceKrw, isFromFavourites } });
     revalidate('choice', ['station']);
     context.triggerHaptic('impact');
   }

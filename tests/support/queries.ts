@@ -1,4 +1,4 @@
-// What a driver sees and hears.
+// Queries for what is on the screen, and for what a screen reader is told.
 import { screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 

@@ -13,8 +13,8 @@ export type FavouritesState = {
   isUnreadable: boolean;
   /** Some of what was stored could not be read at this start. */
   wasDamaged: boolean;
-  /** Those whose star is tapped but not yet saved. The price book must keep their stations. */
-  toggling: readonly Favourite[];
+  /** Those with a star or an Undo still being saved. The price book must keep their stations. */
+  saving: readonly Favourite[];
   /** What Undo would restore. */
   lastRemoval: Removal | null;
   /** Adds the favourite, or removes it if its station is saved. */
@@ -26,6 +26,9 @@ export type FavouritesState = {
 };
 
 type SaveFavourites = (favourites: readonly Favourite[]) => Promise<boolean>;
+
+/** `index` is the station's place among the favourites when the edit's turn comes, or -1. */
+type Edit = (index: number) => Promise<EditResult>;
 
 /** Edits run one at a time, and each shows only once it is saved. */
 export function createFavouritesStore(save: SaveFavourites): StoreApi<FavouritesState> {
@@ -54,27 +57,31 @@ export function createFavouritesStore(save: SaveFavourites): StoreApi<Favourites
       return 'removed';
     }
 
+    function queueEdit(favourite: Favourite, edit: Edit): Promise<EditResult> {
+      set({ saving: [...get().saving, favourite] });
+      return queue(async () => {
+        const result = await edit(indexOf(favourite.stationId));
+        set({ saving: get().saving.slice(1) });
+        return result;
+      });
+    }
+
     return {
       favourites: [],
       isUnreadable: false,
       wasDamaged: false,
-      toggling: [],
+      saving: [],
       lastRemoval: null,
-      toggle(favourite) {
-        set({ toggling: [...get().toggling, favourite] });
-        return queue(async () => {
-          const index = indexOf(favourite.stationId);
-          const result = await (index < 0 ? insert(favourite, 0) : removeAt(index));
-          set({ toggling: get().toggling.slice(1) });
-          return result;
-        });
-      },
+      toggle: (favourite) =>
+        queueEdit(favourite, (index) => (index < 0 ? insert(favourite, 0) : removeAt(index))),
       remove: (stationId) => queue(() => removeAt(indexOf(stationId))),
-      undoRemoval: () =>
-        queue((): Promise<EditResult> | EditResult => {
-          const removal = get().lastRemoval;
-          return removal ? insert(removal.favourite, removal.index) : 'unchanged';
-        }),
+      async undoRemoval() {
+        const removal = get().lastRemoval;
+        if (!removal) return 'unchanged';
+        return queueEdit(removal.favourite, async (index) =>
+          index < 0 ? insert(removal.favourite, removal.index) : 'unchanged',
+        );
+      },
       save: () => queue(() => save(get().favourites)),
     };
   });

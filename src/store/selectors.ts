@@ -28,8 +28,8 @@ export function selectListKey(prefs: Prefs): string {
 
 /** What the book must keep, however old it is. */
 export function selectInUse({ prefs, favourites, session }: Stores): InUse {
-  const { favourites: saved, toggling, lastRemoval } = favourites.getState();
-  const users = [...saved, ...toggling, lastRemoval?.favourite, session.getState().activeStation];
+  const { favourites: saved, saving, lastRemoval } = favourites.getState();
+  const users = [...saved, ...saving, lastRemoval?.favourite, session.getState().activeStation];
   const stationIds = users.flatMap((each) => each?.stationId ?? []);
   return { listKey: selectListKey(prefs.getState()), stationIds };
 }

@@ -93,6 +93,26 @@ describe('Undo', () => {
     expect((await app.restart()).quote('A').priceKrw).toBe(1689);
   });
 
+  test.each([
+    ['while it is being saved', () => undefined],
+    ['while it waits behind another save', () => void app.actions.toggleStar()],
+  ])('keeps its station if the card expires %s', async (_, before) => {
+    await startWith(['A']);
+    await remove('A');
+    await app.run('openStation', 'S00');
+    const resume = app.disk.stall();
+    before();
+    void app.actions.undoRemoval();
+    await app.idle();
+    app.actions.dismissUndo();
+    await app.run('refreshList');
+    await resume();
+    app = await app.restart();
+    expect([app.favouriteIds()[0], app.record('A')?.quotes.GASOLINE.priceKrw, app.toast()]).toEqual(
+      ['A', 1689, null],
+    );
+  });
+
   test('is refused if it would make 51', async () => {
     await startWith(numbered(50, 'OLD'));
     await remove('OLD07');

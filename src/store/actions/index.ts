@@ -38,7 +38,7 @@ export function createActions(
     },
   };
   const selection = createSelectionActions(context);
-  const { locate, forgetOldPosition } = createLocateActions(context, selection.chooseArea);
+  const { locate, expirePosition } = createLocateActions(context, selection.chooseArea);
 
   return {
     ...selection,
@@ -48,7 +48,7 @@ export function createActions(
     locate,
     dismissToast,
     returnToForeground() {
-      forgetOldPosition();
+      expirePosition();
       context.revalidate('resume');
     },
   };

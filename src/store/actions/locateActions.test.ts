@@ -97,4 +97,14 @@ describe('a position is forgotten 10 minutes after the last fix', () => {
     wait(1);
     expect(app.session().userPosition).toBeNull();
   });
+
+  test('partly asleep, which stops the timer, and then in the foreground', async () => {
+    await locate(IN_HAEUNDAE);
+    passMinutes(9);
+    app.actions.returnToForeground();
+    jest.advanceTimersByTime(59_000);
+    expect(app.session().userPosition).not.toBeNull();
+    jest.advanceTimersByTime(1000);
+    expect(app.session().userPosition).toBeNull();
+  });
 });

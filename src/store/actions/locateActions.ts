@@ -11,7 +11,7 @@ const POSITION_LIFETIME_MS = 10 * 60_000;
 const MAX_PRECISE_ACCURACY_M = 500;
 const NEARBY_M = 3000;
 
-export type LocateActions = { locate: () => Promise<void>; forgetOldPosition: () => void };
+export type LocateActions = { locate: () => Promise<void>; expirePosition: () => void };
 
 function toUserPosition({ position, accuracyM }: PositionFix, districtCode: string): UserPosition {
   const nearby = districtsNear(position, NEARBY_M).map(({ code }) => code);
@@ -28,6 +28,16 @@ export function createLocateActions(
   chooseArea: (area: Area) => void,
 ): LocateActions {
   let expiry: ReturnType<typeof setTimeout> | undefined;
+
+  /** Also runs on a return to the foreground, because Android's timers stop while it sleeps. */
+  function expirePosition(): void {
+    clearTimeout(expiry);
+    const readAt = session.getState().userPosition?.readAt;
+    if (!readAt) return;
+    const forget = (): void => session.setState({ userPosition: null });
+    if (!isWithin(readAt, POSITION_LIFETIME_MS, Date.now())) return forget();
+    expiry = setTimeout(forget, Date.parse(readAt) + POSITION_LIFETIME_MS - Date.now());
+  }
 
   const tell = (problem: PositionProblem | 'outsideKorea' | 'approximate'): void =>
     showToast({ text: t(`locate.${problem}`), topic: 'locate', offersPicker: true });
@@ -48,8 +58,7 @@ export function createLocateActions(
       const area = findArea(districtAt(reading.position)?.code ?? null);
       const userPosition = area && toUserPosition(reading, area.code);
       session.setState({ userPosition });
-      clearTimeout(expiry);
-      expiry = setTimeout(() => session.setState({ userPosition: null }), POSITION_LIFETIME_MS);
+      expirePosition();
 
       if (isChoosing) return;
       if (!area) return tell('outsideKorea');
@@ -58,11 +67,6 @@ export function createLocateActions(
       if (userPosition?.isApproximate) tell('approximate');
     },
 
-    /** For a return to the foreground: phones run no timers in the background. */
-    forgetOldPosition() {
-      const readAt = session.getState().userPosition?.readAt;
-      if (!readAt || isWithin(readAt, POSITION_LIFETIME_MS, Date.now())) return;
-      session.setState({ userPosition: null });
-    },
+    expirePosition,
   };
 }

@@ -165,3 +165,27 @@ describe('opening a station', () => {
     expect(await detailCallsOf(() => app.actions.setOnline(true))).toBe(1);
   });
 });
+
+describe('reconnecting while calls hang', () => {
+  const hang = () => new Promise(() => undefined);
+
+  test.each([
+    ['asks again for the open station', () => undefined, 1],
+    ['does not ask for a station that was closed', () => app.actions.closeStation(), 0],
+  ])('%s', async (_, meanwhile, calls) => {
+    opinet.details.mockImplementationOnce(hang);
+    app.actions.openStation('S00');
+    meanwhile();
+    expect(await callsOf(reconnect, opinet.details)).toBe(calls);
+  });
+
+  test('does not ask for a favourite that was deleted', async () => {
+    for (const id of ['S00', 'S01']) await app.toggleStar(id);
+    const batches = jest.spyOn(opinet.source, 'details').mockImplementationOnce(hang);
+    app.actions.refreshFavourites();
+    await app.actions.removeFavourite('S01');
+    reconnect();
+    await app.idle();
+    expect(batches.mock.calls.map(([ids]) => ids)).toEqual([['S01', 'S00'], ['S00']]);
+  });
+});

@@ -108,8 +108,10 @@ export function createRevalidate(
     for (const request of [...running.values()]) {
       if (request.target === 'list' && request.job.key !== chosenKey) cancel(request);
       else if (reason === 'reconnect') {
-        request.abort.abort();
-        void start(request.target, request.job, request.isManual);
+        cancel(request);
+        // The station may have been closed, or a favourite deleted, since the request began.
+        const job = jobs[request.target]();
+        if (job?.key === request.job.key) void start(request.target, job, request.isManual);
       }
     }
 

@@ -1,7 +1,7 @@
 import { SourceError } from './fuelSource';
 
 const MAX_CONCURRENT_CALLS = 3;
-/** After a control call has passed, this many times more empties in a row bring the next. */
+/** Each control call that passes multiplies the run of empties that triggers the next one. */
 const EMPTY_RUN_GROWTH = 4;
 
 type Batch<Reply> = {
@@ -21,9 +21,9 @@ function isBadReply(error: unknown): boolean {
 /**
  * Requests three ids at a time, and rejects if any went unanswered.
  *
- * A refusal looks like an empty reply. So an empty is reported only after the source has shown that
- * it answers, and after the same request, made alone, is empty again. A run of empties brings the
- * control call forward, so that a refused batch stops early.
+ * A refusal looks like an empty reply. So an empty is reported only after a control call has
+ * returned rows, and the same request, repeated alone, is empty again. A run of empties triggers the
+ * control call early, so that a refused batch stops soon.
  */
 export async function requestInBatch<Reply>(
   ids: readonly string[],
@@ -36,7 +36,7 @@ export async function requestInBatch<Reply>(
   let badReplies = 0;
   let emptyRun = 0;
   let maxEmptyRun = MAX_CONCURRENT_CALLS;
-  /** How many of the empties came before a call that brought rows. */
+  /** How many of the empties were followed by proof that the source answers. */
   let provenEmpties = 0;
   let hasControlPassed = false;
 

@@ -6,11 +6,11 @@ export type ListListener = (areaCode: string, reply: ListReply) => void;
 /** A null detail means that the source truly has no such station. */
 export type DetailListener = (stationId: string, detail: DetailReply | null) => void;
 
-/** The one way to prices. Every method rejects with a SourceError when it gets no true answer. */
+/** Where prices come from. Every request rejects with a SourceError if it fails or is refused. */
 export interface FuelSource {
   /** Whether a region's list may have to be merged from its districts' lists. */
   isMergedRegion(areaCode: string): boolean;
-  /** Null for a merged region whose cheapest cannot be had in one call. */
+  /** Null for a merged region whose cheapest cannot be fetched in one call. */
   topTen(areaCode: string, fuel: FuelType, signal?: AbortSignal): Promise<ListReply | null>;
   /** Reports each district as it arrives, and rejects if any is missing. */
   topTens(

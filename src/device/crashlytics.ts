@@ -15,7 +15,7 @@ declare const HermesInternal:
 
 let crashlytics: Crashlytics | undefined;
 
-/** Starts Crashlytics, once, and puts the scrubber in front of every way into it. */
+/** Starts Crashlytics, once, and makes every error pass through the scrubber first. */
 export function connect(): Crashlytics {
   if (crashlytics) return crashlytics;
 

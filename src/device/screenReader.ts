@@ -4,7 +4,7 @@ export function announce(text: string): void {
   AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
 }
 
-/** For text that is on screen with the alert role, which phones do not read out unasked. */
+/** For text that is on screen with the alert role, which phones do not announce by themselves. */
 export const announceAlert = announce;
 
 export function focusOn(view: View): void {

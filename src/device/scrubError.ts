@@ -1,5 +1,6 @@
-// A message may hold anything, and an axios error's properties hold the key, the address and the
-// area. So a report is rebuilt from the two parts known to be safe: the type and the stack frames.
+// Removes private data from crash reports. An error's message may contain anything, and an axios
+// error's properties contain the key, the URL and the area. So each report is rebuilt from the two
+// parts known to be safe: the error's type and its stack frames.
 
 type Frame = { methodName: string; file: string; lineNumber: number; column: number };
 
@@ -17,8 +18,8 @@ export type NativeReport = {
 
 const ERROR_TYPE = /^[A-Za-z]{0,40}(Error|Exception)$/;
 
-// "at load (address at /…/main.jsbundle:1:2345)". The folder is dropped: on iOS it is unique to the
-// install.
+// Matches "at load (address at /…/main.jsbundle:1:2345)". The folder is not captured, because on
+// iOS it identifies the install.
 const FRAME =
   /^\s+at ([\w$.<>?]+) \((?:address at )?(?:.*\/)?([\w.-]+\.(?:bundle|jsbundle|[jt]sx?)):(\d+):(\d+)\)$/;
 
@@ -37,19 +38,19 @@ function safeFrames(stack: unknown, message: unknown): Frame[] {
   });
 }
 
-function errorOf(type: string, frames: Frame[]): Error {
+function buildError(type: string, frames: Frame[]): Error {
   const lines = frames.map((f) => `    at ${f.methodName} (${f.file}:${f.lineNumber}:${f.column})`);
   // Crashlytics sends the message and not the name, so the type stands in as the message.
   return Object.assign(new Error(type), { name: type, stack: [type, ...lines].join('\n') });
 }
 
-/** Never throws: React Native answers a failing error handler by reporting the raw error. */
+/** Must never throw: if an error handler throws, React Native reports the raw error. */
 export function scrubError(thrown: unknown): Error {
   try {
     const { name, stack, message } = thrown as Partial<Error>;
-    return errorOf(safeType(name), safeFrames(stack, message));
+    return buildError(safeType(name), safeFrames(stack, message));
   } catch {
-    return errorOf('Error', []);
+    return buildError('Error', []);
   }
 }
 

@@ -3,7 +3,7 @@ import type { Timestamp } from './station';
 
 const WAIT_MINUTES = [1, 5, 15, 30];
 
-/** The errors that asking again at once would only repeat. Having no network is not one. */
+/** The errors that an immediate retry would only repeat. Network errors are not among them. */
 export const BACKOFF_ERRORS = ['refused', 'failed', 'oversized'] as const;
 
 /** The latest of the failures in a row, and how many there were. */

@@ -17,13 +17,16 @@ export function isOldReport(reportedAt: Timestamp | null | undefined, now: numbe
   return Boolean(reportedAt && now - Date.parse(reportedAt) > OLD_REPORT_MS);
 }
 
-/** Replies can arrive out of order. A held time in the future always gives way. */
+/**
+ * Whether `incoming` is at least as new as `existing`, since replies can arrive out of order. An
+ * existing time in the future comes from a changed clock, and is always replaced.
+ */
 export function supersedes(
   incoming: Timestamp,
-  held: Timestamp | null | undefined,
+  existing: Timestamp | null | undefined,
   now: number,
 ): boolean {
-  if (!held) return true;
-  const heldAt = Date.parse(held);
-  return Date.parse(incoming) >= heldAt || heldAt > now;
+  if (!existing) return true;
+  const existingAt = Date.parse(existing);
+  return Date.parse(incoming) >= existingAt || existingAt > now;
 }

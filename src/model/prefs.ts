@@ -2,7 +2,7 @@ import type { Area } from './areas/areas';
 import type { FuelType } from './fuel';
 
 export const PRICE_UNITS = ['symbol', 'word'] as const;
-export const MAX_RECENT_AREAS = 3;
+const MAX_RECENT_AREAS = 3;
 
 /** `1,689 ₩/L` or `1,689원/L`. */
 export type PriceUnit = (typeof PRICE_UNITS)[number];

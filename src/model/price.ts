@@ -11,7 +11,7 @@ export function isInPriceRange(priceKrw: number): boolean {
   return Number.isInteger(priceKrw) && priceKrw >= MIN_PRICE_KRW && priceKrw <= MAX_PRICE_KRW;
 }
 
-/** Stations type their own prices, and a slip of 199 for 1,999 once led the national list. */
+/** Stations type their own prices, and a typo of 199 for 1,999 once led the national list. */
 export function isValidPrice(priceKrw: number, referenceKrw: number | null): boolean {
   return isInPriceRange(priceKrw) && (referenceKrw === null || priceKrw >= referenceKrw / 2);
 }

@@ -9,7 +9,7 @@ import {
   type StationRecord,
 } from './stationRecord';
 
-/** Opinet's maximum. With ten, it would settle the tie at tenth, and a dropped row would leave nine. */
+/** Opinet's maximum. With ten, Opinet would break a tie at tenth, and a bad row would leave nine. */
 export const MAX_LIST_ROWS = 20;
 const MAX_LISTS = 100;
 
@@ -50,9 +50,9 @@ export function addList(
 
   for (const { station, priceKrw } of rows) {
     if (validIds.has(station.id)) continue;
-    const held = withStation(stations.get(station.id), { station, fetchedAt }, now);
+    const existing = withStation(stations.get(station.id), { station, fetchedAt }, now);
     const row = { fuel, priceKrw, fetchedAt, reportedAt: null, medianKrw };
-    const { record, isValid } = withListRow(held, row, now);
+    const { record, isValid } = withListRow(existing, row, now);
     stations.set(station.id, record);
     if (isValid) validIds.add(station.id);
   }
@@ -64,23 +64,23 @@ export function addList(
 export function addRecords(book: PriceBook, records: readonly StationRecord[]): PriceBook {
   const stations = new Map(book.stations);
   for (const record of records) {
-    const held = stations.get(record.station.id);
-    if (!held || record.revision > held.revision) stations.set(record.station.id, record);
+    const existing = stations.get(record.station.id);
+    if (!existing || record.revision > existing.revision) stations.set(record.station.id, record);
   }
   return { ...book, stations };
 }
 
 export function addDetail(book: PriceBook, detail: DetailReply, now: number): PriceBook {
-  const held = withStation(book.stations.get(detail.station.id), detail, now);
-  return addRecords(book, [withDetail(held, detail, now)]);
+  const existing = withStation(book.stations.get(detail.station.id), detail, now);
+  return addRecords(book, [withDetail(existing, detail, now)]);
 }
 
 export function markNotFound(book: PriceBook, stationId: string, now: number): PriceBook {
-  const held = book.stations.get(stationId);
-  if (!held) return book;
+  const existing = book.stations.get(stationId);
+  if (!existing) return book;
   const detailFetchedAt = new Date(now).toISOString();
-  const gone = { notFound: true, detailFetchedAt, isDetailOutdated: false };
-  return addRecords(book, [{ ...withStation(held, held, now), ...gone }]);
+  const notFoundFields = { notFound: true, detailFetchedAt, isDetailOutdated: false };
+  return addRecords(book, [{ ...withStation(existing, existing, now), ...notFoundFields }]);
 }
 
 /**
@@ -106,16 +106,16 @@ export function addMergedList(
   parts: readonly SavedList[],
 ): PriceBook {
   const cutoffs = parts.flatMap(({ cutoffKrw }) => cutoffKrw ?? []);
-  const whole: SavedList = {
+  const merged: SavedList = {
     ...query,
     stationIds: [...new Set(parts.flatMap(({ stationIds }) => stationIds))],
     cutoffKrw: cutoffs.length > 0 ? Math.min(...cutoffs) : null,
     fetchedAt: parts.map(({ fetchedAt }) => fetchedAt).reduce((a, b) => (a < b ? a : b)),
   };
-  const rows = sortedRows(book, whole);
+  const rows = sortedRows(book, merged);
   const kept = rows.slice(0, MAX_LIST_ROWS);
-  const cutoffKrw = rows.length > kept.length ? (kept.at(-1)?.priceKrw ?? null) : whole.cutoffKrw;
-  const list = { ...whole, stationIds: kept.map(({ station }) => station.id), cutoffKrw };
+  const cutoffKrw = rows.length > kept.length ? (kept.at(-1)?.priceKrw ?? null) : merged.cutoffKrw;
+  const list = { ...merged, stationIds: kept.map(({ station }) => station.id), cutoffKrw };
   return { ...book, lists: withList(book.lists, list) };
 }
 

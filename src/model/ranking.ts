@@ -1,7 +1,7 @@
 import { isFresh, isOldReport } from './freshness';
 import { metresBetween, type LatLng } from './geo';
 import { unusualBelow } from './price';
-import { listKey, sortedRows, type ListQuery, type PriceBook } from './priceBook';
+import { sortedRows, type ListQuery, type PriceBook } from './priceBook';
 import type { StationQuote } from './station';
 
 export const RANKING_LENGTH = 10;
@@ -25,7 +25,7 @@ export type Tie = {
 
 export type TopTen = ListQuery & { key: string; items: readonly RankedStation[]; tie: Tie | null };
 
-/** Undefined if no list is saved, or if newer prices have left nothing of a cut-off one. */
+/** Undefined if no list is saved, or if every station in it has since risen past its cutoff. */
 export function rankList(book: PriceBook, key: string, now: number): TopTen | undefined {
   const list = book.lists.get(key);
   if (!list) return undefined;
@@ -51,10 +51,10 @@ export function rankList(book: PriceBook, key: string, now: number): TopTen | un
   const priceKrw = prices.at(-1) ?? 0;
   const count = rows.slice(RANKING_LENGTH).filter((row) => row.priceKrw === priceKrw).length;
   const tie = count > 0 ? { count, priceKrw, isOpenEnded: priceKrw === cutoffKrw } : null;
-  return { key: listKey(list), areaCode, fuel, items, tie };
+  return { key, areaCode, fuel, items, tie };
 }
 
-/** A cut-off list that newer prices have left short of ten is out of date, however young it is. */
+/** A recent list is still stale if so many stations rose past its cutoff that under ten remain. */
 export function hasFreshList(book: PriceBook, key: string, now: number): boolean {
   const list = book.lists.get(key);
   if (!list || !isFresh(list.fetchedAt, now)) return false;

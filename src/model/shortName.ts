@@ -5,22 +5,24 @@ const LEGAL_FORM =
   /\((?:주|유|유한|합|합자|사|재)\)|^\s*[주유]\)|(?:주식|유한(?:책임)?|합자|합명)회사|농업회사법인/g;
 
 /** Every legal form is rewritten as this one. */
-const MARK = '㈜';
+const LEGAL_MARK = '㈜';
 
-const STATION = '주유소';
+/** "Fuel station". */
+const STATION_SUFFIX = '주유소';
 
 /** A word with one of these in it names a station, not a company. */
 const STATION_WORD = /주유소|셀프|self|스테이션/i;
 
-/** A branch's name, such as 동부지점, says little without its company's. */
+/** A branch name, such as 동부지점 (east branch), needs its company's name to mean anything. */
 const BRANCH = /..(?:점|사업소)$/;
 
 const REFINER = /^(?:SK에너지|(?:지에스|GS)칼텍스|(?:HD)?현대오일뱅크|에쓰오일|S-?OIL|SK|GS)$/i;
 
 /** Endings that mark a word as a company's name rather than a station's. */
-const TRADES = '에너지|석유|유업|유화|유통|상사|홀딩스|개발|도로공사|오일뱅크|칼텍스|직영';
-const COMPANY = new RegExp(`.(?:${TRADES})$|${REFINER.source}`, 'i');
-const JOINED_COMPANY = new RegExp(`^.+(?:${TRADES})`);
+const COMPANY_SUFFIXES =
+  '에너지|석유|유업|유화|유통|상사|홀딩스|개발|도로공사|오일뱅크|칼텍스|직영';
+const COMPANY = new RegExp(`.(?:${COMPANY_SUFFIXES})$|${REFINER.source}`, 'i');
+const JOINED_COMPANY = new RegExp(`^.+(?:${COMPANY_SUFFIXES})`);
 
 /** Chains that put their own name first, with no legal form to mark it. */
 const CHAIN =
@@ -29,7 +31,7 @@ const CHAIN =
 const BRAND_PREFIX = /^(?:SK|GS)(?=[가-힣])/i;
 
 /** Words that cannot name a station alone. */
-const GENERIC =
+const GENERIC_WORDS =
   /주유소|셀프|self|\bIC(?![가-힣])|직영|알뜰|본점|지점|산업|판매|^오일뱅크|제?\d+호?점?|\(.*\)|\s/gi;
 
 /** Without 주유소 these would read as the brand or a rank, and 현대주유소 may well sell GS. */
@@ -37,28 +39,28 @@ const BRAND_OR_NUMBER =
   /^(?:SK|GS|LG|S-?OIL|NH|에스케이|지에스|에쓰오일|현대|(?:현대)?오일뱅크|알뜰|농협|셀프|제?\d+호?)$/i;
 
 /** 원 or 신평 alone would not read as a station in a row. */
-const MIN_LETTERS_WITHOUT_STATION = 4;
+const MIN_LETTERS_WITHOUT_SUFFIX = 4;
 
 function isDistinctive(text: string, letters = 1): boolean {
-  return text.replace(GENERIC, '').length >= letters;
+  return text.replace(GENERIC_WORDS, '').length >= letters;
 }
 
 function wordsOf(text: string): string[] {
   return text.split(/\s+/).filter(Boolean);
 }
 
-/** Gives the many spellings of one thing a single form, and drops what says nothing. */
-function tidy(name: string): string {
+/** Unifies spellings and spacing, and drops brand tags, road names and LPG or hydrogen suffixes. */
+function normalizeName(name: string): string {
   return name
     .normalize('NFKC')
-    .replace(LEGAL_FORM, MARK)
+    .replace(LEGAL_FORM, LEGAL_MARK)
     .replace(/\((?:SK|GS|S-?OIL)\)/gi, '')
     .replace(/셀프\s*\(?self\)?/gi, '셀프')
-    .replace(/주유소?[/,]?\S*충전소|충전소[/,]?주유소|주유소\s?지점/g, STATION)
+    .replace(/주유소?[/,]?\S*충전소|충전소[/,]?주유소|주유소\s?지점/g, STATION_SUFFIX)
     .replace(/\s(?:LPG|수소)?충전소,?/g, ' ')
     .replace(/\s(?:P-OIL|\S+고속(?=\())/g, '') // 망향주유소 경부고속(부산방향)
     .replace(/농업협동조합/g, '농협')
-    .replace(/주유소\([^()]+지점\)/g, STATION) // 신암로주유소(금강개발대구지점)
+    .replace(/주유소\([^()]+지점\)/g, STATION_SUFFIX) // 신암로주유소(금강개발대구지점)
     .replace(/\(([^()]+(?:주유소|셀프))\)/g, ' $1') // 대득에너지(금천셀프주유소)
     .replace(/\s([^\s()]+방향)\s*$/, '($1)') // 정읍주유소 천안방향
     .replace(/\s+(?=주유소|\()/g, '');
@@ -67,75 +69,77 @@ function tidy(name: string): string {
 /** A name that is only a company and its branch, such as ㈜한영 동부지점, or else null. */
 function companyAndBranch(name: string): string[] | null {
   if (STATION_WORD.test(name)) return null;
-  const words = wordsOf(name.replaceAll(MARK, ' ')).filter((word) => !REFINER.test(word));
+  const words = wordsOf(name.replaceAll(LEGAL_MARK, ' ')).filter((word) => !REFINER.test(word));
   const branch = words.findIndex((word) => BRANCH.test(word));
   return branch < 0 ? null : words.slice(0, branch + 1);
 }
 
-/** The legal form is written against the company's name, on either side of it. */
+/** The words left once the company is removed. Its name is the word that touches the legal mark. */
 function wordsOutsideCompany(name: string): string[] {
-  const [before = '', ...rest] = name.split(MARK);
+  const [before = '', ...rest] = name.split(LEGAL_MARK);
   const leading = wordsOf(before);
   const trailing = wordsOf(rest.join(' '));
   if (rest.length === 0) return leading;
 
-  // ㈜서울에너지 궁동주유소, but not ㈜백운주유소 인천점
+  // Company first: ㈜서울에너지 궁동주유소, but not ㈜백운주유소 인천점
   const [first = '', ...others] = trailing;
-  const afterCompany = !first.includes(STATION) && isDistinctive(others.join(' ')) ? others : [];
+  const afterCompany =
+    !first.includes(STATION_SUFFIX) && isDistinctive(others.join(' ')) ? others : [];
   if (leading.length === 0) return afterCompany.length > 0 ? afterCompany : trailing;
-  // 구도일주유소 ㈜디오티디 인천킹크랩
-  if (before.includes(STATION) && before.replace(CHAIN, '') === '') {
+  // Company between a chain and its branch: 구도일주유소 ㈜디오티디 인천킹크랩
+  if (before.includes(STATION_SUFFIX) && before.replace(CHAIN, '') === '') {
     return [...leading, ...afterCompany];
   }
-  // 대신석유㈜대우주유소, but not 파주경인 ㈜곡송
+  // Company just before the mark: 대신석유㈜대우주유소, but not 파주경인 ㈜곡송
   const after = trailing.join('');
   if (leading.length === 1 && !STATION_WORD.test(before) && isDistinctive(after)) {
-    return /\s$/.test(before) && !name.includes(STATION) ? leading : trailing;
+    return /\s$/.test(before) && !name.includes(STATION_SUFFIX) ? leading : trailing;
   }
-  // 두바이주유소 도안씨티㈜, but not 풍경주유소 ㈜풍경에너지 or 솔주유소 효천점(유)
+  // Company last: 두바이주유소 도안씨티㈜, but not 풍경주유소 ㈜풍경에너지 or 솔주유소 효천점(유)
   const last = leading[leading.length - 1] ?? '';
   const endsInCompany = leading.length > 1 && !/\s$/.test(before);
   if (endsInCompany && !STATION_WORD.test(last) && !BRANCH.test(last)) leading.pop();
-  const stationFollows = !before.includes(STATION) && after.includes(STATION);
+  const stationFollows = !before.includes(STATION_SUFFIX) && after.includes(STATION_SUFFIX);
   return stationFollows && isDistinctive(after) ? trailing : leading;
 }
 
-/** The name without what `pattern` matches, unless too little would be left. */
-function without(pattern: RegExp, name: string): string {
+/** Removes what `pattern` matches, unless too little would be left to name the station. */
+function stripIfDistinctive(pattern: RegExp, name: string): string {
   const rest = name.replace(pattern, '');
-  const [head = ''] = rest.split(STATION);
+  const [head = ''] = rest.split(STATION_SUFFIX);
   return !head.startsWith(' ') && isDistinctive(head, 2) ? rest : name;
 }
 
-/** Some names carry their company with no legal form: 천년에너지 광명주유소, ㈜경상석유마창주유소. */
+/** Also removes a company that no legal mark sets off: 천년에너지 광명주유소, ㈜경상석유마창주유소. */
 function ownName(name: string): string {
   const outside = wordsOutsideCompany(name);
   const words = outside.map((word) => word.replace(/^직영/, '')).filter((word) => word !== '지점');
   const own = words.filter((word, index) => {
     const next = words[index + 1];
     const isRepeatedOrBranch =
-      next?.includes(STATION) && (next.startsWith(word) || word.endsWith('지점'));
+      next?.includes(STATION_SUFFIX) && (next.startsWith(word) || word.endsWith('지점'));
     return !COMPANY.test(word) && !isRepeatedOrBranch;
   });
   const joined = (isDistinctive(own.join(' ')) ? own : words).join(' ').trim();
   // 디오티디 아산부엉이주유소 has a name of its own, but 구도일주유소 두꺼비 needs its chain's.
-  const afterChain = without(CHAIN, joined);
-  if (afterChain !== joined) return afterChain.includes(STATION) ? afterChain : joined;
-  // Once a company before it is gone, 에너지 in 그린에너지프라자주유소 belongs to the station.
+  const afterChain = stripIfDistinctive(CHAIN, joined);
+  if (afterChain !== joined) return afterChain.includes(STATION_SUFFIX) ? afterChain : joined;
+  // If a company was already removed, the rest is the station's: 그린에너지프라자주유소 keeps 에너지.
   const isFirstWord = name.replace(/^[㈜\s]+/, '').startsWith(outside[0] ?? '');
-  return isFirstWord ? without(JOINED_COMPANY, joined) : joined;
+  return isFirstWord ? stripIfDistinctive(JOINED_COMPANY, joined) : joined;
 }
 
 /** A station's own name, with 주유소 and without its company, for rows. Blank only for a blank name. */
 export const stationName = memoize((registeredName: string): string => {
-  const tidied = tidy(registeredName);
-  const name = (companyAndBranch(tidied)?.join(' ') ?? ownName(tidied)).replace(
+  const normalized = normalizeName(registeredName);
+  const name = (companyAndBranch(normalized)?.join(' ') ?? ownName(normalized)).replace(
     /\s*(?:직영)?주유소/g,
-    STATION,
+    STATION_SUFFIX,
   );
   if (name === '') return registeredName.trim();
-  const needsStation = tidied.includes(STATION) || name.length < MIN_LETTERS_WITHOUT_STATION;
-  return needsStation && !name.includes(STATION) ? name + STATION : name;
+  const needsSuffix =
+    normalized.includes(STATION_SUFFIX) || name.length < MIN_LETTERS_WITHOUT_SUFFIX;
+  return needsSuffix && !name.includes(STATION_SUFFIX) ? name + STATION_SUFFIX : name;
 });
 
 /**
@@ -146,8 +150,8 @@ export const shortName = memoize((registeredName: string): string => {
   const own = stationName(registeredName);
   const branch = companyAndBranch(own)?.pop();
   const name = branch
-    ? without(JOINED_COMPANY, branch)
-    : without(BRAND_PREFIX, without(CHAIN, own));
-  const short = wordsOf(name.replaceAll(STATION, '')).join(' ');
+    ? stripIfDistinctive(JOINED_COMPANY, branch)
+    : stripIfDistinctive(BRAND_PREFIX, stripIfDistinctive(CHAIN, own));
+  const short = wordsOf(name.replaceAll(STATION_SUFFIX, '')).join(' ');
   return short === '' || BRAND_OR_NUMBER.test(short) ? name : short;
 });

@@ -5,7 +5,7 @@ import type { DetailReply, Facility, ReportedPrice, Station, Timestamp } from '.
 
 export type PriceQuote = ReportedPrice & {
   fetchedAt: Timestamp;
-  /** There was no other price to judge it by, so a later reply may still show it to be a slip. */
+  /** There was no other price to judge it by, so a later reply may still show it to be a typo. */
   isUnverified?: boolean;
 };
 
@@ -37,43 +37,43 @@ export function hasFreshDetail(record: StationRecord | undefined, now: number): 
   return !record?.isDetailOutdated && isFresh(record?.detailFetchedAt, now);
 }
 
-/** What a reply leaves blank is kept. An unchanged station stays the same object. */
-function mergeStation(held: Station, incoming: Station): Station {
+/** Keeps a name or address that the reply leaves blank. Returns `prev` if nothing changed. */
+function mergeStation(prev: Station, incoming: Station): Station {
   const merged: Station = {
     ...incoming,
-    name: incoming.name === incoming.id ? held.name : incoming.name,
-    roadAddress: incoming.roadAddress || held.roadAddress,
-    lotAddress: incoming.lotAddress ?? held.lotAddress,
+    name: incoming.name === incoming.id ? prev.name : incoming.name,
+    roadAddress: incoming.roadAddress || prev.roadAddress,
+    lotAddress: incoming.lotAddress ?? prev.lotAddress,
   };
   const fields = Object.keys(merged) as (keyof Station)[];
-  return fields.every((field) => merged[field] === held[field]) ? held : merged;
+  return fields.every((field) => merged[field] === prev[field]) ? prev : merged;
 }
 
-/** Starts the record's next revision, for a reply that holds its station. */
+/** Bumps the record's revision, and takes the reply's station fields unless the reply is older. */
 export function withStation(
-  held: StationRecord | undefined,
+  prev: StationRecord | undefined,
   { station, fetchedAt }: { station: Station; fetchedAt: Timestamp },
   now: number,
 ): StationRecord {
-  if (!held) return { station, quotes: {}, fetchedAt, revision: now };
-  const record = { ...held, revision: Math.max(held.revision + 1, now) };
-  if (!supersedes(fetchedAt, held.fetchedAt, now)) return record;
-  return { ...record, station: mergeStation(held.station, station), fetchedAt };
+  if (!prev) return { station, quotes: {}, fetchedAt, revision: now };
+  const record = { ...prev, revision: Math.max(prev.revision + 1, now) };
+  if (!supersedes(fetchedAt, prev.fetchedAt, now)) return record;
+  return { ...record, station: mergeStation(prev.station, station), fetchedAt };
 }
 
-/** The lowest of the station's other prices. An unverified price cannot vouch for itself. */
+/** The lowest of the station's known prices. An unverified price is not compared with itself. */
 function stationReference(
   { quotes }: StationRecord,
   fuel: FuelType,
   priceKrw: number,
   otherPrices: readonly number[],
 ): number | null {
-  const held = FUEL_TYPES.flatMap((each) => {
+  const knownPrices = FUEL_TYPES.flatMap((each) => {
     const quote = quotes[each];
     const isItself = each === fuel && quote?.isUnverified && quote.priceKrw === priceKrw;
     return quote && !isItself ? quote.priceKrw : [];
   });
-  const others = [...held, ...otherPrices];
+  const others = [...knownPrices, ...otherPrices];
   return others.length > 0 ? Math.min(...others) : null;
 }
 
@@ -85,26 +85,30 @@ type IncomingPrice = PriceQuote & {
   otherPrices?: readonly number[];
 };
 
-type Judged = { record: StationRecord; isValid: boolean };
+type PriceResult = { record: StationRecord; isValid: boolean };
 
-/** Every price passes through here. It is kept if it is valid and no newer one is held. */
-export function withPrice(record: StationRecord, incoming: IncomingPrice, now: number): Judged {
+/** Every price passes through here. It is kept if it is valid and the record has no newer one. */
+export function withPrice(
+  record: StationRecord,
+  incoming: IncomingPrice,
+  now: number,
+): PriceResult {
   const { fuel, priceKrw, reportedAt, fetchedAt, medianKrw, otherPrices = [] } = incoming;
-  const { [fuel]: held, ...otherQuotes } = record.quotes;
+  const { [fuel]: prev, ...otherQuotes } = record.quotes;
   const reference = medianKrw ?? stationReference(record, fuel, priceKrw, otherPrices);
 
   if (!isValidPrice(priceKrw, reference)) {
-    const isHeldSlip = held?.isUnverified && held.priceKrw === priceKrw;
-    return { record: isHeldSlip ? { ...record, quotes: otherQuotes } : record, isValid: false };
+    const isStoredTypo = prev?.isUnverified && prev.priceKrw === priceKrw;
+    return { record: isStoredTypo ? { ...record, quotes: otherQuotes } : record, isValid: false };
   }
-  const isNewest = supersedes(fetchedAt, held?.fetchedAt, now);
-  if (!isNewest && held?.priceKrw !== priceKrw) return { record, isValid: true };
+  const isNewest = supersedes(fetchedAt, prev?.fetchedAt, now);
+  if (!isNewest && prev?.priceKrw !== priceKrw) return { record, isValid: true };
 
   const quote: PriceQuote = {
     priceKrw,
-    fetchedAt: isNewest || !held ? fetchedAt : held.fetchedAt,
+    fetchedAt: isNewest || !prev ? fetchedAt : prev.fetchedAt,
     reportedAt:
-      reportedAt ?? (held?.priceKrw === priceKrw ? keptReportTime(record, held, now) : null),
+      reportedAt ?? (prev?.priceKrw === priceKrw ? keptReportTime(record, prev, now) : null),
     ...(reference === null && { isUnverified: true }),
   };
   return { record: { ...record, quotes: { ...otherQuotes, [fuel]: quote } }, isValid: true };
@@ -114,49 +118,49 @@ export function withPrice(record: StationRecord, incoming: IncomingPrice, now: n
  * Lists have no report time, and the station may have reported the same price again. So the last
  * known time is kept only while its detail is fresh, or while it warns of an old report.
  */
-function keptReportTime(record: StationRecord, held: PriceQuote, now: number): Timestamp | null {
-  const isKept = isFresh(record.detailFetchedAt, now) || isOldReport(held.reportedAt, now);
-  return isKept ? held.reportedAt : null;
+function keptReportTime(record: StationRecord, prev: PriceQuote, now: number): Timestamp | null {
+  const isKept = isFresh(record.detailFetchedAt, now) || isOldReport(prev.reportedAt, now);
+  return isKept ? prev.reportedAt : null;
 }
 
-/** A list's row ends "not found", and outdates a detail that it disagrees with. */
-export function withListRow(held: StationRecord, row: IncomingPrice, now: number): Judged {
+/** Applies a list's row. It clears `notFound`, and marks the detail outdated if they disagree. */
+export function withListRow(prev: StationRecord, row: IncomingPrice, now: number): PriceResult {
   const { fuel, priceKrw, fetchedAt } = row;
-  const found = held.notFound ? { ...held, notFound: false, isDetailOutdated: true } : held;
+  const found = prev.notFound ? { ...prev, notFound: false, isDetailOutdated: true } : prev;
   const { record, isValid } = withPrice(found, row, now);
 
-  const agrees = held.quotes[fuel]?.priceKrw === priceKrw && !isUnreported(held, fuel);
-  const isAfterDetail = supersedes(fetchedAt, held.detailFetchedAt, now);
-  const hasDetailFacts = Boolean(held.detailFetchedAt ?? held.unreported);
+  const agrees = prev.quotes[fuel]?.priceKrw === priceKrw && !isUnreported(prev, fuel);
+  const isAfterDetail = supersedes(fetchedAt, prev.detailFetchedAt, now);
+  const hasDetailFacts = Boolean(prev.detailFetchedAt ?? prev.unreported);
   if (!isValid || agrees || !hasDetailFacts || !isAfterDetail) return { record, isValid };
-  const unreported = held.unreported?.filter((each) => each !== fuel);
+  const unreported = prev.unreported?.filter((each) => each !== fuel);
   return { record: { ...record, unreported, isDetailOutdated: true }, isValid };
 }
 
-export function withDetail(held: StationRecord, detail: DetailReply, now: number): StationRecord {
+export function withDetail(prev: StationRecord, detail: DetailReply, now: number): StationRecord {
   const { prices, phone, facilities, fetchedAt } = detail;
 
-  // A price that is a slip beside its own last price must not vouch for another slip.
+  // A fuel's price is a reference for the others only if it is valid against its own last price.
   const plausiblePrice = (fuel: FuelType): number | [] => {
     const priceKrw = prices[fuel]?.priceKrw ?? 0;
-    return isValidPrice(priceKrw, held.quotes[fuel]?.priceKrw ?? null) ? priceKrw : [];
+    return isValidPrice(priceKrw, prev.quotes[fuel]?.priceKrw ?? null) ? priceKrw : [];
   };
-  let record = held;
+  let record = prev;
   let isDetailOutdated = false;
   const unreported: FuelType[] = [];
   for (const fuel of FUEL_TYPES) {
     const price = prices[fuel];
-    const isNewest = supersedes(fetchedAt, held.quotes[fuel]?.fetchedAt, now);
-    isDetailOutdated ||= !isNewest && price?.priceKrw !== held.quotes[fuel]?.priceKrw;
+    const isNewest = supersedes(fetchedAt, prev.quotes[fuel]?.fetchedAt, now);
+    isDetailOutdated ||= !isNewest && price?.priceKrw !== prev.quotes[fuel]?.priceKrw;
     if (price) {
       const otherPrices = FUEL_TYPES.filter((each) => each !== fuel).flatMap(plausiblePrice);
-      const judged = withPrice(record, { ...price, fuel, fetchedAt, otherPrices }, now);
-      record = judged.record;
-      if (!judged.isValid && isUnreported(held, fuel)) unreported.push(fuel);
+      const result = withPrice(record, { ...price, fuel, fetchedAt, otherPrices }, now);
+      record = result.record;
+      if (!result.isValid && isUnreported(prev, fuel)) unreported.push(fuel);
     } else if (isNewest) unreported.push(fuel);
   }
   // A detail that arrives after a newer one can still bring a fuel's newest valid price.
-  if (!supersedes(fetchedAt, held.detailFetchedAt, now)) return record;
+  if (!supersedes(fetchedAt, prev.detailFetchedAt, now)) return record;
   const facts = { phone, facilities, unreported, isDetailOutdated, notFound: false };
   return { ...record, ...facts, detailFetchedAt: fetchedAt };
 }

@@ -21,7 +21,7 @@ export type FavouritesState = {
   toggle: (favourite: Favourite) => Promise<EditResult>;
   remove: (stationId: string) => Promise<EditResult>;
   undoRemoval: () => Promise<EditResult>;
-  /** Saves the favourites as they are, for when their prices have changed. */
+  /** Saves the same favourites again, with their latest prices. */
   save: () => Promise<boolean>;
 };
 
@@ -39,12 +39,12 @@ export function createFavouritesStore(save: SaveFavourites): StoreApi<Favourites
       get().favourites.findIndex(({ stationId }) => stationId === id);
 
     async function insert(favourite: Favourite, index: number): Promise<EditResult> {
-      const held = get().favourites;
-      if (held.length >= MAX_FAVOURITES) return 'full';
-      const favourites = [...held.slice(0, index), favourite, ...held.slice(index)];
+      const current = get().favourites;
+      if (current.length >= MAX_FAVOURITES) return 'full';
+      const favourites = [...current.slice(0, index), favourite, ...current.slice(index)];
       if (!(await save(favourites))) return 'notSaved';
-      const isBack = get().lastRemoval?.favourite.stationId === favourite.stationId;
-      set({ favourites, ...(isBack && { lastRemoval: null }) });
+      const isRestored = get().lastRemoval?.favourite.stationId === favourite.stationId;
+      set({ favourites, ...(isRestored && { lastRemoval: null }) });
       return 'added';
     }
 

@@ -1,6 +1,6 @@
 import { SourceError, type SourceErrorKind } from '@/api/fuelSource';
 
-/** Why prices could not be had, as the driver is told. */
+/** Why a request failed. Each has its own message. */
 export type FetchError = SourceErrorKind | 'offline';
 
 export function toFetchError(error: unknown, isOnline: boolean): FetchError {

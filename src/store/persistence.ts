@@ -6,14 +6,14 @@ import type { StoredData } from './storage/readStorage';
 import type { Stores } from './stores';
 
 /**
- * A run that could not read a list may have saved its stations anew, without that list's fuel.
- * What remained of the list would be the wrong ten.
+ * Drops each list that has a station with no price for its fuel, since its ranking would be wrong.
+ * That happens when an earlier run could not read the list, and saved a newer record of the station.
  */
 function withoutBrokenLists({ stations, lists }: PriceBook): PriceBook {
-  const whole = [...lists].filter(([, { stationIds, fuel }]) =>
+  const intact = [...lists].filter(([, { stationIds, fuel }]) =>
     stationIds.every((id) => stations.get(id)?.quotes[fuel]),
   );
-  return { stations, lists: new Map(whole) };
+  return { stations, lists: new Map(intact) };
 }
 
 export function restoreFavourites({ book, favourites }: Stores, data: StoredData): void {
@@ -38,7 +38,7 @@ export function restoreAll(stores: Stores, data: StoredData): void {
   restoreFavourites(stores, data);
 }
 
-/** Saves what replies change. What the driver changes is saved by her action, which can tell her. */
+/** Saves prices and the backoff as they change. Actions save the rest, and report a failure. */
 export function saveChanges({ book, favourites, requests }: Stores, storage: AppStorage): void {
   book.subscribe(() => {
     void favourites.getState().save();

@@ -13,8 +13,8 @@ export type RequestTarget = 'list' | 'station' | 'favourites';
 
 type RunOptions = {
   signal: AbortSignal;
-  /** Whether a part of a batch must be asked for, though it is fresh. */
-  isOwed: (key: string) => boolean;
+  /** Whether a part of a batch must be fetched even if it is fresh. */
+  mustRefetch: (key: string) => boolean;
   onProgress: (progress: Progress) => void;
 };
 
@@ -29,7 +29,7 @@ export type RequestJob = {
 
 export type RequestJobs = Record<RequestTarget, () => RequestJob | null>;
 
-/** Says how each target is fetched into the price book. `onReply` hears each key that is answered. */
+/** How each target is fetched into the price book. `onReply` is called with each answered key. */
 export function createRequestJobs(
   stores: Stores,
   source: FuelSource,
@@ -37,8 +37,8 @@ export function createRequestJobs(
 ): RequestJobs {
   const { prefs, session, book, favourites } = stores;
   const { listKey } = priceBook;
-  /** When one call failed to settle a merged region, so that a retry does not repeat that call. */
-  const mergeStarts = new Map<string, Timestamp>();
+  /** When a region fell back from one call to merging its districts. A retry skips that call. */
+  const mergeStartedAt = new Map<string, Timestamp>();
 
   const setBook = (next: priceBook.PriceBook): void =>
     book.setState(priceBook.pruneBook(next, selectInUse(stores)));
@@ -72,16 +72,18 @@ export function createRequestJobs(
       : [];
     const partKey = (code: string): string => listKey({ areaCode: code, fuel });
 
-    async function run({ signal, isOwed, onProgress }: RunOptions): Promise<void> {
-      let missing = codes.filter((code) => isOwed(partKey(code)) || !isListFresh(partKey(code)));
-      const isMerging = isFresh(mergeStarts.get(key), Date.now());
+    async function run({ signal, mustRefetch, onProgress }: RunOptions): Promise<void> {
+      let missing = codes.filter(
+        (code) => mustRefetch(partKey(code)) || !isListFresh(partKey(code)),
+      );
+      const isMerging = isFresh(mergeStartedAt.get(key), Date.now());
       if (codes.length === 0 || (missing.length > 1 && !isMerging)) {
         const reply = await source.topTen(areaCode, fuel, signal);
         if (signal.aborted) return;
         if (reply) return addList(query, reply);
-        mergeStarts.set(key, new Date().toISOString());
+        mergeStartedAt.set(key, new Date().toISOString());
       }
-      // A part that was saved long ago can be pushed out of the book by those that arrive.
+      // Repeats, because new parts can push a reused one out of a full book.
       while (missing.length > 0) {
         let done = codes.length - missing.length;
         onProgress({ done, total: codes.length });
@@ -94,7 +96,7 @@ export function createRequestJobs(
         if (signal.aborted) return;
         missing = codes.filter((code) => !book.getState().lists.has(partKey(code)));
       }
-      mergeStarts.delete(key);
+      mergeStartedAt.delete(key);
       const parts = codes.flatMap((code) => book.getState().lists.get(partKey(code)) ?? []);
       setBook(priceBook.addMergedList(book.getState(), query, parts));
     }
@@ -118,8 +120,8 @@ export function createRequestJobs(
 
     favourites() {
       const ids = favourites.getState().favourites.map(({ stationId }) => stationId);
-      const run: RequestJob['run'] = ({ signal, isOwed }) => {
-        const missing = ids.filter((id) => isOwed(stationKey(id)) || !isDetailFresh(id));
+      const run: RequestJob['run'] = ({ signal, mustRefetch }) => {
+        const missing = ids.filter((id) => mustRefetch(stationKey(id)) || !isDetailFresh(id));
         return source.details(missing, addDetail, signal);
       };
       return { key: FAVOURITES_REQUEST, isFresh: false, partKeys: ids.map(stationKey), run };

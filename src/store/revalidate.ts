@@ -19,13 +19,14 @@ export type Revalidate = (reason: RevalidateReason, targets?: readonly RequestTa
 
 export type RequestResult = { target: RequestTarget; error: FetchError | null; isManual: boolean };
 
-type Request = {
+type RunningRequest = {
   target: RequestTarget;
   job: RequestJob;
   isManual: boolean;
-  abort: AbortController;
+  controller: AbortController;
 };
 
+/** A copy with the key set, or deleted if there is no value. The same map if nothing changes. */
 function withEntry<Value>(map: ReadonlyMap<string, Value>, key: string, value?: Value): typeof map {
   if (map.get(key) === value) return map;
   const next = new Map(map);
@@ -41,28 +42,28 @@ export function createRevalidate(
   onResult: (result: RequestResult) => void,
 ): Revalidate {
   const { session, prefs, requests } = stores;
-  const running = new Map<string, Request>();
-  /** The parts that a manual refresh has not brought yet. Its retry asks only for these. */
-  const owed = new Set<string>();
+  const running = new Map<string, RunningRequest>();
+  /** The parts of a batch that a manual refresh has yet to fetch. Its retry skips the others. */
+  const unrefreshed = new Set<string>();
 
   const jobs = createRequestJobs(stores, source, (key) => {
-    owed.delete(key);
+    unrefreshed.delete(key);
     requests.setState(({ errors }) => ({ errors: withEntry(errors, key), backoff: null }));
   });
 
-  function finish({ job: { key } }: Request, changes: Partial<RequestsState> = {}): void {
+  function finish({ job: { key } }: RunningRequest, changes: Partial<RequestsState> = {}): void {
     running.delete(key);
     requests.setState(({ pending }) => ({ pending: withEntry(pending, key), ...changes }));
   }
 
-  function cancel(request: Request): void {
-    request.abort.abort();
+  function cancel(request: RunningRequest): void {
+    request.controller.abort();
     finish(request);
   }
 
   async function start(target: RequestTarget, job: RequestJob, isManual: boolean): Promise<void> {
-    const request = { target, job, isManual, abort: new AbortController() };
-    const { signal } = request.abort;
+    const request = { target, job, isManual, controller: new AbortController() };
+    const { signal } = request.controller;
     const onProgress = (progress: Progress | null): void => {
       if (signal.aborted) return;
       requests.setState(({ pending }) => ({ pending: withEntry(pending, job.key, progress) }));
@@ -71,18 +72,20 @@ export function createRevalidate(
     running.set(job.key, request);
     onProgress(null);
 
-    const error = await job.run({ signal, isOwed: (key) => owed.has(key), onProgress }).then(
-      () => undefined,
-      (thrown: unknown) => toFetchError(thrown, session.getState().isOnline),
-    );
+    const error = await job
+      .run({ signal, mustRefetch: (key) => unrefreshed.has(key), onProgress })
+      .then(
+        () => undefined,
+        (thrown: unknown) => toFetchError(thrown, session.getState().isOnline),
+      );
     if (signal.aborted) return;
     const { errors, backoff } = requests.getState();
-    if (!error) job.partKeys.forEach((key) => owed.delete(key));
-    // Requests that fail side by side lengthen the wait only once.
-    const isCounted = backoff !== null && backoff !== backoffAtStart;
+    if (!error) job.partKeys.forEach((key) => unrefreshed.delete(key));
+    // Concurrent requests that fail lengthen the backoff only once.
+    const isAlreadyCounted = backoff !== null && backoff !== backoffAtStart;
     finish(request, {
       errors: withEntry(errors, job.key, error),
-      backoff: error && !isCounted ? backoffAfter(error, backoff, Date.now()) : backoff,
+      backoff: error && !isAlreadyCounted ? backoffAfter(error, backoff, Date.now()) : backoff,
     });
     onResult({ target, error: error ?? null, isManual: request.isManual });
     // A new list may have outdated the open station's detail.
@@ -123,7 +126,7 @@ export function createRevalidate(
       if (joined) joined.isManual ||= isManual;
       if (joined || !shouldAsk(reason, job)) continue;
       const isRetry = requests.getState().errors.has(job.key);
-      if (isManual && !isRetry) job.partKeys.forEach((key) => owed.add(key));
+      if (isManual && !isRetry) job.partKeys.forEach((key) => unrefreshed.add(key));
       void start(target, job, isManual);
     }
   };

@@ -26,31 +26,36 @@ export function selectListKey(prefs: Prefs): string {
   return query ? listKey(query) : '';
 }
 
-/** What the book must keep, however old it is. */
+/** The list and the stations that pruning must not drop from the book. */
 export function selectInUse({ prefs, favourites, session }: Stores): InUse {
   const { favourites: saved, saving, lastRemoval } = favourites.getState();
-  const users = [...saved, ...saving, lastRemoval?.favourite, session.getState().activeStation];
-  const stationIds = users.flatMap((each) => each?.stationId ?? []);
+  const references = [
+    ...saved,
+    ...saving,
+    lastRemoval?.favourite,
+    session.getState().activeStation,
+  ];
+  const stationIds = references.flatMap((each) => each?.stationId ?? []);
   return { listKey: selectListKey(prefs.getState()), stationIds };
 }
 
-/** Keeps the objects that did not change, so that nothing is drawn again for them. */
+/** Keeps the objects that did not change, so that their rows and markers do not re-render. */
 function reuseUnchanged(next: TopTen, previous: TopTen): TopTen {
   const items = next.items.map((item, index) => {
-    const held = previous.items[index];
-    return held && shallow(held, item) ? held : item;
+    const old = previous.items[index];
+    return old && shallow(old, item) ? old : item;
   });
   const isSame = shallow(items, previous.items) && shallow(next.tie, previous.tie);
   return isSame ? previous : { ...next, items };
 }
 
-let memo: { book: PriceBook; key: string; topTen: TopTen | undefined } | undefined;
+let lastRanking: { book: PriceBook; key: string; topTen: TopTen | undefined } | undefined;
 
-/** Ranks once for all who ask, and again only when the book or the key changes. */
+/** Memoised: ranks again only when the book or the key changes. */
 export function selectTopTen(book: PriceBook, key: string): TopTen | undefined {
-  if (memo?.book === book && memo.key === key) return memo.topTen;
+  if (lastRanking?.book === book && lastRanking.key === key) return lastRanking.topTen;
   const next = rankList(book, key, Date.now());
-  const previous = memo?.key === key ? memo.topTen : undefined;
-  memo = { book, key, topTen: next && previous ? reuseUnchanged(next, previous) : next };
-  return memo.topTen;
+  const previous = lastRanking?.key === key ? lastRanking.topTen : undefined;
+  lastRanking = { book, key, topTen: next && previous ? reuseUnchanged(next, previous) : next };
+  return lastRanking.topTen;
 }

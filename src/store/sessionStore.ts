@@ -15,12 +15,12 @@ export type UserPosition = {
 
 export type Toast = {
   text: string;
-  /** What it speaks of, so that it can be taken away when it is no longer true. */
+  /** Lets an action hide the toast once it is out of date. */
   topic?: 'list' | 'station' | 'favourites' | 'locate' | 'save';
   offersPicker?: boolean;
 };
 
-/** What belongs to this run alone. None of it is ever stored, the position least of all. */
+/** State for this run of the app. None of it is stored, so the position never reaches the disk. */
 export type SessionState = {
   /** Storage has been read. */
   isReady: boolean;

@@ -1,9 +1,9 @@
-// Control characters separate words; format characters and lone surrogates draw nothing, or reverse
-// the text around them, or make encodeURIComponent throw.
+// Control characters become spaces. Format characters are removed because they can reverse the text
+// around them, and lone surrogates because they make encodeURIComponent throw.
 const SPACING = /[\s\p{Cc}]+/gu;
 const INVISIBLE = /[\p{Cf}\p{Cs}]/gu;
 
-/** Outside text as one trimmed line of at most `maxLength` characters. */
+/** Untrusted text as one trimmed line of at most `maxLength` characters. */
 export function cleanText(text: string, maxLength: number): string {
   const line = text.replace(INVISIBLE, '').replace(SPACING, ' ').trim().normalize('NFC');
   const characters = [...line];

@@ -36,7 +36,7 @@ export function createOpinetSource(call: OpinetClient): FuelSource {
 
     const rows = readListRows(rawRows);
     const prices = rows.map(({ priceKrw }) => priceKrw);
-    // Several stations do not all slip at once, so "no stations" would be untrue.
+    // Several stations do not all mistype at once, so this is a bad reply and not an empty area.
     if (rawRows.length >= MIN_MEDIAN_ROWS && !prices.some(isInPriceRange)) {
       throw new SourceError('failed');
     }

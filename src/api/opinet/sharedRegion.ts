@@ -13,7 +13,7 @@ function isAddressedIn(regionCode: string, { roadAddress, lotAddress }: Station)
   return districtsOf(regionCode).some(({ name }) => words.includes(name));
 }
 
-/** Gwangju's rows of the shared list, or null if its ten cannot be told from them. */
+/** Gwangju's rows of the shared list, or null if they are not enough to be sure of its ten. */
 export function gwangjuPartOf(shared: ListReply): ListReply | null {
   const rows = shared.rows.filter(({ station }) => isAddressedIn(GWANGJU, station));
   const others = shared.rows.filter(({ station }) => isAddressedIn(SOUTH_JEOLLA, station));

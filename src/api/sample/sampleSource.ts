@@ -19,10 +19,10 @@ function seededRandom(seed: number): () => number {
 function spotIn(district: District, random: () => number): LatLng {
   const [southWest, northEast] = boundsOf(district.code);
   const centre = centreOf(district.code);
-  // Each miss draws nearer to the centre, which is always on the district's land.
-  for (let reach = 1; reach > 0.001; reach *= 0.8) {
-    const lat = centre.lat + (random() - 0.5) * reach * (northEast.lat - southWest.lat);
-    const lng = centre.lng + (random() - 0.5) * reach * (northEast.lng - southWest.lng);
+  // Each retry picks a point nearer to the centre, which is always on the district's land.
+  for (let spread = 1; spread > 0.001; spread *= 0.8) {
+    const lat = centre.lat + (random() - 0.5) * spread * (northEast.lat - southWest.lat);
+    const lng = centre.lng + (random() - 0.5) * spread * (northEast.lng - southWest.lng);
     if (districtAt({ lat, lng }) === district) return { lat, lng };
   }
   return centre;

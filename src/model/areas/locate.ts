@@ -13,7 +13,7 @@ import {
 import { SHARES_OUTLINE_WITH } from './undrawnDistricts';
 
 /** Bridges, harbours and reclaimed land lie outside every outline, but not far outside. */
-const REACH_M = 5_000;
+const MAX_OUTSIDE_M = 5_000;
 
 /** Boxes rule out nearly every district, so only a few outlines are ever decoded. */
 function districtsAround({ lat, lng }: LatLng, metres: number): District[] {
@@ -30,24 +30,24 @@ function districtsAround({ lat, lng }: LatLng, metres: number): District[] {
   });
 }
 
-/** All that tie for the least distance, as districts that share an outline do. */
+/** Returns every district that ties for nearest, since two districts can share an outline. */
 function nearest(
   districts: readonly District[],
   metresTo: (code: string) => number,
   limit = Infinity,
 ): District[] {
   const distances = districts.map(({ code }) => metresTo(code));
-  const least = Math.min(limit, ...distances);
-  return districts.filter((_, index) => distances[index] === least);
+  const minDistance = Math.min(limit, ...distances);
+  return districts.filter((_, index) => distances[index] === minDistance);
 }
 
 function candidatesAt(position: LatLng): District[] {
-  const holding = districtsAround(position, 0).filter(({ code }) =>
+  const containing = districtsAround(position, 0).filter(({ code }) =>
     ringsContain(outlineOf(code), position),
   );
-  if (holding.length > 0) return holding;
+  if (containing.length > 0) return containing;
   const metresToOutline = (code: string) => metresToEdge(outlineOf(code), position);
-  return nearest(districtsAround(position, REACH_M), metresToOutline, REACH_M);
+  return nearest(districtsAround(position, MAX_OUTSIDE_M), metresToOutline, MAX_OUTSIDE_M);
 }
 
 /**

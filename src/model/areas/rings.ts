@@ -31,7 +31,7 @@ export function ringsContain(rings: readonly Ring[], { lat, lng }: LatLng): bool
 /** Distance to the nearest edge, on a flat map around the position: good for short distances. */
 export function metresToEdge(rings: readonly Ring[], { lat, lng }: LatLng): number {
   const eastScale = metresPerDegreeEast(lat);
-  let leastSquared = Infinity;
+  let minSquared = Infinity;
   for (const ring of rings) {
     let from: LatLng | undefined;
     for (const to of ring) {
@@ -41,12 +41,12 @@ export function metresToEdge(rings: readonly Ring[], { lat, lng }: LatLng): numb
         const dx = (to.lng - from.lng) * eastScale;
         const dy = (to.lat - from.lat) * METRES_PER_DEGREE;
         const along = Math.max(0, Math.min(1, -(x * dx + y * dy) / (dx * dx + dy * dy || 1)));
-        leastSquared = Math.min(leastSquared, (x + along * dx) ** 2 + (y + along * dy) ** 2);
+        minSquared = Math.min(minSquared, (x + along * dx) ** 2 + (y + along * dy) ** 2);
       }
       from = to;
     }
   }
-  return Math.sqrt(leastSquared);
+  return Math.sqrt(minSquared);
 }
 
 /** Cuts rings along the line midway between two points, and keeps the side of `near`. */

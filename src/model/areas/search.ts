@@ -35,7 +35,7 @@ function namesIn(text: string, known: ReadonlySet<string>): string[] {
 }
 
 /** Ways to read a query, as keystrokes, from the most literal to the most forgiving. */
-function* readingsOf(query: string, known: ReadonlySet<string>): Generator<string> {
+function* interpretations(query: string, known: ReadonlySet<string>): Generator<string> {
   // The second is Korean typed in Latin mode: rkdska is 강남.
   const texts = new Set([query, convertQwertyToAlphabet(query.toLowerCase())]);
   for (const text of texts) yield keystrokesOf(text);
@@ -53,7 +53,7 @@ export function searchAreas(query: string, leadingRegion: Region | null = null):
   if (keystrokesOf(text) === '') return [];
   index ??= buildSearchIndex();
 
-  for (const keys of readingsOf(text, index.names)) {
+  for (const keys of interpretations(text, index.names)) {
     const matches = rankAreas(index.regions, keys);
     if (matches.length === 0) continue;
     const leading = matches.filter(({ area }) => area.region === leadingRegion);
@@ -63,7 +63,7 @@ export function searchAreas(query: string, leadingRegion: Region | null = null):
 }
 
 /**
- * The area that the search key chooses: the only match, or the only one with exactly that name.
+ * The area that the keyboard's Search key chooses: the only match, or the only exact one.
  * Of several called 중구, it is the one in `leadingRegion`.
  */
 export function unambiguousArea(

@@ -18,7 +18,7 @@ export type Camera = { centre: LatLng; zoom: number };
 
 export const MIN_ZOOM = 5;
 export const MAX_ZOOM = 19;
-/** A fit goes no closer, so that the streets around a single station stay in view. */
+/** A fit zooms in no further, so that the streets around a single station stay in view. */
 export const STREET_ZOOM = 15.5;
 
 /** Room for a label beside the outermost dots; most at the top, where labels prefer to be. */
@@ -53,46 +53,46 @@ export function toLatLng(camera: Camera, view: Size, point: Point): LatLng {
   });
 }
 
-/** The closest camera that shows every position uncovered, with room for labels. */
+/** The most zoomed-in camera that shows every position uncovered, with room for labels. */
 export function fitCamera(positions: readonly LatLng[], space: MapSpace): Camera | null {
   if (positions.length === 0) return null;
 
   const points = positions.map(project);
-  const frame = frameWithin(space.free);
+  const frame = insetByMargins(space.free);
   // Crowded dots need a wider margin for their labels. A first fit without it finds the crowds.
-  const plainScale = 2 ** fitInto(frame, points, [], space.view).zoom;
-  const crowding = points.map((point) => neighboursOf(point, points, CROWD_RADIUS / plainScale));
+  const unpaddedScale = 2 ** fitInto(frame, points, [], space.view).zoom;
+  const crowding = points.map((point) => crowdingAt(point, points, CROWD_RADIUS / unpaddedScale));
 
-  const whole = fitInto(frame, points, crowding, space.view);
+  const fullFit = fitInto(frame, points, crowding, space.view);
   const obstacles = paddedObstacles(space);
-  const dots = positions.map((position) => toScreen(whole, space.view, position));
-  // Obstacles sit in corners, which are mostly empty: give up room only when one hides a dot.
-  if (!dots.some((dot) => obstacles.some((obstacle) => contains(obstacle, dot)))) return whole;
+  const dots = positions.map((position) => toScreen(fullFit, space.view, position));
+  // Obstacles sit in the corners, so the frame is narrowed only if one of them hides a dot.
+  if (!dots.some((dot) => obstacles.some((obstacle) => contains(obstacle, dot)))) return fullFit;
 
   const cameras = clearPartsOf(frame, obstacles).map((part) =>
     fitInto(part, points, crowding, space.view),
   );
-  return cameras.sort((a, b) => b.zoom - a.zoom)[0] ?? whole;
+  return cameras.sort((a, b) => b.zoom - a.zoom)[0] ?? fullFit;
 }
 
-/** Zooms about the middle of what the driver can see, which the sheet moves off the centre. */
+/** Zooms about the middle of the uncovered area, which is not the centre of the view. */
 export function zoomCamera(camera: Camera, steps: number, space: MapSpace): Camera {
   const pivot = middleOf(space.free);
   const zoom = clamp(camera.zoom + steps, MIN_ZOOM, MAX_ZOOM);
-  return cameraShowing(toLatLng(camera, space.view, pivot), pivot, zoom, space.view);
+  return cameraWithPositionAt(toLatLng(camera, space.view, pivot), pivot, zoom, space.view);
 }
 
-/** The smallest pan that brings the position well into view; `camera` itself if it is there. */
+/** The smallest pan that brings the position inside the margins. May be `camera` itself. */
 export function revealCamera(camera: Camera, position: LatLng, space: MapSpace): Camera {
   const dot = toScreen(camera, space.view, position);
-  const frame = frameWithin(space.free);
+  const frame = insetByMargins(space.free);
   const target =
     clearPartsOf(frame, paddedObstacles(space))
       .map((part) => nearestPointIn(part, dot))
       .sort((a, b) => distanceBetween(a, dot) - distanceBetween(b, dot))[0] ??
     nearestPointIn(frame, dot);
   if (distanceBetween(dot, target) < 1) return camera;
-  return cameraShowing(position, target, camera.zoom, space.view);
+  return cameraWithPositionAt(position, target, camera.zoom, space.view);
 }
 
 /** True if nothing in view moves by more than 1 dp. Native maps round the camera they are given. */
@@ -105,7 +105,8 @@ export function isSameCamera(a: Camera, b: Camera, view: Size): boolean {
   );
 }
 
-function neighboursOf(point: Point, points: readonly Point[], radius: number): number {
+/** Counts the other points within `radius`, each from 1 (at the point) down to 0 (at the radius). */
+function crowdingAt(point: Point, points: readonly Point[], radius: number): number {
   const closeness = (other: Point) => Math.max(0, 1 - distanceBetween(point, other) / radius);
   return points.reduce((sum, other) => sum + closeness(other), 0) - closeness(point);
 }
@@ -116,7 +117,7 @@ function fitInto(
   crowding: readonly number[],
   view: Size,
 ): Camera {
-  const along = (axis: 'x' | 'y', length: number): Padded[] =>
+  const along = (axis: 'x' | 'y', length: number): PaddedCoordinate[] =>
     points.map((point, i) => ({
       at: point[axis],
       padding: Math.min((crowding[i] ?? 0) * CROWD_MARGIN[axis], length / 4),
@@ -125,14 +126,14 @@ function fitInto(
   const down = along('y', frame.height);
   const scale = Math.min(largestScale(across, frame.width), largestScale(down, frame.height));
   const zoom = clamp(Math.log2(scale), MIN_ZOOM, STREET_ZOOM);
-  const middle = { x: middleAt(across, 2 ** zoom), y: middleAt(down, 2 ** zoom) };
-  return cameraShowing(unproject(middle), middleOf(frame), zoom, view);
+  const middle = { x: paddedMiddle(across, 2 ** zoom), y: paddedMiddle(down, 2 ** zoom) };
+  return cameraWithPositionAt(unproject(middle), middleOf(frame), zoom, view);
 }
 
 /** A projected coordinate, and the dp to keep free on both sides of it at any zoom. */
-type Padded = { at: number; padding: number };
+type PaddedCoordinate = { at: number; padding: number };
 
-function largestScale(values: readonly Padded[], length: number): number {
+function largestScale(values: readonly PaddedCoordinate[], length: number): number {
   let scale = Infinity;
   for (const a of values) {
     for (const b of values) {
@@ -142,19 +143,19 @@ function largestScale(values: readonly Padded[], length: number): number {
   return scale;
 }
 
-function middleAt(values: readonly Padded[], scale: number): number {
+function paddedMiddle(values: readonly PaddedCoordinate[], scale: number): number {
   const start = Math.min(...values.map(({ at, padding }) => at - padding / scale));
   const end = Math.max(...values.map(({ at, padding }) => at + padding / scale));
   return (start + end) / 2;
 }
 
-function cameraShowing(position: LatLng, at: Point, zoom: number, view: Size): Camera {
+function cameraWithPositionAt(position: LatLng, at: Point, zoom: number, view: Size): Camera {
   const opposite = { x: view.width - at.x, y: view.height - at.y };
   return { centre: toLatLng({ centre: position, zoom }, view, opposite), zoom };
 }
 
 /** In a small space the margins shrink, to take at most half of it. */
-function frameWithin(free: Rect): Rect {
+function insetByMargins(free: Rect): Rect {
   const { side, top, bottom } = MARGIN;
   const width = Math.max(free.width, 0);
   const height = Math.max(free.height, 0);

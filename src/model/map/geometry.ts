@@ -12,8 +12,8 @@ export type MapSpace = {
   obstacles: readonly Rect[];
 };
 
-export function clamp(value: number, least: number, most: number): number {
-  return value < least ? least : value > most ? most : value;
+export function clamp(value: number, min: number, max: number): number {
+  return value < min ? min : value > max ? max : value;
 }
 
 export function middleOf({ x, y, width, height }: Rect): Point {

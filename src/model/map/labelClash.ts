@@ -13,7 +13,11 @@ export function overlapDepth(a: Edges, b: Edges): number {
 }
 
 /** How far a box must move, at right angles to the line, to clear it; zero if it is clear. */
-export function cutDepth(line: Line, box: Edges, clearance: number = LINE_CLEARANCE): number {
+export function lineOverlapDepth(
+  line: Line,
+  box: Edges,
+  clearance: number = LINE_CLEARANCE,
+): number {
   const { x1, y1, x2, y2 } = line;
   const left = box.left - clearance;
   const right = box.right + clearance;
@@ -28,7 +32,7 @@ export function cutDepth(line: Line, box: Edges, clearance: number = LINE_CLEARA
 }
 
 /** Whether two lines cross, or run so close together that they read as one. */
-export function areTangled(a: Line, b: Line): boolean {
+export function linesCross(a: Line, b: Line): boolean {
   return straddles(a, b) && straddles(b, a);
 }
 
@@ -40,10 +44,10 @@ export function shiftsOffBox(box: Edges, other: Edges): Point[] {
   ];
 }
 
-/** The same for a box that a line cuts. */
+/** The shortest shifts, across and down, that take `box` off the line. */
 export function shiftsOffLine(box: Edges, line: Line): Point[] {
   const side = sideOf(line, (box.left + box.right) / 2, (box.top + box.bottom) / 2) > 0 ? 1 : -1;
-  const area = cutDepth(line, box) * line.length;
+  const area = lineOverlapDepth(line, box) * line.length;
   const shiftFor = (run: number) => side * Math.sign(run) * Math.ceil(area / Math.abs(run));
   const shifts: Point[] = [];
   if (line.y1 !== line.y2) shifts.push({ x: shiftFor(line.y1 - line.y2), y: 0 });

@@ -27,22 +27,22 @@ export type Placement = {
 /** Work is counted in moves, not timed, so that every device finds the same layout. */
 const MOVES = { allFull: 200, startingShrunk: 120, afterEachShrink: 25 };
 /** Labels that would cover more of the free space than this cannot be packed around their dots. */
-const MAX_COVER = 0.6;
+const MAX_COVERAGE = 0.6;
 
 type Option = { form: LabelForm; spots: LabelSpots };
-/** A request that is in sight. `option` gives the fullest form from a level on that fits alone. */
+/** A request whose dot is visible. `option` gives the first form that fits, from `level` on. */
 type Label = { index: number; option: (level: number) => Option };
 
 /**
  * Places a label near each dot, wholly in view and clear of labels, dots and controls. Requests
- * come most important first. A placement is null if its dot is out of sight or nothing fits.
+ * come most important first. A placement is null if its dot is hidden or nothing fits.
  */
 export function layOutLabels(
   requests: readonly LabelRequest[],
   space: MapSpace,
   keepClear: readonly Point[] = [],
 ): (Placement | null)[] {
-  const labels = labelsInSight(requests, space, keepClear);
+  const labels = visibleLabels(requests, space, keepClear);
   const placements: (Placement | null)[] = requests.map(() => null);
   arrange(labels, space.free.width * space.free.height).forEach(({ spot, form }, i) => {
     const { index } = labels[i]!;
@@ -66,16 +66,17 @@ function arrange(labels: readonly Label[], area: number): { spot: Spot; form: La
   let shrinks = 0;
   const optionOf = (i: number, after = shrinks): Option =>
     labels[i]!.option(Math.floor((after + i) / count));
-  const shrunkBy = (shrink: number): number => count - 1 - (shrink % count);
-  const wanted = (): LabelSpots[] => labels.map((_, i) => optionOf(i).spots);
-  const cover = () => wanted().reduce((sum, { size }) => sum + size.width * size.height, 0) / area;
-  while (shrinks < maxShrinks && cover() > MAX_COVER) shrinks++;
+  const labelToShrink = (shrink: number): number => count - 1 - (shrink % count);
+  const currentSpots = (): LabelSpots[] => labels.map((_, i) => optionOf(i).spots);
+  const coverage = () =>
+    currentSpots().reduce((sum, { size }) => sum + size.width * size.height, 0) / area;
+  while (shrinks < maxShrinks && coverage() > MAX_COVERAGE) shrinks++;
 
-  const search = new LabelSearch(wanted());
+  const search = new LabelSearch(currentSpots());
   let moves = shrinks === 0 ? MOVES.allFull : MOVES.startingShrunk;
   while (!search.run(moves)) {
     if (shrinks < maxShrinks) {
-      const i = shrunkBy(shrinks++);
+      const i = labelToShrink(shrinks++);
       search.replace(i, optionOf(i).spots);
     } else search.dropLast();
     moves = MOVES.afterEachShrink;
@@ -83,18 +84,18 @@ function arrange(labels: readonly Label[], area: number): { spot: Spot; form: La
 
   // The search is not exhaustive, so it may have left room to undo the last shrinks.
   for (; shrinks > 0; shrinks--) {
-    const i = shrunkBy(shrinks - 1);
+    const i = labelToShrink(shrinks - 1);
     if (i >= search.spots.length || !search.tryToGrow(i, optionOf(i, shrinks - 1).spots)) break;
   }
   return search.spots.map((spot, i) => ({ spot, form: optionOf(i).form }));
 }
 
-function labelsInSight(
+function visibleLabels(
   requests: readonly LabelRequest[],
   { free, obstacles }: MapSpace,
   keepClear: readonly Point[],
 ): Label[] {
-  const snap = snapperFor(requests[0]?.dot ?? free);
+  const snap = createPixelSnapper(requests[0]?.dot ?? free);
   const scene: Scene = {
     free: edgesWithin(free),
     blocked: [
@@ -118,10 +119,10 @@ function labelsInSight(
 }
 
 /**
- * Rounds points by their offset from one of them. A sub-pixel pan then seldom changes anything,
- * where rounding each alone would nearly always move one dot, and with it a crowd of labels.
+ * Rounds each point's offset from `origin`, so that a sub-pixel pan keeps the dots' relative
+ * positions. Rounding each point alone would shift some dots by 1 dp, and rearrange the labels.
  */
-function snapperFor(origin: Point): (point: Point) => Point {
+function createPixelSnapper(origin: Point): (point: Point) => Point {
   return ({ x, y }) => ({
     x: Math.round(origin.x) + Math.round(x - origin.x),
     y: Math.round(origin.y) + Math.round(y - origin.y),

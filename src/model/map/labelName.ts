@@ -6,7 +6,7 @@ import { textWidth } from './textWidth';
 
 /** Self-service, and an expressway's direction: (목포), (하), 천안방향 or 상행. */
 const ESSENTIAL = /셀프|self|\([가-힣]{1,4}\)|[가-힣]{2,3}(?:방향|방면)|[상하]행/gi;
-/** Characters that always stay. The end often names a branch, but gives way to anything essential. */
+/** How many characters stay at each end. The last ones stay only if no later part is essential. */
 const KEPT = { start: 2, end: 4 };
 
 const fits = (name: string): boolean =>

@@ -1,8 +1,14 @@
 import type { Point } from './geometry';
-import { areTangled, cutDepth, overlapDepth, shiftsOffBox, shiftsOffLine } from './labelClash';
+import {
+  linesCross,
+  lineOverlapDepth,
+  overlapDepth,
+  shiftsOffBox,
+  shiftsOffLine,
+} from './labelClash';
 import type { LabelSpots, Spot } from './labelSpots';
 
-/** What a clash with one other label costs, in dp of line. */
+/** What a clash with one other label costs. All costs are in dp: 1 is as bad as 1 dp more line. */
 type Penalty = { overlap: number; line: number };
 /** `penalties` has an entry for each label, in order. */
 type Label = { spots: LabelSpots; spot: Spot; penalties: Penalty[] };
@@ -10,11 +16,11 @@ type Label = { spots: LabelSpots; spot: Spot; penalties: Penalty[] };
 const FIRST_PENALTY = 10;
 const OVERLAP_GROWTH = 1.9;
 const LINE_GROWTH = 2;
-/** Overlaps have no such limit, so in the end they outweigh any line. */
+/** Overlap penalties have no cap, so they eventually outweigh any clash of lines. */
 const MAX_LINE_PENALTY = 1000;
-/** If boxes still overlap with this share of the moves left, tidy lines hardly matter. */
+/** Lowers that cap if boxes still overlap when only this share of the moves is left. */
 const URGENT = { movesLeft: 0.3, maxLinePenalty: 30 };
-/** A line that crosses another, or passes under a label, is worth this much more line to avoid. */
+/** The final cost of a line that crosses another line, or passes under a label. */
 const LINE_CLASH_COST = 300;
 const MAX_SLIDES = 3;
 /** Small moves to try when a label's own line runs under another label. */
@@ -27,9 +33,9 @@ const STEPS: readonly Point[] = [
 ];
 
 /**
- * Each label takes its cheapest spot, even if that clashes with another. A clash that lasts costs
- * more every round, until one of the two moves. If each label were placed only once, the first
- * could leave no room near the dots of the last.
+ * A local search for the labels' positions. Each label takes its lowest-cost spot, even if that
+ * clashes with another label. The penalty for a clash then grows every round, until one of the two
+ * moves away. A single greedy pass would let the first labels take the room that the last ones need.
  */
 export class LabelSearch {
   private readonly labels: Label[] = [];
@@ -40,7 +46,7 @@ export class LabelSearch {
       // A clash costs the less important label more, so that one moves first.
       const first = FIRST_PENALTY + index / 2;
       const penalties = all.map(() => ({ overlap: first, line: first }));
-      this.labels.push({ spots, spot: spots.standard(0, Infinity)!, penalties });
+      this.labels.push({ spots, spot: spots.presetSpot(0, Infinity)!, penalties });
       this.move(this.labels[index]!);
     });
   }
@@ -52,7 +58,7 @@ export class LabelSearch {
   replace(index: number, spots: LabelSpots): void {
     const label = this.labels[index]!;
     label.spots = spots;
-    label.spot = spots.standard(0, Infinity)!;
+    label.spot = spots.presetSpot(0, Infinity)!;
     this.move(label);
   }
 
@@ -70,35 +76,37 @@ export class LabelSearch {
     return fits;
   }
 
-  /** Settles on the tidiest spots found with no boxes overlapping. False if it found none. */
+  /** Searches for up to `moves` moves, and keeps the best layout without overlaps. False if none. */
   run(moves: number): boolean {
     let best: Spot[] | null = null;
     let bestCost = Infinity;
-    for (let left = moves; ;) {
-      const isUrgent = !best && left < moves * URGENT.movesLeft;
-      const { cost, clashing } = this.review(isUrgent ? URGENT.maxLinePenalty : MAX_LINE_PENALTY);
+    for (let movesLeft = moves; ;) {
+      const isUrgent = !best && movesLeft < moves * URGENT.movesLeft;
+      const { cost, clashing } = this.scoreAndPenalize(
+        isUrgent ? URGENT.maxLinePenalty : MAX_LINE_PENALTY,
+      );
       if (cost < bestCost) {
         best = this.spots;
         bestCost = cost;
       }
-      if (clashing.length === 0 || left <= 0) break;
+      if (clashing.length === 0 || movesLeft <= 0) break;
 
-      this.untangle(clashing);
+      this.swapCrossed(clashing);
       let moved = 0;
       for (const label of clashing.reverse()) {
-        const isFreed = this.costOf(label, label.spot, Infinity) === label.spot.cost;
-        if (isFreed) continue;
+        const isClear = this.costOf(label, label.spot, Infinity) === label.spot.cost;
+        if (isClear) continue;
         this.move(label);
         moved++;
       }
-      left -= Math.max(moved, 1);
+      movesLeft -= Math.max(moved, 1);
     }
-    if (best) this.settle(best);
+    if (best) this.finalize(best);
     return best !== null;
   }
 
   /** Scores the arrangement, and raises the penalty of every clash in it. */
-  private review(maxLinePenalty: number): { cost: number; clashing: Label[] } {
+  private scoreAndPenalize(maxLinePenalty: number): { cost: number; clashing: Label[] } {
     let cost = 0;
     const clashing: Label[] = [];
     for (const label of this.labels) {
@@ -109,7 +117,7 @@ export class LabelSearch {
         if (other === label) continue;
         const penalty = label.penalties[i]!;
         penalty.line = Math.min(penalty.line, maxLinePenalty);
-        if (overlapDepth(label.spot.reach, other.spot.reach) <= 0) continue;
+        if (overlapDepth(label.spot.bounds, other.spot.bounds) <= 0) continue;
         if (overlapDepth(label.spot, other.spot) > 0) {
           penalty.overlap *= OVERLAP_GROWTH;
           cost = Infinity;
@@ -125,7 +133,7 @@ export class LabelSearch {
   }
 
   /** Two labels with crossed lines are best swapped, which neither can do by moving alone. */
-  private untangle(clashing: readonly Label[]): void {
+  private swapCrossed(clashing: readonly Label[]): void {
     clashing.forEach((a, index) => {
       for (const b of clashing.slice(0, index)) {
         const spotA = a.spot;
@@ -147,16 +155,16 @@ export class LabelSearch {
     });
   }
 
-  /** Takes the better of a slide from where the label is and one from its best standard spot. */
+  /** Slides the label from its current spot and from its best preset, and takes the better. */
   private move(label: Label): void {
     const nearby = this.slide(label, label.spot);
-    // A standard spot that costs up to twice as much may yet win after its own slide.
-    let least = nearby.cost * 2;
+    // A preset that costs up to twice as much may still win after its own slide.
+    let costLimit = nearby.cost * 2;
     let best: Spot | null = null;
-    for (let i = 0, spot; (spot = label.spots.standard(i, least)); i++) {
-      const cost = this.costOf(label, spot, least);
-      if (cost < least) {
-        least = cost;
+    for (let i = 0, spot; (spot = label.spots.presetSpot(i, costLimit)); i++) {
+      const cost = this.costOf(label, spot, costLimit);
+      if (cost < costLimit) {
+        costLimit = cost;
         best = spot;
       }
     }
@@ -164,7 +172,7 @@ export class LabelSearch {
     label.spot = jump && jump.cost < nearby.cost ? jump.spot : nearby.spot;
   }
 
-  /** Shifts a spot just clear of its clashes, which finds the gaps between the standard spots. */
+  /** Shifts a spot just clear of its clashes, which finds the gaps between the presets. */
   private slide(label: Label, start: Spot): { spot: Spot; cost: number } {
     let spot = start;
     let cost = this.costOf(label, spot, Infinity);
@@ -172,7 +180,7 @@ export class LabelSearch {
       const from = spot;
       for (const other of this.labels) {
         if (other === label) continue;
-        for (const { x, y } of waysOut(from, other.spot)) {
+        for (const { x, y } of escapeShifts(from, other.spot)) {
           const next = label.spots.at(from.left + x, from.top + y, cost);
           const nextCost = next ? this.costOf(label, next, cost) : Infinity;
           if (next && nextCost < cost) {
@@ -187,7 +195,7 @@ export class LabelSearch {
   }
 
   /** Forbids overlaps from here on, and lets each label take any better spot that is left. */
-  private settle(spots: readonly Spot[]): void {
+  private finalize(spots: readonly Spot[]): void {
     this.labels.forEach((label, i) => {
       label.spot = spots[i]!;
       label.penalties.fill({ overlap: Infinity, line: LINE_CLASH_COST });
@@ -198,7 +206,7 @@ export class LabelSearch {
     }
   }
 
-  /** Shortens a line by however much the neighbours allow. */
+  /** Moves a label towards its dot, as far as its neighbours allow. */
   private shortenLine(label: Label): void {
     let cost = this.costOf(label, label.spot, Infinity);
     const shift = (x: number, y: number) => {
@@ -219,13 +227,16 @@ export class LabelSearch {
   /** The spot's own cost plus its clashes. Counting stops at `limit`. */
   private costOf(label: Label, spot: Spot, limit: number): number {
     const { labels } = this;
-    const { left, top, right, bottom } = spot.reach;
+    const { left, top, right, bottom } = spot.bounds;
     let cost = spot.cost;
     for (let i = 0; i < labels.length && cost < limit; i++) {
       const other = labels[i]!;
-      const { reach } = other.spot;
+      const { bounds } = other.spot;
       const isApart =
-        left >= reach.right || reach.left >= right || top >= reach.bottom || reach.top >= bottom;
+        left >= bounds.right ||
+        bounds.left >= right ||
+        top >= bounds.bottom ||
+        bounds.top >= bottom;
       if (isApart || other === label) continue;
 
       const penalty = label.penalties[i]!;
@@ -243,13 +254,13 @@ function severity(depth: number): number {
 }
 
 function lineClash(a: Spot, b: Spot): number {
-  const depth = cutDepth(a, b) + cutDepth(b, a);
+  const depth = lineOverlapDepth(a, b) + lineOverlapDepth(b, a);
   if (depth > 0) return severity(depth);
-  return areTangled(a, b) ? 2 : 0;
+  return linesCross(a, b) ? 2 : 0;
 }
 
-function waysOut(spot: Spot, other: Spot): readonly Point[] {
+function escapeShifts(spot: Spot, other: Spot): readonly Point[] {
   if (overlapDepth(spot, other) > 0) return shiftsOffBox(spot, other);
-  if (cutDepth(other, spot) > 0) return shiftsOffLine(spot, other);
-  return cutDepth(spot, other) > 0 ? STEPS : [];
+  if (lineOverlapDepth(other, spot) > 0) return shiftsOffLine(spot, other);
+  return lineOverlapDepth(spot, other) > 0 ? STEPS : [];
 }

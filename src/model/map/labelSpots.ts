@@ -1,5 +1,5 @@
 import { clamp, type Point, type Size } from './geometry';
-import { cutDepth, overlapDepth, type Edges, type Line } from './labelClash';
+import { lineOverlapDepth, overlapDepth, type Edges, type Line } from './labelClash';
 import { LABEL } from './labelSize';
 
 export const DOT_RADIUS = 6;
@@ -11,14 +11,17 @@ export type Scene = { free: Edges; blocked: readonly Edges[] };
 export type Spot = Edges &
   Line & {
     /** The bounds of box and line, to rule out most clashes with one test. */
-    reach: Edges;
+    bounds: Edges;
     /** How untidy it looks, in units where one dp of extra line costs 1. */
     cost: number;
   };
 
-/** A pill is every point within its corner radius of a core this far inside the box. */
+/**
+ * The pill is the rounded rectangle drawn inside a label's box. Its core is the rectangle between
+ * the centres of its corners, this far inside the box. Distances are measured to the core.
+ */
 const CORE_INSET = LABEL.inset + LABEL.cornerRadius;
-/** From dot to core: the best distance leaves 8 dp of line in view, and the least 5. */
+/** From dot to core. The best distance shows 8 dp of line, and the minimum 5 dp. */
 const BEST_DISTANCE = DOT_RADIUS + 8 + LABEL.cornerRadius;
 const MIN_DISTANCE = DOT_RADIUS + 5 + LABEL.cornerRadius;
 
@@ -34,15 +37,19 @@ function shapeCost(dx: number, dy: number, offCentre: number): number {
 }
 
 /**
- * One axis of a standard position. `side` puts the core before the dot (-1), around it (0) or
- * after it (1), `gap` away. The edge of the map may push it back by up to `give`.
+ * One axis of a preset position. `side` puts the core before the dot (-1), around it (0) or
+ * after it (1), `gap` away. The edge of the map may push it back by up to `maxPushBack`.
  */
-type Step = { side: number; gap: number; give: number };
+type Step = { side: number; gap: number; maxPushBack: number };
 
 function stepsFor(gaps: readonly number[]): Step[] {
-  const outwards = gaps.map((gap, i) => ({ side: 1, gap, give: gap - (gaps[i - 1] ?? -30) }));
+  const outwards = gaps.map((gap, i) => ({
+    side: 1,
+    gap,
+    maxPushBack: gap - (gaps[i - 1] ?? -30),
+  }));
   return [
-    { side: 0, gap: 0, give: 30 },
+    { side: 0, gap: 0, maxPushBack: 30 },
     ...outwards.flatMap((step) => [{ ...step, side: -1 }, step]),
   ];
 }
@@ -51,7 +58,7 @@ const STEPS_ACROSS = stepsFor([0, BEST_DISTANCE, 50, 80, 115, 160, 210, 270]);
 /** The nearer ones are half a label's height apart, so that neighbours stack in rows. */
 const STEPS_DOWN = stepsFor([0, BEST_DISTANCE, 46, 68, 90, 112, 140, 180, 230]);
 
-const STANDARD_POSITIONS = STEPS_ACROSS.flatMap((across) =>
+const PRESET_POSITIONS = STEPS_ACROSS.flatMap((across) =>
   STEPS_DOWN.filter((down) => across.gap + down.gap > 0).map((down) => {
     const offCentre = Math.abs(across.side * down.side);
     const cost = shapeCost(across.side * across.gap, down.side * down.gap, offCentre);
@@ -67,13 +74,13 @@ export function lineEndOn(box: Edges, dot: Point): Point {
   return { x: dot.x + dx * share, y: dot.y + dy * share };
 }
 
-/** The spots open to one label. */
+/** The positions that one label can take, given the map's edges, dots and controls. */
 export class LabelSpots {
-  /** The standard spots worked out so far, and what each costs at least. */
-  private readonly known: { spot: Spot; leastCost: number }[] = [];
+  /** The preset spots computed so far, each with a lower bound on its cost. */
+  private readonly presets: { spot: Spot; minCost: number }[] = [];
   private positionsTried = 0;
   /** The dots and controls that the line should avoid: all but those at its own start. */
-  private readonly avoidable: readonly Edges[];
+  private readonly lineObstacles: readonly Edges[];
 
   constructor(
     readonly dot: Point,
@@ -81,29 +88,29 @@ export class LabelSpots {
     private readonly scene: Scene,
   ) {
     const centre = { left: dot.x, top: dot.y, right: dot.x, bottom: dot.y };
-    this.avoidable = scene.blocked.filter((each) => overlapDepth(each, centre) < -2);
+    this.lineObstacles = scene.blocked.filter((each) => overlapDepth(each, centre) < -2);
   }
 
   /** Whether the label would fit if it were the only one. */
   get fitsAlone(): boolean {
-    return this.standard(0, Infinity) !== null;
+    return this.presetSpot(0, Infinity) !== null;
   }
 
   /**
-   * The standard spots, best first, until none can cost less than `limit`. They are worked out on
-   * demand, since most labels take one of their first few.
+   * The preset spot at `index`, best first, or null once none can cost less than `limit`. They are
+   * computed on demand, since most labels take one of their first few.
    */
-  standard(index: number, limit: number): Spot | null {
-    while (index >= this.known.length && this.positionsTried < STANDARD_POSITIONS.length) {
+  presetSpot(index: number, limit: number): Spot | null {
+    while (index >= this.presets.length && this.positionsTried < PRESET_POSITIONS.length) {
       this.tryNextPosition();
     }
-    const entry = this.known[index];
-    return entry && entry.leastCost < limit ? entry.spot : null;
+    const entry = this.presets[index];
+    return entry && entry.minCost < limit ? entry.spot : null;
   }
 
-  /** The spot with this corner, pushed inside the map. Null if blocked or costing over `limit`. */
+  /** The spot at this top left corner, pushed inside the map. Null if blocked or over `limit`. */
   at(x: number, y: number, limit: number): Spot | null {
-    const { dot, avoidable } = this;
+    const { dot, lineObstacles } = this;
     const { width, height } = this.size;
     const { free, blocked } = this.scene;
     const left = clamp(x, free.left, free.right - width);
@@ -139,7 +146,7 @@ export class LabelSpots {
       x2: Math.round(dot.x + dx * end),
       y2: Math.round(dot.y + dy * end),
       length: Math.round(distance * (end - start)),
-      reach: {
+      bounds: {
         left: Math.min(left, dot.x) - 1,
         top: Math.min(top, dot.y) - 1,
         right: Math.max(right, dot.x) + 1,
@@ -147,23 +154,23 @@ export class LabelSpots {
       },
       cost,
     };
-    for (let i = 0; i < avoidable.length; i++) {
-      if (cutDepth(spot, avoidable[i]!, 0) > 0) spot.cost += COST.overDotOrControl;
+    for (let i = 0; i < lineObstacles.length; i++) {
+      if (lineOverlapDepth(spot, lineObstacles[i]!, 0) > 0) spot.cost += COST.overDotOrControl;
     }
     return spot;
   }
 
   private tryNextPosition(): void {
-    const { across, down, cost } = STANDARD_POSITIONS[this.positionsTried++]!;
+    const { across, down, cost } = PRESET_POSITIONS[this.positionsTried++]!;
     const { width, height } = this.size;
     const { free } = this.scene;
     const x = startOf(across, this.dot.x, width);
-    if (x < free.left - across.give || x + width > free.right + across.give) return;
+    if (x < free.left - across.maxPushBack || x + width > free.right + across.maxPushBack) return;
     const y = startOf(down, this.dot.y, height);
-    if (y < free.top - down.give || y + height > free.bottom + down.give) return;
+    if (y < free.top - down.maxPushBack || y + height > free.bottom + down.maxPushBack) return;
 
     const spot = this.at(x, y, Infinity);
-    if (spot) this.known.push({ spot, leastCost: cost });
+    if (spot) this.presets.push({ spot, minCost: cost });
   }
 }
 

@@ -6,7 +6,7 @@ import { isWithin } from '@/model/freshness';
 import type { UserPosition } from '../sessionStore';
 import type { ActionContext } from './context';
 
-/** A driver is soon somewhere else, and distances from where she stood would mislead. */
+/** A driver moves on, so distances from an old position would mislead. */
 const POSITION_LIFETIME_MS = 10 * 60_000;
 const MAX_PRECISE_ACCURACY_M = 500;
 const NEARBY_M = 3000;
@@ -39,7 +39,7 @@ export function createLocateActions(
     expiry = setTimeout(forget, Date.parse(readAt) + POSITION_LIFETIME_MS - Date.now());
   }
 
-  const tell = (problem: PositionProblem | 'outsideKorea' | 'approximate'): void =>
+  const showProblem = (problem: PositionProblem | 'outsideKorea' | 'approximate'): void =>
     showToast({ text: t(`locate.${problem}`), topic: 'locate', offersPicker: true });
 
   return {
@@ -51,9 +51,9 @@ export function createLocateActions(
       const reading = await readPosition();
       session.setState({ isLocating: false });
 
-      const now = session.getState();
-      const isChoosing = now.areaChoice !== areaChoice || now.isPickerOpen;
-      if ('problem' in reading) return isChoosing ? undefined : tell(reading.problem);
+      const latest = session.getState();
+      const isChoosing = latest.areaChoice !== areaChoice || latest.isPickerOpen;
+      if ('problem' in reading) return isChoosing ? undefined : showProblem(reading.problem);
 
       const area = findArea(districtAt(reading.position)?.code ?? null);
       const userPosition = area && toUserPosition(reading, area.code);
@@ -61,10 +61,10 @@ export function createLocateActions(
       expirePosition();
 
       if (isChoosing) return;
-      if (!area) return tell('outsideKorea');
-      // A late fix still draws the dot and the shortcuts, but leaves the driver where she now is.
-      if (!now.activeStation && now.isMapInFront) chooseArea(area);
-      if (userPosition?.isApproximate) tell('approximate');
+      if (!area) return showProblem('outsideKorea');
+      // If a station or another tab was opened meanwhile, the fix only draws the dot and shortcuts.
+      if (!latest.activeStation && latest.isMapInFront) chooseArea(area);
+      if (userPosition?.isApproximate) showProblem('approximate');
     },
 
     expirePosition,

@@ -2,7 +2,7 @@ import type { RequestResult } from '../revalidate';
 import { selectListKey } from '../selectors';
 import type { ActionContext } from './context';
 
-/** Tells the driver how a request ended, unless the screen already holds a lasting message. */
+/** Shows a toast for a failed request, unless the screen shows the error in place of its content. */
 export function reportResult(context: ActionContext, result: RequestResult): void {
   const { book, prefs, session, showToast, hideToast, t } = context;
   const { target, error, isManual } = result;
@@ -16,7 +16,7 @@ export function reportResult(context: ActionContext, result: RequestResult): voi
   if (target === 'favourites' || (target === 'list' && hasSavedList)) {
     showToast({ text: t(`fetchError.${error}`), topic: target });
   } else if (isManual) {
-    // The lasting message stays the same, so Retry would look dead.
+    // The error on the screen does not change, so without a toast Retry would seem to do nothing.
     const text = t(error === 'offline' ? 'fetchError.stillOffline' : 'fetchError.stillFailing');
     showToast({ text, topic: target });
   }

@@ -6,11 +6,12 @@ import type { Favourite } from '@/model/favourite';
 import type { Prefs } from '@/model/prefs';
 import { listKey, type PriceBook } from '@/model/priceBook';
 
+import { BACKOFF_KEY } from './backoffFormat';
 import { encodeFavourites, FAVOURITES_KEY } from './favouritesFormat';
 import type { KeyValueStorage } from './keyValueStorage';
 import { isListKey, type ListEntry } from './listFormat';
 import { FORMAT_1_KEYS } from './migrateFormat1';
-import { BACKOFF_KEY, PREFS_KEY } from './prefsFormat';
+import { PREFS_KEY } from './prefsFormat';
 import { readStorage, type StoredData } from './readStorage';
 import { writeLists } from './writeLists';
 
@@ -21,7 +22,7 @@ export type AppStorage = {
   saveBackoff: (backoff: Backoff | null) => Promise<boolean>;
   /** Writes nothing if the same stations are stored with the same records. */
   saveFavourites: (favourites: readonly Favourite[], book: PriceBook) => Promise<boolean>;
-  /** Saves the book as it is when its turn comes. */
+  /** Reads the book when the write starts, so that it saves the latest. */
   saveLists: (getBook: () => PriceBook) => Promise<boolean>;
   clearLists: () => Promise<boolean>;
 };
@@ -45,19 +46,19 @@ export function createAppStorage(storage: KeyValueStorage): AppStorage {
     if (keys.length > 0) await storage.remove(keys);
   }
 
-  /** Never overwrites an earlier copy, and makes no second one when a failed save is tried again. */
-  async function setDamagedAside(copy = 1): Promise<void> {
+  /** Copies the damaged text to the first free key, unless an earlier attempt already has. */
+  async function backUpDamagedFavourites(copy = 1): Promise<void> {
     if (damagedFavourites === null) return;
     const key = `${FAVOURITES_KEY}/damaged/${copy}`;
-    const held = await storage.read(key);
-    if (held === null) await storage.write(key, damagedFavourites);
-    else if (held !== damagedFavourites) return setDamagedAside(copy + 1);
+    const existing = await storage.read(key);
+    if (existing === null) await storage.write(key, damagedFavourites);
+    else if (existing !== damagedFavourites) return backUpDamagedFavourites(copy + 1);
     damagedFavourites = null;
   }
 
   /** Old keys go last, so an interrupted migration is simply repeated at the next start. */
   async function finishMigration({ migrated, obsoleteKeys }: StoredData): Promise<void> {
-    await setDamagedAside();
+    await backUpDamagedFavourites();
     for (const [key, text] of migrated) if (text !== null) await storage.write(key, text);
     await remove(obsoleteKeys);
   }
@@ -69,7 +70,7 @@ export function createAppStorage(storage: KeyValueStorage): AppStorage {
       damagedFavourites = data.damagedFavourites;
       if (damagedFavourites === null)
         storedFavourites = data.favourites?.map(({ record }) => record);
-      // A later load is a retry for the favourites, and the rest in memory is newer than it.
+      // A second load is a retry of the favourites. The prefs and lists in memory are newer.
       if (isLoaded) return data;
       isLoaded = true;
       canWritePrefs = data.prefs !== null;
@@ -91,7 +92,7 @@ export function createAppStorage(storage: KeyValueStorage): AppStorage {
       enqueue(async () => {
         const records = favourites.map(({ stationId }) => book.stations.get(stationId));
         if (shallow<unknown>(records, storedFavourites)) return;
-        await setDamagedAside();
+        await backUpDamagedFavourites();
         await storage.write(FAVOURITES_KEY, encodeFavourites(favourites, book));
         storedFavourites = records;
       }),

@@ -12,7 +12,7 @@ export const FAVOURITES_KEY = 'favourites/2';
 
 export type FavouriteEntry = Omit<Favourite, 'stationId'> & { record: StationRecord };
 
-const WholeEntry = v.object({
+const IntactEntry = v.object({
   fuel: StoredFuel,
   createdAt: StoredTimestamp,
   record: v.custom<StationRecord>(isStationRecord),
@@ -33,19 +33,19 @@ const SalvagedEntry = v.pipe(
   }),
 );
 
-/** Reads a JSON array with one entry a line, so that damage to one line leaves the others readable. */
+/** Reads a JSON array with one entry a line, so that a damaged line leaves the others readable. */
 export function decodeFavourites(
   text: string,
-  whole: v.GenericSchema<unknown, FavouriteEntry> = WholeEntry,
+  intactSchema: v.GenericSchema<unknown, FavouriteEntry> = IntactEntry,
 ): { entries: FavouriteEntry[]; isDamaged: boolean } {
   const json = v.parse(Json, text);
   const isArray = Array.isArray(json);
   const lines = isArray ? json : text.split(/,?\n|,$/).map((line) => v.parse(Json, line));
-  const intact = parseEach(whole, lines);
-  const isWhole = isArray && intact.length === lines.length;
-  const all = isWhole ? intact : parseEach(v.union([whole, SalvagedEntry]), lines);
+  const intact = parseEach(intactSchema, lines);
+  const isIntact = isArray && intact.length === lines.length;
+  const all = isIntact ? intact : parseEach(v.union([intactSchema, SalvagedEntry]), lines);
   const entries = [...new Map(all.map((entry) => [entry.record.station.id, entry])).values()];
-  return { entries, isDamaged: !isWhole || entries.length < all.length };
+  return { entries, isDamaged: !isIntact || entries.length < all.length };
 }
 
 export function toFavourite({ record, fuel, createdAt }: FavouriteEntry): Favourite {

@@ -63,9 +63,9 @@ function addFavourite(
   now: number,
 ): PriceBook {
   const quote = old.quotes[fuel];
-  const held = withStation(book.stations.get(old.station.id), old, now);
-  const record = quote ? withPrice(held, { ...quote, fuel }, now).record : held;
-  const isNewest = supersedes(old.fetchedAt, held.quotes[fuel]?.fetchedAt, now);
+  const existing = withStation(book.stations.get(old.station.id), old, now);
+  const record = quote ? withPrice(existing, { ...quote, fuel }, now).record : existing;
+  const isNewest = supersedes(old.fetchedAt, existing.quotes[fuel]?.fetchedAt, now);
   const unreported = isNewest ? old.unreported : [];
   return addRecords(book, [{ ...record, unreported, notFound: old.notFound }]);
 }
@@ -79,7 +79,8 @@ function toBook(lists: unknown, favourites: readonly FavouriteEntry[], now: numb
     book = addList(book, query, { rows: items, cutoffKrw, fetchedAt }, now);
   }
   for (const entry of favourites) book = addFavourite(book, entry, now);
-  // A repeated migration must lose to all that was saved since, but win if it could read more.
+  // Live revisions are timestamps, so anything saved since beats this small number. If the migration
+  // runs twice, the run that could read more favourites wins.
   const revision = favourites.length;
   const records = [...book.stations.values()].map((record) => ({ ...record, revision }));
   return addRecords({ ...book, stations: new Map() }, records);

@@ -1,11 +1,12 @@
 import type { Backoff } from '@/model/backoff';
 import type { Prefs } from '@/model/prefs';
 
+import { BACKOFF_KEY, decodeBackoff } from './backoffFormat';
 import { decodeFavourites, FAVOURITES_KEY, type FavouriteEntry } from './favouritesFormat';
 import type { KeyValueStorage, StoredTexts } from './keyValueStorage';
 import { decodeList, isListKey, type ListEntry } from './listFormat';
 import { FORMAT_1_KEYS, migrateFormat1 } from './migrateFormat1';
-import { BACKOFF_KEY, decodeBackoff, decodePrefs, PREFS_KEY } from './prefsFormat';
+import { decodePrefs, PREFS_KEY } from './prefsFormat';
 
 export type StoredData = {
   /** Null where storage could not be read. That key must then not be written. */

@@ -5,10 +5,10 @@ import type { KeyValueStorage } from './keyValueStorage';
 import { encodeList, LIST_KEY_PREFIX, listEntry, type ListEntry } from './listFormat';
 
 /**
- * Brings the stored lists up to the book, and keeps `stored`, what each key holds, in step.
+ * Writes the lists that differ from the book. `stored` tracks what each key holds, and is updated.
  *
- * A station's latest revision wins at the next start, so one up-to-date copy of it is enough. An
- * unchanged list is written only for a station that has no such copy in another.
+ * A station can be in several lists, and its latest revision wins at the next start. So an unchanged
+ * list is rewritten only if one of its stations has no up-to-date copy in any stored list.
  */
 export async function writeLists(
   storage: KeyValueStorage,

@@ -39,7 +39,7 @@ const command = (dotEnv: string) =>
 test('the command reads the key from .env, and passes in 20 calls', async () => {
   const { status, output } = await command(`OPINET_API_KEY=${TEST_KEY}`);
   expect(output).toContain('16 regions, 230 districts.\nPassed. Calls made: 20.');
-  expect([status, opinet.asked().length]).toEqual([0, 20]);
+  expect([status, opinet.takeCalls().length]).toEqual([0, 20]);
 });
 
 test('the command fails on a difference, and never prints the key', async () => {
@@ -54,7 +54,7 @@ test('the command makes no call without a key', async () => {
     status: 1,
     output: expect.stringContaining('OPINET_API_KEY is not set'),
   });
-  expect(opinet.asked()).toEqual([]);
+  expect(opinet.takeCalls()).toEqual([]);
 });
 
 test('names each area that is gone, renamed or new', async () => {
@@ -88,11 +88,11 @@ test.each([
 ])('%j stops it, and is not taken for a change of codes', async (behaviour, words, calls) => {
   Object.assign(opinet.server, behaviour);
   expect(await check()).toEqual([expect.stringContaining(words)]);
-  expect(opinet.asked()).toHaveLength(calls);
+  expect(opinet.takeCalls()).toHaveLength(calls);
 });
 
 test('never makes more than 25 calls', async () => {
   opinet.server.areas = opinet.server.areas.filter(({ code }) => code.length === 2);
   expect((await check()).at(-1)).toContain('has used its 25 calls');
-  expect(opinet.asked()).toHaveLength(25);
+  expect(opinet.takeCalls()).toHaveLength(25);
 });

@@ -1,4 +1,5 @@
-import { numbered, settle } from '../../tests/faults/builders';
+import { numbered } from '../../tests/faults/builders';
+import { settle } from '../../tests/faults/clock';
 import { requestInBatch } from './batch';
 import { SourceError } from './fuelSource';
 

@@ -1,4 +1,4 @@
-import { minute, NOON } from '../../tests/faults/builders';
+import { minute, NOON } from '../../tests/faults/clock';
 import { isFresh, isOldReport, supersedes } from './freshness';
 
 test.each([

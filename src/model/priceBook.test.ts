@@ -1,11 +1,5 @@
-import {
-  detailReply,
-  listReply,
-  minute,
-  NOON,
-  numbered,
-  station,
-} from '../../tests/faults/builders';
+import { detailReply, listReply, numbered, station } from '../../tests/faults/builders';
+import { minute, NOON } from '../../tests/faults/clock';
 import { GURO_GASOLINE } from '../../tests/faults/ranked';
 import {
   addDetail,

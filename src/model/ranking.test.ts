@@ -1,14 +1,7 @@
 import * as fc from 'fast-check';
 
-import {
-  byId,
-  detailReply,
-  listReply,
-  minute,
-  NOON,
-  numbered,
-  station,
-} from '../../tests/faults/builders';
+import { byId, detailReply, listReply, numbered, station } from '../../tests/faults/builders';
+import { minute, NOON } from '../../tests/faults/clock';
 import { GURO_GASOLINE, rankReply, topTenOf } from '../../tests/faults/ranked';
 import { addDetail, addList, EMPTY_BOOK, markNotFound } from './priceBook';
 import {

@@ -1,4 +1,4 @@
-import { holdClock, minute, passMinutes } from '../../tests/faults/builders';
+import { advanceMinutes, freezeDate, minute } from '../../tests/faults/clock';
 import { GURO, HAEUNDAE, launchedInGuro } from '../../tests/faults/testApp';
 
 let opinet, app;
@@ -15,7 +15,7 @@ async function callsOf(action, calls = opinet.lists) {
 }
 
 beforeEach(async () => {
-  holdClock();
+  freezeDate();
   ({ opinet, app } = await launchedInGuro());
 });
 
@@ -29,11 +29,11 @@ const RETURNS = [
 test.each([['choosing the area again', () => app.choose(GURO)], ...RETURNS])(
   '%s asks only for a list that is old or from the future',
   async (_, action) => {
-    passMinutes(29);
+    advanceMinutes(29);
     expect(await callsOf(action)).toBe(0);
-    passMinutes(9 * 60);
+    advanceMinutes(9 * 60);
     expect(await callsOf(action)).toBe(1);
-    passMinutes(-1);
+    advanceMinutes(-1);
     expect(await callsOf(action)).toBe(1);
     expect(app.list().fetchedAt).toBe(minute(568));
   },
@@ -45,7 +45,7 @@ test('a refresh always asks, and taps during it join it', async () => {
 
 test('a refresh with unchanged prices leaves the ten the same object', async () => {
   const before = app.topTen();
-  passMinutes(5);
+  advanceMinutes(5);
   await app.run('refreshList');
   expect(app.topTen()).toBe(before);
   expect(app.list().fetchedAt).toBe(minute(5));
@@ -53,7 +53,7 @@ test('a refresh with unchanged prices leaves the ten the same object', async () 
 
 test('nothing is asked while the map is away', async () => {
   app.actions.setMapInFront(false);
-  passMinutes(60);
+  advanceMinutes(60);
   expect(await callsOf(() => app.actions.chooseDefaultFuel('DIESEL'))).toBe(0);
   expect(await callsOf(resume)).toBe(0);
   expect(await callsOf(reconnect)).toBe(0);
@@ -82,7 +82,7 @@ test.each([true, false])('"offline" ends with the outage (map in front: %s)', as
 
 describe('after a failure', () => {
   async function fail(kind) {
-    passMinutes(60);
+    advanceMinutes(60);
     opinet.failure = kind;
     await app.run('refreshList');
   }
@@ -91,9 +91,9 @@ describe('after a failure', () => {
     test.each(RETURNS)('%s waits 1, 5, 15 and then 30 minutes', async (_, action) => {
       await fail(kind);
       for (const minutes of [1, 5, 15, 30, 30]) {
-        passMinutes(minutes - 0.25);
+        advanceMinutes(minutes - 0.25);
         expect([await callsOf(action), app.error()]).toEqual([0, kind]);
-        passMinutes(0.25);
+        advanceMinutes(0.25);
         expect(await callsOf(action)).toBe(1);
       }
     });
@@ -103,7 +103,7 @@ describe('after a failure', () => {
     ['Refresh', () => app.actions.refreshList()],
     ['a new area', () => app.choose(HAEUNDAE)],
     ['a new fuel', () => app.actions.chooseFuel('DIESEL')],
-    ['a return with the clock put back', () => (passMinutes(-5), resume())],
+    ['a return with the clock put back', () => (advanceMinutes(-5), resume())],
   ])('%s asks during the wait', async (_, action) => {
     await fail('refused');
     expect(await callsOf(action)).toBe(1);
@@ -113,16 +113,16 @@ describe('after a failure', () => {
     for (const kind of ['refused', 'refused', null]) await fail(kind);
     expect(app.disk.texts['backoff/2']).toBeUndefined();
     await fail('refused');
-    passMinutes(1);
+    advanceMinutes(1);
     expect(await callsOf(restart)).toBe(1);
   });
 
   test('a list and a station that fail together count once', async () => {
     await app.run('openStation', 'S00');
-    passMinutes(60);
+    advanceMinutes(60);
     opinet.failure = 'refused';
     expect(await callsOf(resume, opinet.details)).toBe(1);
-    passMinutes(1);
+    advanceMinutes(1);
     expect(await callsOf(resume, opinet.details)).toBe(1);
   });
 
@@ -153,7 +153,7 @@ describe('opening a station', () => {
       [29, 0],
       [1, 1],
     ]) {
-      passMinutes(minutes);
+      advanceMinutes(minutes);
       await meanwhile();
       expect(await detailCallsOf(open)).toBe(calls);
     }

@@ -1,9 +1,5 @@
 // Small invented values for tests of the model, the sources and the stores.
-
-export const NOON = Date.parse('2027-01-06T03:00:00.000Z');
-
-/** The instant that many minutes after noon in Korea. */
-export const minute = (minutes: number) => new Date(NOON + minutes * 60_000).toISOString();
+import { minute } from './clock';
 
 export const station = (id: string, overrides = {}) => ({
   id,
@@ -40,16 +36,3 @@ export const byId = (prices) =>
 
 export const numbered = (count: number, prefix = 'S') =>
   Array.from({ length: count }, (_, index) => `${prefix}${String(index).padStart(2, '0')}`);
-
-/** Lets every settled promise run on, whether or not timers are faked. */
-export const settle = () => new Promise(require('node:timers').setImmediate);
-
-/** Fakes the date alone, so that sockets and timers run as usual. */
-export function holdClock(at = NOON) {
-  const doNotFake = ['Timeout', 'Interval', 'Immediate']
-    .flatMap((timer) => [`set${timer}`, `clear${timer}`])
-    .concat('nextTick', 'queueMicrotask', 'hrtime', 'performance');
-  jest.useFakeTimers({ now: at, doNotFake });
-}
-
-export const passMinutes = (minutes: number) => jest.setSystemTime(Date.now() + minutes * 60_000);

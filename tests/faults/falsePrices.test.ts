@@ -5,7 +5,7 @@ import { cautionOf, lowestTrustedPrice } from '@/model/ranking';
 import { isUnreported } from '@/model/stationRecord';
 import { FAVOURITES_REQUEST } from '@/store/selectors';
 
-import { holdClock, minute, passMinutes } from './builders';
+import { advanceMinutes, freezeDate, minute } from './clock';
 import { loopbackOpinet, nextCallHangs } from './loopback';
 import { diskWithFavourites } from './memoryDisk';
 import { GURO, HAEUNDAE, launched } from './testApp';
@@ -21,9 +21,9 @@ const raiseAll = (id, won) =>
 
 /** What the action asks for. */
 async function callsOf(action, ...given) {
-  opinet.asked();
+  opinet.takeCalls();
   await app.run(action, ...given);
-  return opinet.asked();
+  return opinet.takeCalls();
 }
 
 /** Stars Guro's cheapest, and leaves no list that could vouch for its price. */
@@ -31,16 +31,16 @@ async function starFirst() {
   await app.toggleStar(FIRST);
   await app.choose(HAEUNDAE);
   await app.run('clearCache');
-  passMinutes(5);
+  advanceMinutes(5);
 }
 
 // Guro's gasoline costs 1,819 and up, and its diesel 1,719 and up.
 beforeEach(async () => {
-  holdClock();
+  freezeDate();
   within(GURO).forEach((each, index) => (each.prices = { B027: 1819 + index, D047: 1719 + index }));
   app = await launched(opinet.source);
   await app.choose(GURO);
-  opinet.asked();
+  opinet.takeCalls();
 });
 
 describe('a false number one', () => {
@@ -73,7 +73,7 @@ describe('a false number one', () => {
 
     app = await app.restart();
     await app.choose(GURO);
-    expect([app.rankedIds(), opinet.asked()]).toEqual([cheapestIn(GURO), []]);
+    expect([app.rankedIds(), opinet.takeCalls()]).toEqual([cheapestIn(GURO), []]);
     expect(app.topTen().items[0]).toMatchObject({ priceKrw: 1820, isLowest: true });
   });
 });
@@ -90,7 +90,7 @@ describe('one empty reply', () => {
     served('T0730000').prices.B027 = 1679;
     opinet.server.blank = '2026';
     await app.choose('07');
-    expect([prices()[0], opinet.asked().slice(22)]).toEqual([1679, ['control', '2026']]);
+    expect([prices()[0], opinet.takeCalls().slice(22)]).toEqual([1679, ['control', '2026']]);
   });
 
   test('does not make a station "Not found"', async () => {
@@ -129,10 +129,10 @@ describe('"Not found"', () => {
     await app.run('refreshFavourites');
     app = await app.restart();
     app.actions.setOnline(false);
-    passMinutes(600);
-    opinet.asked();
+    advanceMinutes(600);
+    opinet.takeCalls();
     await app.openFavourite(FIRST);
-    expect([app.record(FIRST).notFound, app.quote(FIRST).priceKrw, opinet.asked()]).toEqual([
+    expect([app.record(FIRST).notFound, app.quote(FIRST).priceKrw, opinet.takeCalls()]).toEqual([
       true,
       1819,
       [],
@@ -149,7 +149,7 @@ describe('an open station', () => {
   beforeEach(async () => {
     await app.run('openStation', FIRST);
     raiseAll(FIRST, 3);
-    passMinutes(5);
+    advanceMinutes(5);
   });
 
   test('has all its prices renewed when reopened after a list disagreed', async () => {
@@ -165,7 +165,7 @@ describe('an open station', () => {
   });
 
   test('has them renewed on a return hours later', async () => {
-    passMinutes(180);
+    advanceMinutes(180);
     expect((await callsOf('returnToForeground')).sort()).toEqual([GURO, FIRST]);
     expect(app.record(FIRST).quotes).toEqual(renewed(minute(185)));
   });
@@ -175,10 +175,10 @@ describe('a favourite', () => {
   test('opens at its refreshed price after a restart, while refused', async () => {
     await app.toggleStar(FIRST);
     served(FIRST).prices.B027 = 1899;
-    passMinutes(5);
+    advanceMinutes(5);
     expect(await callsOf('refreshFavourites')).toEqual([FIRST]);
     opinet.server.fault = 'refuse';
-    passMinutes(60);
+    advanceMinutes(60);
     app = await app.restart();
     await app.openFavourite(FIRST);
     expect([app.session().activeStation.initialPriceKrw, app.quote(FIRST).priceKrw]).toEqual([
@@ -204,13 +204,13 @@ describe('a favourite', () => {
     app = await launched(opinet.source, diskWithFavourites([far], 'DIESEL'));
     await app.choose(GURO);
     app.actions.setMapInFront(false);
-    opinet.asked();
+    opinet.takeCalls();
     await app.openFavourite(far);
     await app.run('toggleStar');
     await app.run('openStation', far);
     await app.run('toggleStar');
 
-    expect([app.listKey(), opinet.asked()]).toEqual(['0116|GASOLINE', [far]]);
+    expect([app.listKey(), opinet.takeCalls()]).toEqual(['0116|GASOLINE', [far]]);
     expect(app.session().activeStation).toMatchObject({ stationId: far, fuel: 'DIESEL' });
     expect(app.quote(far, 'DIESEL').priceKrw).toBe(served(far).prices.D047);
     expect((await app.restart()).favourites().favourites).toMatchObject([{ fuel: 'DIESEL' }]);
@@ -221,7 +221,7 @@ describe('a favourite', () => {
       OIL_PRICE: [{ PRODCD: 'B027', PRICE: 1819, TRADE_DT: '20180301', TRADE_TM: '090000' }],
     };
     await app.toggleStar(FIRST);
-    passMinutes(60);
+    advanceMinutes(60);
     app = await app.restart();
     expect(app.quote(FIRST).fetchedAt).toBe(minute(60));
     expect(isOldReport(app.quote(FIRST).reportedAt, Date.now())).toBe(true);
@@ -232,24 +232,24 @@ describe('a favourite', () => {
 describe('scarce calls', () => {
   test.each([GURO, '07'])('20 returns to %s while refused make no call', async (code) => {
     await app.choose(code);
-    passMinutes(31);
+    advanceMinutes(31);
     opinet.server.fault = 'refuse';
     expect((await callsOf('returnToForeground')).length).toBeLessThanOrEqual(6);
     for (let visit = 0; visit < 20; visit++) {
       await app.run('returnToForeground');
       await app.revisitMap();
     }
-    expect([opinet.asked(), app.error()]).toEqual([[], 'refused']);
+    expect([opinet.takeCalls(), app.error()]).toEqual([[], 'refused']);
   });
 
   test("South Jeolla's districts cost nothing after the region", async () => {
     await app.choose('07');
-    opinet.asked();
+    opinet.takeCalls();
     for (const { code } of districtsOf('07')) {
       await app.choose(code);
       expect(app.rankedIds()).toEqual(cheapestIn(code));
     }
-    expect(opinet.asked()).toEqual([]);
+    expect(opinet.takeCalls()).toEqual([]);
   });
 
   test('a favourites refresh that was refused after 45 of 50 is retried in 5 calls', async () => {

@@ -9,14 +9,14 @@ jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
 /** Gives each test of the file a new server, and the app's own source pointed at it. */
 export function loopbackOpinet() {
   const opinet = {
-    /** The `area` or `id` of each call since the last look; "control" for a control call. */
-    asked: () =>
+    /** The `area` or `id` of each call since this was last used; "control" for a control call. */
+    takeCalls: () =>
       opinet.server.calls
         .splice(0)
         .map(({ searchParams: query }) => query.get('area') ?? query.get('id') ?? 'control'),
     within: (code) => opinet.server.stations.filter(({ district }) => district.startsWith(code)),
     served: (id) => opinet.server.stations.find((each) => each.id === id),
-    /** The ids of an area's ten, worked out from what the server holds, apart from the app. */
+    /** The ids of an area's ten, worked out from the server's data, not by the app's code. */
     cheapestIn: (code, product = 'B027') =>
       opinet
         .within(code)

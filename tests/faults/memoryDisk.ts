@@ -1,7 +1,8 @@
 import { addList, EMPTY_BOOK } from '@/model/priceBook';
 import { encodeFavourites, FAVOURITES_KEY } from '@/store/storage/favouritesFormat';
 
-import { listReply, minute, NOON, settle } from './builders';
+import { listReply } from './builders';
+import { minute, NOON, settle } from './clock';
 
 /** Storage in memory. Its fields may be changed at any time. */
 export function memoryDisk(contents = {}) {

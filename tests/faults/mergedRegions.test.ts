@@ -1,6 +1,6 @@
 import { districtsOf } from '@/model/areas/areas';
 
-import { holdClock, minute, passMinutes } from './builders';
+import { advanceMinutes, freezeDate, minute } from './clock';
 import { loopbackOpinet } from './loopback';
 import { GURO, launched } from './testApp';
 
@@ -10,7 +10,7 @@ const GWANGJU_WARDS = ['2001', '2002', '2003', '2004', '2005'];
 let app;
 
 beforeEach(async () => {
-  holdClock();
+  freezeDate();
   app = await launched(opinet.source);
 });
 
@@ -20,7 +20,7 @@ async function failAt(area, action) {
   await action();
   expect(app.error()).toBe('failed');
   opinet.server.fault = null;
-  return opinet.asked().filter((each) => each !== area);
+  return opinet.takeCalls().filter((each) => each !== area);
 }
 
 describe('entire Gwangju', () => {
@@ -39,7 +39,7 @@ describe('entire Gwangju', () => {
   ])('takes one call if %s', async (_, arrange) => {
     arrange();
     await app.choose('16');
-    expect([app.rankedIds(), opinet.asked()]).toEqual([cheapestIn('16'), ['20']]);
+    expect([app.rankedIds(), opinet.takeCalls()]).toEqual([cheapestIn('16'), ['20']]);
   });
 
   test.each([
@@ -53,13 +53,13 @@ describe('entire Gwangju', () => {
     await app.choose('16');
     expect(app.rankedIds()).toEqual(cheapestIn('16'));
     await app.choose('1603');
-    expect(opinet.asked().sort()).toEqual(['20', ...GWANGJU_WARDS]);
+    expect(opinet.takeCalls().sort()).toEqual(['20', ...GWANGJU_WARDS]);
   });
 
   test('takes no call if its wards are fresh', async () => {
     for (const { code } of districtsOf('16')) await app.choose(code);
     await app.choose('16');
-    expect([app.rankedIds(), opinet.asked().sort()]).toEqual([cheapestIn('16'), GWANGJU_WARDS]);
+    expect([app.rankedIds(), opinet.takeCalls().sort()]).toEqual([cheapestIn('16'), GWANGJU_WARDS]);
   });
 
   test('a retry does not repeat the shared call, but a later visit tries it again', async () => {
@@ -67,13 +67,13 @@ describe('entire Gwangju', () => {
     opinet.server.fault = (call) => (call.searchParams.get('area') === '20' ? null : 'error');
     await app.choose('16');
     await app.run('refreshList');
-    expect(opinet.asked().filter((area) => area === '20')).toHaveLength(1);
+    expect(opinet.takeCalls().filter((area) => area === '20')).toHaveLength(1);
 
     opinet.server.fault = null;
     lead(10);
-    passMinutes(30);
+    advanceMinutes(30);
     await app.run('returnToForeground');
-    expect(opinet.asked()).toEqual(['20']);
+    expect(opinet.takeCalls()).toEqual(['20']);
   });
 });
 
@@ -88,14 +88,14 @@ describe('entire South Jeolla', () => {
     expect([...steps].filter(Boolean)).toEqual(
       Array.from({ length: 23 }, (_, done) => ({ done, total: 22 })),
     );
-    expect([opinet.asked().length, opinet.maxOpen]).toEqual([22, 3]);
+    expect([opinet.takeCalls().length, opinet.maxOpen]).toEqual([22, 3]);
   });
 
   test('asks for no district that is fresh, unless it is refreshed', async () => {
     for (const code of ['0702', '0703', '07']) await app.choose(code);
-    expect(opinet.asked()).toHaveLength(22);
+    expect(opinet.takeCalls()).toHaveLength(22);
     await app.run('refreshList');
-    expect(opinet.asked()).toHaveLength(22);
+    expect(opinet.takeCalls()).toHaveLength(22);
   });
 
   test('each district with no premium is asked twice, with at most three control calls in all', async () => {
@@ -103,7 +103,7 @@ describe('entire South Jeolla', () => {
     await app.run('chooseFuel', 'PREMIUM');
     await load();
     expect(app.rankedIds()).toEqual(cheapestIn('07', 'B034'));
-    const asked = opinet.asked();
+    const asked = opinet.takeCalls();
     expect(asked.filter((area) => area !== 'control')).toHaveLength(43);
     expect(asked.length).toBeLessThanOrEqual(46);
   });
@@ -114,53 +114,53 @@ describe('entire South Jeolla', () => {
       'a refresh',
       () =>
         load()
-          .then(opinet.asked)
+          .then(opinet.takeCalls)
           .then(() => () => app.run('refreshList')),
     ],
   ])(
     'a retry of %s asks only for what is missing, and carries the oldest time',
     async (_, prepare) => {
       const answered = await failAt('2026', await prepare());
-      passMinutes(29);
+      advanceMinutes(29);
       await app.run('refreshList');
       expect([app.rankedIds(), app.list().fetchedAt, app.error()]).toEqual([
         cheapestIn('07'),
         minute(0),
         null,
       ]);
-      const all = [...answered, ...opinet.asked()];
+      const all = [...answered, ...opinet.takeCalls()];
       expect([all.length, new Set(all).size]).toEqual([22, 22]);
     },
   );
 
   test('the parts of a failed load outlast a restart', async () => {
     const answered = await failAt('2026', load);
-    passMinutes(1);
+    advanceMinutes(1);
     app = await app.restart();
-    expect([app.rankedIds(), opinet.asked().length]).toEqual([
+    expect([app.rankedIds(), opinet.takeCalls().length]).toEqual([
       cheapestIn('07'),
       22 - answered.length,
     ]);
   });
 
   test.each([
-    ['30 minutes on', () => passMinutes(30)],
-    ['once the clock is put back', () => passMinutes(-1)],
+    ['30 minutes on', () => advanceMinutes(30)],
+    ['once the clock is put back', () => advanceMinutes(-1)],
     ['after Clear cache', () => app.run('clearCache')],
     ['for another fuel', () => app.actions.chooseFuel('DIESEL')],
   ])('no part is reused %s', async (_, meanwhile) => {
     await failAt('2026', load);
     await meanwhile();
     await app.run('refreshList');
-    expect(opinet.asked()).toHaveLength(22);
+    expect(opinet.takeCalls()).toHaveLength(22);
   });
 
   test('cancelling sends none of the remaining calls', async () => {
     await app.choose(GURO);
-    opinet.asked();
+    opinet.takeCalls();
     const stop = app.stores.book.subscribe(() => (stop(), void app.choose(GURO)));
     await load();
     expect([app.topTen().areaCode, app.error('07|GASOLINE')]).toEqual([GURO, null]);
-    expect(opinet.asked().length).toBeLessThanOrEqual(3);
+    expect(opinet.takeCalls().length).toBeLessThanOrEqual(3);
   });
 });

@@ -1,6 +1,6 @@
 import { FAVOURITES_REQUEST, stationKey } from '@/store/selectors';
 
-import { holdClock, minute, passMinutes } from './builders';
+import { advanceMinutes, freezeDate, minute } from './clock';
 import { FAULT_KINDS, loopbackOpinet, nextCallHangs } from './loopback';
 import { diskWithFavourites } from './memoryDisk';
 import { GURO, launched } from './testApp';
@@ -10,7 +10,7 @@ const STARRED = 'T0116000';
 let app;
 
 beforeEach(async () => {
-  holdClock();
+  freezeDate();
   app = await launched(opinet.source);
 });
 
@@ -60,7 +60,7 @@ describe.each(FAULTS)('%s is told as %s', (_, kind, breakDown) => {
     await app.choose(code);
     const stored = () => app.disk.texts[`list/2/${code}|GASOLINE`];
     const before = [app.topTen(), stored()];
-    passMinutes(5);
+    advanceMinutes(5);
     breakDown(goodCalls);
     await app.run('refreshList');
     expect([app.topTen(), stored()]).toEqual(before);
@@ -98,7 +98,7 @@ describe.each(FAULTS)('%s is told as %s', (_, kind, breakDown) => {
     breakDown();
     expect(await refreshFavourites()).toEqual({ error: kind, renewed: 0, notFound: [] });
     expect(app.disk.texts['favourites/2']).toBe(before);
-    expect(opinet.asked().length).toBeLessThanOrEqual(6);
+    expect(opinet.takeCalls().length).toBeLessThanOrEqual(6);
     expect(opinet.maxOpen).toBe(3);
   });
 });
@@ -108,9 +108,9 @@ describe('refreshing 50 favourites', () => {
     await startWithFifty();
     app.actions.refreshFavourites();
     expect(await refreshFavourites()).toEqual({ error: null, renewed: 50, notFound: [] });
-    expect([opinet.asked().length, opinet.maxOpen]).toEqual([50, 3]);
+    expect([opinet.takeCalls().length, opinet.maxOpen]).toEqual([50, 3]);
     await refreshFavourites();
-    expect(opinet.asked()).toHaveLength(50);
+    expect(opinet.takeCalls()).toHaveLength(50);
   });
 
   test('keeps the prices that came before the quota ran out, and stops', async () => {
@@ -118,14 +118,17 @@ describe('refreshing 50 favourites', () => {
     opinet.server.quota = 20;
     expect(await refreshFavourites()).toEqual({ error: 'refused', renewed: 20, notFound: [] });
     // Good replies that arrive late can break the first run of empties.
-    expect(opinet.asked().length).toBeLessThan(35);
+    expect(opinet.takeCalls().length).toBeLessThan(35);
   });
 
   test('marks a station that is truly gone, after one control call and a repeat', async () => {
     const [gone] = await startWithFifty();
     opinet.server.stations.shift();
     expect(await refreshFavourites()).toEqual({ error: null, renewed: 49, notFound: [gone] });
-    expect([opinet.asked().slice(50), app.favouriteIds().length]).toEqual([['control', gone], 50]);
+    expect([opinet.takeCalls().slice(50), app.favouriteIds().length]).toEqual([
+      ['control', gone],
+      50,
+    ]);
   });
 
   test("goes on past one station's bad reply", async () => {

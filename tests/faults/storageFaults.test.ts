@@ -7,7 +7,8 @@ import { readStorage } from '@/store/storage/readStorage';
 // What each format stores. Never edit these: add a sample of each new format beside them.
 import FORMAT_1 from '../fixtures/stored-format-1.json';
 import FORMAT_2 from '../fixtures/stored-format-2.json';
-import { detailReply, holdClock, listReply, minute, NOON, numbered, settle } from './builders';
+import { detailReply, listReply, numbered } from './builders';
+import { freezeDate, minute, NOON, settle } from './clock';
 import { memoryDisk } from './memoryDisk';
 import { fakeOpinet, GURO, launch, launched } from './testApp';
 
@@ -28,7 +29,7 @@ async function starOne(app) {
   await app.toggleStar('S00');
 }
 
-/** What is read from each start of the text, cut by bytes so that characters are split too. */
+/** Reads every prefix of the text. It is cut by bytes, so that characters are split too. */
 function readCuts(key, whole) {
   const bytes = Buffer.from(whole);
   const texts = Array.from(bytes, (_, end) => bytes.subarray(0, end).toString());
@@ -37,7 +38,7 @@ function readCuts(key, whole) {
   );
 }
 
-beforeEach(() => holdClock());
+beforeEach(() => freezeDate());
 
 test('format 2 opens whole, and opening it writes nothing', async () => {
   const app = await open(FORMAT_2);

@@ -3,7 +3,7 @@ import { isUnreported } from '@/model/stationRecord';
 
 // What the first release stores. Never edit it: add a sample of each new format beside it.
 import FORMAT_1 from '../fixtures/stored-format-1.json';
-import { holdClock, minute, NOON, passMinutes } from './builders';
+import { advanceMinutes, freezeDate, minute, NOON } from './clock';
 import { memoryDisk } from './memoryDisk';
 import { fakeOpinet, GURO, launched } from './testApp';
 
@@ -23,7 +23,7 @@ const open = (disk = diskOf()) => launched(fakeOpinet().source, disk);
 const edited = (key, from, to) => diskOf({ [key]: FORMAT_1[key].replace(from, to) });
 const contentsOf = (app) => [app.prefs(), app.favourites().favourites, app.book()];
 
-beforeEach(() => holdClock());
+beforeEach(() => freezeDate());
 
 test('format 1 opens whole, and only format 2 is left', async () => {
   const first = await open();
@@ -129,7 +129,7 @@ describe.each([
     await app.run('choosePriceUnit', 'symbol');
     await app.run('removeFavourite', IDS[1]);
     await app.choose('01');
-    passMinutes(1);
+    advanceMinutes(1);
     const next = await app.restart();
     expect([next.prefs(), next.favouriteIds()]).toEqual([app.prefs(), app.favouriteIds()]);
     expect(next.quote(IDS[0], 'DIESEL')).toMatchObject({ priceKrw: 1650, fetchedAt: minute(0) });

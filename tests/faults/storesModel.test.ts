@@ -7,16 +7,16 @@ import { FUEL_TYPES } from '@/model/fuel';
 import { sortedRows } from '@/model/priceBook';
 import { decodeFavourites, toFavourite } from '@/store/storage/favouritesFormat';
 
-import { holdClock, minute, NOON, passMinutes, settle } from './builders';
-import { HeardPrices } from './heardPrices';
-import { heldOpinet } from './heldOpinet';
+import { advanceMinutes, freezeDate, minute, NOON, settle } from './clock';
+import { deferredOpinet } from './deferredOpinet';
 import { diskWithFavourites } from './memoryDisk';
+import { ReceivedPrices } from './receivedPrices';
 import { launch } from './testApp';
 
-/** The app under test, beside a plain model of what the driver has chosen, saved and heard. */
-class Drive {
-  opinet = heldOpinet();
-  heard = new HeardPrices();
+/** The app under test, beside a plain model of what the driver has chosen, saved and been sent. */
+class Simulation {
+  opinet = deferredOpinet();
+  received = new ReceivedPrices();
   isOnline = true;
   isFull = false;
   saved = { areaCode: null, fuel: 'GASOLINE', defaultFuel: null };
@@ -36,13 +36,13 @@ class Drive {
       priceKrw: 1689,
       isValid: true,
     }));
-    this.heard.add({ quotes, askedAt: Date.parse(minute(-60)), params: {}, signal: {} });
+    this.received.add({ quotes, askedAt: Date.parse(minute(-60)), params: {}, signal: {} });
   }
 
   async restart() {
-    // The old run's calls die with it, and so does whatever a full disk did not take.
+    // A restart loses the open calls, and whatever a full disk did not save.
     this.opinet.open.length = 0;
-    if (this.wasFull) this.heard.newest.clear();
+    if (this.wasFull) this.received.newest.clear();
     this.app = launch(createOpinetSource(this.opinet.call), this.disk);
     this.app.actions.setOnline(this.isOnline);
     this.chosen = { ...this.saved, fuel: this.saved.defaultFuel ?? this.saved.fuel };
@@ -67,10 +67,10 @@ class Drive {
 
   async reply(index, how) {
     const call = this.opinet.reply(index, how);
-    if (call) this.heard.add(call);
+    if (call) this.received.add(call);
     if (call?.params.area) this.listTimes.add(call.askedAt);
     await settle();
-    this.heard.keepOnly(this.app.book().stations);
+    this.received.keepOnly(this.app.book().stations);
   }
 
   /** One of the ten, or else of the favourites. */
@@ -88,7 +88,7 @@ class Drive {
 const fuels = fc.constantFrom(...FUEL_TYPES);
 const anyIndex = fc.nat(59);
 const nothing = fc.constant(null);
-const seldom = fc.constantFrom(false, false, true);
+const sometimes = fc.constantFrom(false, false, true);
 const replies = fc.constantFrom('rows', 'rows', 'rows', 'blank', 'blank', 'failed', 'timeout');
 const action =
   (name) =>
@@ -100,24 +100,24 @@ const STEPS = {
   area: [
     5,
     fc.constantFrom('0116', '01', '0116', '01', '1009', '16', '07', '0702'),
-    (drive, areaCode) => {
-      drive.choose({ areaCode });
-      drive.app.actions.chooseArea(findArea(areaCode));
+    (sim, areaCode) => {
+      sim.choose({ areaCode });
+      sim.app.actions.chooseArea(findArea(areaCode));
     },
   ],
-  fuel: [3, fuels, (drive, fuel) => (drive.choose({ fuel }), drive.app.actions.chooseFuel(fuel))],
+  fuel: [3, fuels, (sim, fuel) => (sim.choose({ fuel }), sim.app.actions.chooseFuel(fuel))],
   defaultFuel: [
     1,
     fc.option(fuels),
-    (drive, defaultFuel) => {
-      drive.choose({ defaultFuel, fuel: defaultFuel ?? drive.chosen.fuel });
-      drive.app.actions.chooseDefaultFuel(defaultFuel);
+    (sim, defaultFuel) => {
+      sim.choose({ defaultFuel, fuel: defaultFuel ?? sim.chosen.fuel });
+      sim.app.actions.chooseDefaultFuel(defaultFuel);
     },
   ],
   refresh: [4, nothing, action('refreshList')],
   refreshFavourites: [2, nothing, action('refreshFavourites')],
   refreshStation: [1, nothing, action('refreshStation')],
-  open: [4, anyIndex, (drive, index) => drive.open(index)],
+  open: [4, anyIndex, (sim, index) => sim.open(index)],
   openFavourite: [
     2,
     anyIndex,
@@ -129,87 +129,87 @@ const STEPS = {
   star: [
     5,
     anyIndex,
-    (drive, index) => {
-      if (index % 3 > 0) drive.open(index);
-      const { stationId, fuel } = drive.app.session().activeStation ?? {};
-      const held = drive.starred.findIndex((each) => each.stationId === stationId);
-      if (held >= 0) drive.remove(held);
-      else if (stationId) drive.insert({ stationId, fuel }, 0);
-      return drive.app.actions.toggleStar();
+    (sim, index) => {
+      if (index % 3 > 0) sim.open(index);
+      const { stationId, fuel } = sim.app.session().activeStation ?? {};
+      const savedIndex = sim.starred.findIndex((each) => each.stationId === stationId);
+      if (savedIndex >= 0) sim.remove(savedIndex);
+      else if (stationId) sim.insert({ stationId, fuel }, 0);
+      return sim.app.actions.toggleStar();
     },
   ],
   delete: [
     2,
     anyIndex,
-    (drive, index) => {
-      const entry = drive.starred[index % drive.starred.length];
+    (sim, index) => {
+      const entry = sim.starred[index % sim.starred.length];
       if (!entry) return;
-      drive.remove(drive.starred.indexOf(entry));
-      return drive.app.actions.removeFavourite(entry.stationId);
+      sim.remove(sim.starred.indexOf(entry));
+      return sim.app.actions.removeFavourite(entry.stationId);
     },
   ],
   undo: [
     2,
     nothing,
-    (drive) => {
-      if (drive.removal) drive.insert(drive.removal.entry, drive.removal.index);
-      return drive.app.actions.undoRemoval();
+    (sim) => {
+      if (sim.removal) sim.insert(sim.removal.entry, sim.removal.index);
+      return sim.app.actions.undoRemoval();
     },
   ],
   reprice: [
     6,
     fc.tuple(anyIndex, fc.integer({ min: 1700, max: 2100 })),
-    (drive, [index, won]) => Object.assign(drive.stationAt(index) ?? {}, { priceKrw: won }),
+    (sim, [index, won]) => Object.assign(sim.stationAt(index) ?? {}, { priceKrw: won }),
   ],
-  slip: [
+  typo: [
     3,
     fc.tuple(anyIndex, fc.constantFrom(181, 799, 17_980, 0, null)),
-    (drive, [index, won]) => {
-      const station = drive.stationAt(index);
-      if (station) drive.opinet.slip(station, drive.chosen.fuel, won);
+    (sim, [index, won]) => {
+      const station = sim.stationAt(index);
+      if (station) sim.opinet.typo(station, sim.chosen.fuel, won);
     },
   ],
-  reply: [8, fc.tuple(anyIndex, replies), (drive, [index, how]) => drive.reply(index, how)],
+  reply: [8, fc.tuple(anyIndex, replies), (sim, [index, how]) => sim.reply(index, how)],
   replyToAll: [
     12,
     anyIndex,
-    async (drive, index) => {
-      for (let left = 30; left > 0 && drive.opinet.open.length > 0; left--) {
-        await drive.reply(index + left, index + left === 40 ? 'blank' : 'rows');
+    async (sim, index) => {
+      for (let left = 30; left > 0 && sim.opinet.open.length > 0; left--) {
+        await sim.reply(index + left, index + left === 40 ? 'blank' : 'rows');
       }
     },
   ],
   overtake: [
     2,
     anyIndex,
-    async (drive, index) => {
+    async (sim, index) => {
       // The list is asked for after the details and a change of price, and answered before them.
-      drive.open(index);
-      drive.app.actions.refreshFavourites();
+      sim.open(index);
+      sim.app.actions.refreshFavourites();
       await settle();
-      passMinutes(1);
-      const station = drive.stationAt(index);
+      advanceMinutes(1);
+      const station = sim.stationAt(index);
       if (station) station.priceKrw += 3;
-      drive.app.actions.refreshList();
+      sim.app.actions.refreshList();
       await settle();
-      await drive.reply(drive.opinet.open.length - 1, 'rows');
+      await sim.reply(sim.opinet.open.length - 1, 'rows');
     },
   ],
-  quota: [2, seldom, ({ opinet }, isSpent) => opinet.setQuotaSpent(isSpent)],
+  quota: [2, sometimes, ({ opinet }, isSpent) => opinet.setQuotaSpent(isSpent)],
   clock: [
     3,
     fc.constantFrom(1, 1, 29, 29, 31, 31, 540, -1, -540),
-    ({ heard }, minutes) => {
-      passMinutes(minutes);
-      if (minutes < 0) heard.isOrderKnown = false;
+    ({ received }, minutes) => {
+      advanceMinutes(minutes);
+      if (minutes < 0) received.isOrderKnown = false;
     },
   ],
-  network: [2, seldom, (drive, isDown) => drive.app.actions.setOnline((drive.isOnline = !isDown))],
-  disk: [1, seldom, (drive, isFull) => ((drive.wasFull ||= isFull), (drive.isFull = isFull))],
-  tab: [2, seldom, ({ app }, isAway) => app.actions.setMapInFront(!isAway)],
+  network: [2, sometimes, (sim, isDown) => sim.app.actions.setOnline((sim.isOnline = !isDown))],
+  disk: [1, sometimes, (sim, isFull) => ((sim.wasFull ||= isFull), (sim.isFull = isFull))],
+  tab: [2, sometimes, ({ app }, isAway) => app.actions.setMapInFront(!isAway)],
   resume: [1, nothing, action('returnToForeground')],
   clearCache: [1, nothing, action('clearCache')],
-  restart: [3, nothing, (drive) => drive.restart()],
+  restart: [3, nothing, (sim) => sim.restart()],
 };
 
 function checkList({ app, opinet, chosen: { areaCode, fuel }, listTimes }) {
@@ -222,14 +222,14 @@ function checkList({ app, opinet, chosen: { areaCode, fuel }, listTimes }) {
   expect(pending.filter((key) => /^\d/.test(key) && key !== app.listKey())).toEqual([]);
   expect(live.filter(({ params }) => params.area).length).toBeLessThanOrEqual(3);
 
-  // Every area has stations, so only an empty reply taken at its word could leave a list without.
-  const untrue = [...app.book().lists.values()].filter(
+  // Every area has stations, so an empty list means that a false empty reply was believed.
+  const wrongLists = [...app.book().lists.values()].filter(
     (list) =>
       list.stationIds.length === 0 ||
       list.stationIds.some((id) => !id.startsWith(list.areaCode) || !app.quote(id, list.fuel)) ||
       !listTimes.has(Date.parse(list.fetchedAt)),
   );
-  expect(untrue).toEqual([]);
+  expect(wrongLists).toEqual([]);
   const prices = app.topTen()?.items.map(({ priceKrw }) => priceKrw) ?? [];
   expect(prices).toEqual([...prices].sort((a, b) => a - b));
 }
@@ -263,8 +263,8 @@ function shownPrices(app) {
   ];
 }
 
-function checkPrices({ app, heard }) {
-  heard.keepOnly(app.book().stations);
+function checkPrices({ app, received }) {
+  received.keepOnly(app.book().stations);
   const faults = shownPrices(app).flatMap(([place, id, fuel, priceKrw]) => {
     const quote = app.quote(id, fuel);
     const fault =
@@ -272,7 +272,7 @@ function checkPrices({ app, heard }) {
       (place === 'favourite' && !quote && 'erased') ||
       // Every station exists.
       (app.record(id).notFound && 'not found') ||
-      heard.faultOf(id, fuel, quote);
+      received.problemWith(id, fuel, quote);
     return fault ? `${place}: ${id} ${fuel} at ${priceKrw}: ${fault}` : [];
   });
   expect(faults).toEqual([]);
@@ -286,19 +286,19 @@ const steps = fc.oneof(
 );
 
 test('every place shows the newest valid price under its true time, and no favourite is lost', async () => {
-  holdClock();
+  freezeDate();
   const days = fc.array(steps, { maxLength: 100, size: 'max' });
   const play = async (savedCount, day) => {
     jest.setSystemTime(NOON);
-    const drive = new Drive(savedCount);
-    await drive.restart();
+    const sim = new Simulation(savedCount);
+    await sim.restart();
     for (const [name, argument] of day) {
       jest.setSystemTime(Date.now() + 1000);
-      await STEPS[name][2](drive, argument);
+      await STEPS[name][2](sim, argument);
       await settle();
-      checkList(drive);
-      checkFavourites(drive);
-      checkPrices(drive);
+      checkList(sim);
+      checkFavourites(sim);
+      checkPrices(sim);
     }
   };
   const numRuns = Number(process.env.RUNS ?? 100);

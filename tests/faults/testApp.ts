@@ -5,7 +5,8 @@ import { selectListKey, selectTopTen } from '@/store/selectors';
 import { createAppStorage } from '@/store/storage/appStorage';
 import { createStores } from '@/store/stores';
 
-import { numbered, settle, station } from './builders';
+import { numbered, station } from './builders';
+import { settle } from './clock';
 import { memoryDisk } from './memoryDisk';
 
 export const GURO = '0116';
@@ -24,7 +25,7 @@ export function fakeOpinet() {
   return Object.assign(behaviour, { source, lists, details: jest.spyOn(source, 'detail') });
 }
 
-/** The stores and actions as the app starts them, with no screen. A message is its own key. */
+/** The stores and actions as the app starts them, with no screen. `t` returns the key. */
 export function launch(source, disk = memoryDisk()) {
   const storage = createAppStorage(disk);
   const stores = createStores(storage);

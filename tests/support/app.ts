@@ -38,7 +38,7 @@ export function changeStation({ id }, change) {
   fake.stations = fake.stations.map((each) => (each.id === id ? { ...each, ...change } : each));
 }
 
-// A cold run takes minutes to compile the app on a busy machine. Here, no test's time limit runs.
+// Compiles the app now, outside any test's time limit: a cold run on a busy machine takes minutes.
 const routes = getMockContext('./app');
 routes.keys().forEach((route) => routes(route));
 
@@ -54,10 +54,10 @@ beforeEach(() => {
   }
 });
 
-// An act() warning is among these, and means that a test has raced the app.
+// Any console output fails the test. An act() warning means that it did not wait for the app.
 afterEach(() => expect(consoleNoise.splice(0)).toEqual([]));
 
-/** React commits only between rounds, and each commit may start timers and reads of its own. */
+/** Takes several rounds: React commits only between them, and a commit may start more timers. */
 export async function wait(ms = 0) {
   for (const step of [0, ms, 0, 0]) await act(() => jest.advanceTimersByTimeAsync(step));
 }

@@ -15,7 +15,7 @@ const project = ({ latitude, longitude }) => ({
 });
 const latitudeOf = (y) => Math.atan(Math.sinh(-y / DEGREES)) * DEGREES;
 
-const untouched = () => ({
+const initialState = () => ({
   /** False leaves `becomeReady` and `takeSize` to the test. */
   startsByItself: true,
   /** Thrown while drawing. */
@@ -35,8 +35,8 @@ const untouched = () => ({
   danglingSelections: 0,
 });
 
-export const nativeMap = untouched();
-export const resetNativeMap = () => Object.assign(nativeMap, untouched());
+export const nativeMap = initialState();
+export const resetNativeMap = () => Object.assign(nativeMap, initialState());
 
 const isGoogleOnIos = () =>
   Platform.OS === 'ios' && nativeMap.current?.props.provider === PROVIDER_GOOGLE;

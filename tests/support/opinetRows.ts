@@ -1,4 +1,4 @@
-// For what the fake source cannot say: Opinet's own fields, read by the real reader.
+// Serves raw Opinet rows through the real reader, for cases that the fake source cannot express.
 import { createOpinetSource } from '@/api/opinet/opinetSource';
 
 import { serveFrom } from './app';

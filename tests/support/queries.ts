@@ -59,7 +59,7 @@ export function isInView(place) {
   return x > left && x < right && y > top && y < bottom;
 }
 
-/** Allows for the rounding of a trip through degrees. */
+/** Allows for rounding when points are converted to degrees and back. */
 const SLACK = 0.5;
 
 /** The testIDs of labels that are cut off, or that lie on another. */
@@ -74,7 +74,7 @@ export function obscuredLabels() {
   return labels.filter((a) => isCut(a) || labels.some((b) => isOn(a, b))).map(({ id }) => id);
 }
 
-/** The places that the last camera call's corners leave out. */
+/** The places outside the box that the camera was last asked to fit. */
 export function outsideLastMove(places) {
   const { corners } = nativeMap.moves.at(-1);
   const isBetween = (value, axis) =>

@@ -1,6 +1,6 @@
-// Stands in for @gorhom/bottom-sheet, which needs layout, gestures and a UI thread. Its `stop` prop
-// tells the snap point that the app asks for, and its `dragTo` event ends a drag at one. The browser
-// tests check that the real sheet follows.
+// Stands in for @gorhom/bottom-sheet, which needs layout, gestures and a UI thread. Its `stop` prop is
+// the index of the snap point that the app asks for. Firing its `dragTo` event simulates a drag to
+// one. The browser tests check the real sheet.
 import { use } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 

@@ -1,6 +1,6 @@
 import { inspect } from 'node:util';
 
-import { holdClock, passMinutes, settle } from '../../../tests/faults/builders';
+import { advanceMinutes, freezeDate, settle } from '../../../tests/faults/clock';
 import { FAULT_KINDS, loopbackOpinet, nextCallHangs } from '../../../tests/faults/loopback';
 import { startOpinetServer, TEST_KEY } from '../../../tests/support/opinetServer';
 
@@ -19,12 +19,12 @@ test('sends the key under both names, with or without a slash after the base add
 });
 
 test('no two calls share an address, in one millisecond, after a restart or with the clock put back', async () => {
-  holdClock();
+  freezeDate();
   const call = opinet.connect();
   await Promise.all([call('lowTop10', QUERY), call('lowTop10', QUERY)]);
-  passMinutes(1);
+  advanceMinutes(1);
   await opinet.connect()('lowTop10', QUERY);
-  passMinutes(-1);
+  advanceMinutes(-1);
   await call('lowTop10', QUERY);
   expect(new Set(opinet.server.calls.map(String)).size).toBe(4);
 });
@@ -55,7 +55,7 @@ test("a phone's request has no cookies, and no header that would bypass an owner
 
 test('an id cannot add parameters of its own', async () => {
   await opinet.connect()('detailById', { id: 'A&area=01#(가)' });
-  expect(opinet.asked()).toEqual(['A&area=01#(가)']);
+  expect(opinet.takeCalls()).toEqual(['A&area=01#(가)']);
 });
 
 test.each(FAULT_KINDS.slice(1))('%s is told as %s, without key or area', async (fault, kind) => {
@@ -119,5 +119,5 @@ test('a call cancelled beforehand is never sent', async () => {
   const caller = new AbortController();
   caller.abort();
   await expect(opinet.connect()('lowTop10', QUERY, caller.signal)).rejects.toThrow();
-  expect(opinet.asked()).toEqual([]);
+  expect(opinet.takeCalls()).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { holdClock, minute } from '../../../tests/faults/builders';
+import { freezeDate, minute } from '../../../tests/faults/clock';
 import { loopbackOpinet } from '../../../tests/faults/loopback';
 import { rankReply } from '../../../tests/faults/ranked';
 import { createOpinetSource } from './opinetSource';
@@ -9,7 +9,7 @@ const { within, cheapestIn } = opinet;
 const idsOf = (reply) => rankReply(reply).map(({ station }) => station.id);
 const ten = (code) => opinet.source.topTen(code, 'GASOLINE');
 
-beforeEach(() => holdClock());
+beforeEach(() => freezeDate());
 
 describe('a list', () => {
   test.each([
@@ -29,7 +29,7 @@ describe('a list', () => {
       fetchedAt: minute(0),
     });
     expect(opinet.server.calls[1].search).toMatch(/certkey=\w+&prodcd=B027&cnt=1&_=\d+$/);
-    expect(opinet.asked()).toEqual(['0102', 'control', '0102']);
+    expect(opinet.takeCalls()).toEqual(['0102', 'control', '0102']);
   });
 
   test('is refused for a wrong key', async () => {
@@ -61,11 +61,11 @@ describe('a detail', () => {
       'T0116000',
       '2027-01-04T22:57:19.000Z',
     ]);
-    expect(opinet.asked()).toEqual(['T0116000']);
+    expect(opinet.takeCalls()).toEqual(['T0116000']);
   });
 
   test('is null only after the control call and a repeat', async () => {
     expect(await opinet.source.detail('GONE')).toBeNull();
-    expect(opinet.asked()).toEqual(['GONE', 'control', 'GONE']);
+    expect(opinet.takeCalls()).toEqual(['GONE', 'control', 'GONE']);
   });
 });

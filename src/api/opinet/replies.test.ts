@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { addDetail, EMPTY_BOOK } from '@/model/priceBook';
 
-import { minute, NOON } from '../../../tests/faults/builders';
+import { minute, NOON } from '../../../tests/faults/clock';
 import { rankReply } from '../../../tests/faults/ranked';
 import { SourceError } from '../fuelSource';
 import { readDetail, readEnvelope, readListRows } from './replies';

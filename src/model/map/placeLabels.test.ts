@@ -36,7 +36,7 @@ function formsOf(ten, space, textScale) {
   const labels = placeLabels(ten, { camera, space, textScale });
   const boxes = labels.filter(Boolean).map(({ centre, size }) => {
     const { x, y } = toScreen(camera, space.view, centre);
-    // Allows for the rounding of a trip through degrees.
+    // Allows for rounding when points are converted to degrees and back.
     return grow({ x: x - size.width / 2, y: y - size.height / 2, ...size }, -0.01);
   });
   const isClear = (box) =>

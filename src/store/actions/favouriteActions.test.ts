@@ -1,4 +1,5 @@
-import { holdClock, minute, numbered, passMinutes } from '../../../tests/faults/builders';
+import { numbered } from '../../../tests/faults/builders';
+import { advanceMinutes, freezeDate, minute } from '../../../tests/faults/clock';
 import { diskWithFavourites } from '../../../tests/faults/memoryDisk';
 import { launchedInGuro } from '../../../tests/faults/testApp';
 
@@ -11,7 +12,7 @@ const remove = (id) => app.run('removeFavourite', id);
 const undo = () => app.run('undoRemoval');
 const undoableId = () => app.favourites().lastRemoval?.favourite.stationId ?? null;
 
-beforeEach(() => holdClock());
+beforeEach(() => freezeDate());
 
 describe('the star', () => {
   test('belongs to the station under every fuel', async () => {
@@ -23,7 +24,7 @@ describe('the star', () => {
   test('counts quick taps in order, and saves the time of the tap beside that of the price', async () => {
     await startWith([]);
     await app.run('openStation', 'S00');
-    passMinutes(5);
+    advanceMinutes(5);
     await Promise.all([1, 2, 3].map(() => app.actions.toggleStar()));
     app = await app.restart();
     expect(app.favourites().favourites).toEqual([

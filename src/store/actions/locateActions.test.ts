@@ -1,4 +1,4 @@
-import { NOON, passMinutes } from '../../../tests/faults/builders';
+import { advanceMinutes, NOON } from '../../../tests/faults/clock';
 import { GURO, HAEUNDAE, launchedInGuro } from '../../../tests/faults/testApp';
 
 const IN_HAEUNDAE = { position: { lat: 35.1632, lng: 129.1636 }, accuracyM: 20 };
@@ -87,7 +87,7 @@ test.each([
 describe('a position is forgotten 10 minutes after the last fix', () => {
   test.each([
     ['in the foreground', (minutes) => jest.advanceTimersByTime(minutes * 60_000)],
-    ['in the background', (minutes) => (passMinutes(minutes), app.actions.returnToForeground())],
+    ['in the background', (minutes) => (advanceMinutes(minutes), app.actions.returnToForeground())],
   ])('%s', async (_, wait) => {
     await locate(IN_HAEUNDAE);
     wait(5);
@@ -100,7 +100,7 @@ describe('a position is forgotten 10 minutes after the last fix', () => {
 
   test('partly asleep, which stops the timer, and then in the foreground', async () => {
     await locate(IN_HAEUNDAE);
-    passMinutes(9);
+    advanceMinutes(9);
     app.actions.returnToForeground();
     jest.advanceTimersByTime(59_000);
     expect(app.session().userPosition).not.toBeNull();

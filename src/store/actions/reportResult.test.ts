@@ -1,10 +1,10 @@
-import { holdClock } from '../../../tests/faults/builders';
+import { freezeDate } from '../../../tests/faults/clock';
 import { GURO, HAEUNDAE, launchedInGuro } from '../../../tests/faults/testApp';
 
 let opinet, app;
 
 beforeEach(async () => {
-  holdClock();
+  freezeDate();
   ({ opinet, app } = await launchedInGuro());
   await app.toggleStar('S00');
   await app.choose(HAEUNDAE);

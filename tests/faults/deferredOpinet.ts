@@ -25,17 +25,17 @@ function inventStations() {
  * An Opinet client whose calls wait until the test answers them, in any order. A reply holds the
  * prices of the moment at which it was asked for.
  */
-export function heldOpinet() {
+export function deferredOpinet() {
   const stations = inventStations();
   /** At most one in a district, so that every list has a sound median. */
-  const slips = new Map();
+  const typos = new Map();
   /** The requests that have had their one empty reply. */
   const blanked = new Set();
 
   function quote(station, fuel) {
-    const slip = slips.get(station.area);
-    const isValid = slip?.station !== station || slip.fuel !== fuel;
-    const priceKrw = isValid ? station.priceKrw + FUEL_TYPES.indexOf(fuel) : slip.priceKrw;
+    const typo = typos.get(station.area);
+    const isValid = typo?.station !== station || typo.fuel !== fuel;
+    const priceKrw = isValid ? station.priceKrw + FUEL_TYPES.indexOf(fuel) : typo.priceKrw;
     return priceKrw === null ? [] : { station, fuel, priceKrw, isValid };
   }
 
@@ -69,7 +69,7 @@ export function heldOpinet() {
     isQuotaSpent: false,
 
     /** Null leaves the fuel out. */
-    slip: (station, fuel, priceKrw) => slips.set(station.area, { station, fuel, priceKrw }),
+    typo: (station, fuel, priceKrw) => typos.set(station.area, { station, fuel, priceKrw }),
 
     call: (_, params, signal) =>
       new Promise((resolve, reject) => {
@@ -92,7 +92,10 @@ export function heldOpinet() {
       return null;
     },
 
-    /** Two empties for one request around a good control call are believed, so none is played. */
+    /**
+     * The app rightly believes two empty replies to a request with a good control call between
+     * them. So the quota changes only at moments that cannot produce that sequence.
+     */
     setQuotaSpent(isSpent) {
       if (opinet.open.length === 0) blanked.clear();
       if (isSpent ? blanked.size === 0 : opinet.open.length === 0) opinet.isQuotaSpent = isSpent;

@@ -1,5 +1,5 @@
 /** The valid prices that the source has sent, kept apart from the app's own price book. */
-export class HeardPrices {
+export class ReceivedPrices {
   /** By station and fuel: each price, with the time at which it was asked for. */
   all = new Map();
   /** By station, then fuel: the time of the newest that the app must still know. */
@@ -8,14 +8,14 @@ export class HeardPrices {
   isOrderKnown = true;
 
   add({ quotes, askedAt, params, signal }) {
-    // The app takes nothing from a control call, and need not from a cancelled or a shared list.
-    const isBinding = !signal.aborted && params.cnt !== 1 && params.area !== '20';
+    // The app ignores a control call's rows, and may ignore a cancelled or a shared list's.
+    const mustBeKept = !signal.aborted && params.cnt !== 1 && params.area !== '20';
     for (const { station, fuel, priceKrw, isValid } of quotes) {
       if (!isValid) continue;
       const key = `${station.id} ${fuel}`;
       this.all.set(key, (this.all.get(key) ?? new Set()).add(`${priceKrw} ${askedAt}`));
       const times = this.newest.get(station.id) ?? {};
-      if (isBinding) times[fuel] = Math.max(times[fuel] ?? 0, askedAt);
+      if (mustBeKept) times[fuel] = Math.max(times[fuel] ?? 0, askedAt);
       this.newest.set(station.id, times);
     }
   }
@@ -26,12 +26,12 @@ export class HeardPrices {
   }
 
   /** What is wrong with a price that the app holds, if anything. */
-  faultOf(id, fuel, quote) {
+  problemWith(id, fuel, quote) {
     const newest = this.newest.get(id)?.[fuel];
     if (!quote) return newest === undefined ? null : 'lost';
     const askedAt = Date.parse(quote.fetchedAt);
-    const wasHeard = this.all.get(`${id} ${fuel}`)?.has(`${quote.priceKrw} ${askedAt}`);
-    if (!wasHeard) return 'not a valid price of that time';
+    const wasReceived = this.all.get(`${id} ${fuel}`)?.has(`${quote.priceKrw} ${askedAt}`);
+    if (!wasReceived) return 'not a valid price of that time';
     return this.isOrderKnown && askedAt < newest ? 'not the newest' : null;
   }
 }

@@ -4,7 +4,7 @@ import type { FuelSource } from './fuelSource';
 import { createOpinetClient } from './opinet/client';
 import { createOpinetSource } from './opinet/opinetSource';
 
-export type ConfiguredSource = { source: FuelSource; isSample: boolean };
+type ConfiguredSource = { source: FuelSource; isSample: boolean };
 
 /** Null for a phone release with no key, which must never show invented prices. */
 export function configuredSource(): ConfiguredSource | null {

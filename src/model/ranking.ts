@@ -62,7 +62,7 @@ export function hasFreshList(book: PriceBook, key: string, now: number): boolean
   return list.cutoffKrw === null || sortedRows(book, list).length >= minRows;
 }
 
-export type Caution = 'notFound' | 'unusual' | 'oldReport';
+type Caution = 'notFound' | 'unusual' | 'oldReport';
 
 /** The main reason, if any, to doubt a ranked price. */
 export function cautionOf(item: RankedStation): Caution | null {

@@ -27,7 +27,7 @@ export type RequestJob = {
   run: (options: RunOptions) => Promise<void>;
 };
 
-export type RequestJobs = Record<RequestTarget, () => RequestJob | null>;
+type RequestJobs = Record<RequestTarget, () => RequestJob | null>;
 
 /** How each target is fetched into the price book. `onReply` is called with each answered key. */
 export function createRequestJobs(

@@ -7,7 +7,7 @@ const TIMEOUT_MS = 10_000;
 /** A real reply is about 6 KB. */
 const MAX_REPLY_BYTES = 1_000_000;
 
-export type OpinetAccess = { key: string; baseUrl: string; timeoutMs?: number };
+type OpinetAccess = { key: string; baseUrl: string; timeoutMs?: number };
 
 /** Calls one endpoint and resolves to its unchecked rows. Rejects only with a SourceError. */
 export type OpinetClient = (

@@ -1,4 +1,5 @@
 import { isFresh, isOldReport } from './freshness';
+import type { FuelType } from './fuel';
 import { metresBetween, type LatLng } from './geo';
 import { unusualBelow } from './price';
 import { sortedRows, type ListQuery, type PriceBook } from './priceBook';
@@ -64,11 +65,38 @@ export function hasFreshList(book: PriceBook, key: string, now: number): boolean
 
 type Caution = 'notFound' | 'unusual' | 'oldReport';
 
-/** The main reason, if any, to doubt a ranked price. */
-export function cautionOf(item: RankedStation): Caution | null {
+type Doubts = Pick<RankedStation, 'isNotFound' | 'isUnusual' | 'isOldReport'>;
+
+/** The main reason, if any, to doubt a price. */
+export function cautionOf(item: Doubts): Caution | null {
   if (item.isNotFound) return 'notFound';
   if (item.isUnusual) return 'unusual';
   return item.isOldReport ? 'oldReport' : null;
+}
+
+type StationFuel = { stationId: string; fuel: FuelType };
+
+/** Whether any saved list finds this price unusual. A favourite's list is often not on the map. */
+export function isUnusualInBook(book: PriceBook, price: StationFuel, now: number): boolean {
+  const { stationId, fuel } = price;
+  return [...book.lists].some(
+    ([key, list]) =>
+      list.fuel === fuel &&
+      list.stationIds.includes(stationId) &&
+      rankList(book, key, now)?.items.some(
+        ({ station, isUnusual }) => isUnusual && station.id === stationId,
+      ),
+  );
+}
+
+/** As `cautionOf`, for a price that is shown outside a list. */
+export function cautionInBook(book: PriceBook, price: StationFuel, now: number): Caution | null {
+  const record = book.stations.get(price.stationId);
+  return cautionOf({
+    isNotFound: record?.notFound ?? false,
+    isUnusual: isUnusualInBook(book, price, now),
+    isOldReport: isOldReport(record?.quotes[price.fuel]?.reportedAt, now),
+  });
 }
 
 /** The price to advertise for an area: its lowest that is not in doubt. */

@@ -107,6 +107,20 @@ describe('with three favourites from an hour ago', () => {
     expect(favouriteRow(second)).toHaveTextContent(shown);
   });
 
+  test('a price that a saved list finds unusual keeps its warning away from that list', async () => {
+    changeStation(second, { prices: { GASOLINE: 1300 } });
+    await tap('tab-map');
+    await chooseArea(GURO);
+    await chooseArea(HAEUNDAE);
+    await tap('tab-favourites');
+    expect(favouriteRow(second)).toHaveTextContent(/1,300.*Unusually low/);
+    expect(screen.getAllByText('Unusually low')).toHaveLength(1);
+
+    await tap(favouriteRow(second));
+    expect(stationSheet()).toHaveTextContent(/Unusually low. Check with the station/);
+    expect(screen.getByLabelText('1,300 won. 나래주유소. Unusually low')).toHaveTextContent(/!/);
+  });
+
   test('a favourite that is "Not found" says so on its sheet too, even offline', async () => {
     fake.stations = [first, third];
     await pullToRefresh();

@@ -9,7 +9,7 @@ import { formatDeviceTime, joinFacts } from '@/i18n/formats';
 import { districtOf } from '@/model/areas/address';
 import { findArea } from '@/model/areas/areas';
 import type { Favourite } from '@/model/favourite';
-import { isOldReport } from '@/model/freshness';
+import { cautionInBook } from '@/model/ranking';
 import { stationName } from '@/model/shortName';
 import { isUnreported } from '@/model/stationRecord';
 import { GUTTER, RADIUS, ROW_GAP } from '@/theme/metrics';
@@ -37,6 +37,7 @@ export const FavouriteRow = memo(function FavouriteRow(
   const colours = useColours();
   const { openFavourite, removeFavourite } = useAppActions();
   const record = useAppStore('book', ({ stations }) => stations.get(stationId));
+  const bookCaution = useAppStore('book', (book) => cautionInBook(book, favourite, now));
   const remove = useCallback(() => removeFavourite(stationId), [removeFavourite, stationId]);
   if (!record) return null;
 
@@ -50,10 +51,8 @@ export const FavouriteRow = memo(function FavouriteRow(
   const noPrice = quote ? '' : t(isWithdrawn ? 'station.notReported' : 'station.unknown');
   const time = formatDeviceTime(t, quote?.fetchedAt ?? record.fetchedAt, now);
   const updated = t('time.updated', { time });
-  const caution =
-    (notFound && t('caution.notFound')) ||
-    (quote && isWithdrawn && t('caution.withdrawn')) ||
-    (isOldReport(quote?.reportedAt, now) && t('caution.oldReport'));
+  const cautionKey = quote && isWithdrawn && !notFound ? 'withdrawn' : bookCaution;
+  const caution = cautionKey && t(`caution.${cautionKey}`);
   const spokenAmount = quote ? spokenPrice(quote.priceKrw) : noPrice;
   const spoken = [name, caution, ...facts, fuelName, spokenAmount, updated];
 

@@ -5,6 +5,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { usePrecisePosition } from '@/hooks/useSelection';
 import { useTopTen } from '@/hooks/useTopTen';
 import type { FuelType } from '@/model/fuel';
+import { isUnusualInBook } from '@/model/ranking';
 
 import { NavigateButtons } from './NavigateButtons';
 import { PriceTiles } from './PriceTiles';
@@ -27,12 +28,15 @@ export const StationDetails = memo(function StationDetails(
   const record = useAppStore('book', ({ stations }) => stations.get(stationId));
   const topTen = useTopTen();
   const position = usePrecisePosition();
-  if (!record) return null;
-
-  // A favourite may be open on another fuel than the map's, where the map's ranks say nothing.
+  // The map's ranks do not apply to a favourite that is open on another fuel.
   const items = topTen?.fuel === fuel ? topTen.items : [];
   const item = items.find(({ station }) => station.id === stationId);
-  const isUnusual = item?.isUnusual ?? false;
+  const isUnusual = useAppStore(
+    'book',
+    (book) => item?.isUnusual ?? isUnusualInBook(book, { stationId, fuel }, Date.now()),
+  );
+  if (!record) return null;
+
   return (
     <>
       <StationHeader station={record.station} rank={item?.rank} heading={heading} />

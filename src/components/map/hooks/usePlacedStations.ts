@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { useActiveStation } from '@/hooks/useActiveStation';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useChosenFuel } from '@/hooks/useSelection';
 import { useTopTen } from '@/hooks/useTopTen';
@@ -9,7 +10,7 @@ import type { LatLng } from '@/model/geo';
 import { labelName } from '@/model/map/labelName';
 import type { LabelText } from '@/model/map/labelSize';
 import { placeLabels, type LabelScene, type PlacedLabel } from '@/model/map/placeLabels';
-import { cautionOf } from '@/model/ranking';
+import { cautionInBook, cautionOf } from '@/model/ranking';
 import { stationName } from '@/model/shortName';
 
 type MapStation = {
@@ -51,12 +52,20 @@ function useRankedStations(): MapStation[] {
 function useUnrankedStation(): MapStation | null {
   const active = useActiveStation();
   const { station, fuel, priceKrw } = (active?.rank === null ? active : null) ?? {};
+  const caution = useAppStore('book', (book) =>
+    station && fuel ? cautionInBook(book, { stationId: station.id, fuel }, Date.now()) : null,
+  );
   const mapFuel = useChosenFuel();
   const { t, spokenPrice } = useFormatters();
   return useMemo(() => {
     if (!station || !fuel) return null;
     const name = stationName(station.name);
     const prefix = fuel === mapFuel ? '' : `${t(`fuel.${fuel}`)} `;
+    const spoken = [
+      priceKrw && prefix + spokenPrice(priceKrw),
+      name,
+      caution && t(`caution.${caution}`),
+    ];
     return {
       stationId: station.id,
       position: station,
@@ -66,10 +75,10 @@ function useUnrankedStation(): MapStation | null {
         rank: null,
       },
       isLowest: false,
-      hasCaution: false,
-      accessibilityLabel: priceKrw ? `${prefix}${spokenPrice(priceKrw)}. ${name}` : name,
+      hasCaution: caution !== null,
+      accessibilityLabel: spoken.filter(Boolean).join('. '),
     };
-  }, [station, fuel, priceKrw, mapFuel, t, spokenPrice]);
+  }, [station, fuel, priceKrw, caution, mapFuel, t, spokenPrice]);
 }
 
 /** The result keeps the order of `stations`, since Android mishandles lines that change order. */

@@ -7,7 +7,7 @@ import { selectTopTen } from '@/store/selectors';
 import { useAppStore } from './useAppStore';
 import { useListKey } from './useTopTen';
 
-export type ActiveStation = {
+type ActiveStation = {
   station: Station;
   /** The fuel that it was opened on, which may not be the map's. */
   fuel: FuelType;

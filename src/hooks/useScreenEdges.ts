@@ -4,7 +4,7 @@ import { SAMPLE_BANNER_HEIGHT, TAB_PILL } from '@/theme/metrics';
 
 import { useAppContext } from './useAppStore';
 
-export type ScreenEdges = {
+type ScreenEdges = {
   /** Below the status bar and the sample strip. */
   top: number;
   /** Above the home bar. */

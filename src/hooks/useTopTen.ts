@@ -14,7 +14,7 @@ export function useTopTen(): TopTen | undefined {
   return useAppStore('book', (book) => selectTopTen(book, key));
 }
 
-/** Apart from the ten, so that a refresh with unchanged prices draws only the time again. */
+/** Separate from `useTopTen`, so that a refresh with unchanged prices renders only the time. */
 export function useListFetchedAt(): Timestamp | undefined {
   const key = useListKey();
   return useAppStore('book', (book) => selectTopTen(book, key) && book.lists.get(key)?.fetchedAt);

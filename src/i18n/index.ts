@@ -11,7 +11,7 @@ declare module 'i18next' {
   }
 }
 
-export type Language = 'en' | 'ko';
+type Language = 'en' | 'ko';
 
 /** The first of the device's languages that we speak. */
 export function languageFor(locales: readonly Locale[]): Language {

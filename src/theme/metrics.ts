@@ -27,10 +27,13 @@ export const SHEET_HANDLE_HEIGHT = 12;
 /** How long a sheet takes to move. */
 export const SLIDE_MS = 220;
 
-/** The pale ring does the shadow's job on a dark ground. */
+/** A shadow is invisible on a dark background, so there is also a pale outline. */
 export const FLOATING_SHADOW = {
   boxShadow: '0 0 0 1px rgba(255, 255, 255, 0.12), 0 1px 6px rgba(0, 0, 0, 0.18)',
 };
+
+/** For text that fills a row. Without `minWidth`, a browser widens it to its longest word. */
+export const FILL_ROW = { flex: 1, minWidth: 0 };
 
 /** The margin that centres a column of at most MAX_COLUMN_WIDTH. */
 export function columnMargin(width: number): number {

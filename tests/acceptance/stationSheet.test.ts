@@ -39,7 +39,7 @@ describe('the detail', () => {
     expect(priceTiles()).toEqual(IN_FULL);
     expect(
       screen.getByText(
-        'Reported 09:30 · Updated 14:05 Car wash · Repairs · Quality certified · 02-000-0123',
+        'Reported 09:30 · Updated 14:05 02-000-0123 · Car wash · Repairs · Quality certified',
       ),
     ).toBeOnTheScreen();
     await tapButton('Call 02-000-0123');

@@ -1,4 +1,5 @@
 import { expect, GURO, test } from './driver';
+import { cutPrices } from './layoutChecks';
 
 async function setTextSize(page, percent) {
   const browser = await page.context().newCDPSession(page);
@@ -18,9 +19,11 @@ for (const percent of [100, 125, 150, 200]) {
     page,
     context,
   }) => {
-    const [{ id, won }] = app.ten(GURO);
+    const [{ id, won }, second] = app.ten(GURO);
     const name = 'SK에너지(주) 예시고속도로고인돌휴게소(서울방향)셀프주유소';
     app.opinet.stations.find((station) => station.id === id).name = name;
+    app.opinet.stations.find((station) => station.id === second.id).name =
+      '예시드림월드제일셀프주유소';
     await page.setViewportSize({ width: 320, height: 693 });
     await setTextSize(page, percent);
     await app.open();
@@ -31,6 +34,7 @@ for (const percent of [100, 125, 150, 200]) {
       .locator('[dir="auto"]')
       .evaluateAll((all) => all.filter((text) => text.scrollWidth > text.clientWidth + 1).length);
     expect(cutTexts).toBe(0);
+    expect(await cutPrices(page)).toEqual([]);
 
     await context.setOffline(true);
     await expect(app.alert('Offline — prices from')).toBeVisible();
@@ -42,6 +46,43 @@ for (const percent of [100, 125, 150, 200]) {
     expect(await isUncovered(app.get('retry'))).toBe(true);
   });
 }
+
+for (const [width, height, percent] of [
+  [390, 844, 100],
+  [320, 568, 100],
+  [360, 740, 125],
+]) {
+  test(`at ${width}×${height} and ${percent}% text, a failure and all its buttons are in view`, async ({
+    app,
+    page,
+    context,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await setTextSize(page, percent);
+    await app.openOn(GURO);
+    await app.tap('fuel-DIESEL');
+    await app.expectTen(GURO, 'DIESEL');
+    await context.setOffline(true);
+    await app.tap('fuel-PREMIUM');
+    await app.settle();
+    const message = app.alert('No connection and no saved prices');
+    const buttons = ['retry', 'saved-fuel-GASOLINE', 'saved-fuel-DIESEL'].map(app.get);
+    for (const part of [message, ...buttons]) await expect(part).toBeInViewport({ ratio: 0.99 });
+  });
+}
+
+test('toasts in large text stay on a small screen', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await setTextSize(page, 200);
+  await app.open();
+  await app.choose(GURO);
+  await app.tap('rank-row-1');
+  await app.tap('station-star');
+  await app.button('Remove from favourites').click();
+  await app.get('station-copy').dispatchEvent('click');
+  await expect(app.alert(/address/i)).toBeInViewport({ ratio: 0.99 });
+  expect(await isUncovered(app.get('toast-undo'))).toBe(true);
+});
 
 test('the stale banner takes no height from the rows', async ({ app, context }) => {
   await app.openOn(GURO);

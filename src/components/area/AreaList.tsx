@@ -56,7 +56,7 @@ const Sections = memo(
       </>
     );
   },
-  // A choice reorders the recent areas and brings new prices. A closing picker shows neither.
+  // Does not render while the picker closes, or the choice would reorder the recent areas in view.
   (_, next) => next.isClosing,
 );
 

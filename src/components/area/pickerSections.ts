@@ -10,7 +10,7 @@ import type { AreaOptionProps } from './AreaOption';
 
 export type PickerSection = { caption: string; options: readonly AreaOptionProps[] };
 
-/** All that the picker's cells are worded from. It is read once, so that a cell needs no hooks. */
+/** The data that the cells need. The list reads it once, so that a cell needs no hooks. */
 export type PickerContext = {
   format: Formatters;
   timeText: (instant: Timestamp) => string;
@@ -22,23 +22,23 @@ export type PickerContext = {
   onChoose: (code: string) => void;
 };
 
-type Wording = Pick<AreaOptionProps, 'testID' | 'name'> & Partial<AreaOptionProps>;
+type OptionFields = Pick<AreaOptionProps, 'testID' | 'name'> & Partial<AreaOptionProps>;
 
 function toOption(
   context: PickerContext,
   code: string,
-  wording: Wording,
+  fields: OptionFields,
   showsTime = false,
 ): AreaOptionProps {
   const { t, spokenPrice } = context.format;
-  const { name, isCurrent = code === context.current?.code } = wording;
+  const { name, isCurrent = code === context.current?.code } = fields;
   const saved = context.lowestPriceOf(code);
   // An old price is shown only with its time.
   const lowest = saved && (saved.isFresh || showsTime) ? saved : null;
   const time = lowest && showsTime ? context.timeText(lowest.fetchedAt) : undefined;
   const spoken = [
     name,
-    wording.note,
+    fields.note,
     lowest && t('area.spokenLowest', { price: spokenPrice(lowest.priceKrw) }),
     time,
   ]
@@ -52,7 +52,7 @@ function toOption(
     spokenLabel: isCurrent ? t('area.current', { area: spoken }) : spoken,
     isCurrent,
     onPress: context.onChoose,
-    ...wording,
+    ...fields,
   };
 }
 

@@ -12,7 +12,7 @@ import type { Favourite } from '@/model/favourite';
 import { cautionInBook } from '@/model/ranking';
 import { stationName } from '@/model/shortName';
 import { isUnreported } from '@/model/stationRecord';
-import { GUTTER, RADIUS, ROW_GAP } from '@/theme/metrics';
+import { FILL_ROW, GUTTER, RADIUS, ROW_GAP } from '@/theme/metrics';
 import { useColours } from '@/theme/useColours';
 
 import { SwipeToDelete } from './SwipeToDelete';
@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.card },
   content: { flex: 1, paddingVertical: 8, paddingLeft: 12 },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: 8 },
-  fill: { flex: 1 },
+  fill: FILL_ROW,
 });

@@ -6,7 +6,7 @@ import { FONT_FAMILY } from '@/theme/metrics';
 import type { Colours } from '@/theme/palette';
 import { memoize } from '@/utils/memoize';
 
-export type PriceLabelProps = LabelText & {
+type PriceLabelProps = LabelText & {
   form: LabelForm;
   textScale: number;
   isLowest: boolean;

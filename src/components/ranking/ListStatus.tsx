@@ -14,7 +14,7 @@ import { useFetchError } from '@/hooks/useRequest';
 import { useListFetchedAt, useListKey } from '@/hooks/useTopTen';
 import { formatDeviceTime } from '@/i18n/formats';
 import { isFresh } from '@/model/freshness';
-import { RADIUS } from '@/theme/metrics';
+import { isLargeText, RADIUS } from '@/theme/metrics';
 import { useColours } from '@/theme/useColours';
 
 import { AppIcon } from '../ui/AppIcon';
@@ -29,11 +29,12 @@ type StaleBannerProps = { isOffline: boolean; time: string };
 function StaleBanner({ isOffline, time }: StaleBannerProps): ReactElement {
   const { t } = useTranslation();
   const text = t(isOffline ? 'ranking.offlineBanner' : 'ranking.staleBanner', { time });
+  const hasRoomForIcon = !isLargeText(useTextScale());
   // A failure is announced by its toast.
   useAlertAnnouncement(isOffline ? text : null);
   return (
     <View style={[styles.line, styles.banner, { backgroundColor: useColours().caution }]}>
-      <AppIcon icon={isOffline ? WifiOff : CloudOff} size={14} />
+      {hasRoomForIcon && <AppIcon icon={isOffline ? WifiOff : CloudOff} size={14} />}
       <AppText role="alert" size="small" bold style={styles.shrink}>
         {text}
       </AppText>
@@ -54,7 +55,7 @@ export const ListStatus = memo(function ListStatus(): ReactElement {
   const time = fetchedAt && formatDeviceTime(t, fetchedAt, now);
   const isOld = time !== undefined && !isFresh(fetchedAt, now);
   const hasBanner = time !== undefined && error !== null;
-  // The banner has the same time, so on a full line it stands alone.
+  // The banner has the same time, so the time is left out where the line is short of room.
   const showsTime = time !== undefined && (!hasBanner || (isWide && time.length === CLOCK_LENGTH));
   const loading = progress
     ? t('ranking.progress', progress)

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFocusReturnRef } from '@/hooks/useSheetFocus';
-import { GUTTER, isLargeText, RADIUS, ROW_GAP, rowPitch } from '@/theme/metrics';
+import { FILL_ROW, GUTTER, isLargeText, RADIUS, ROW_GAP, rowPitch } from '@/theme/metrics';
 import { useColours } from '@/theme/useColours';
 
 import type { RankRowText } from './useRankRows';
@@ -137,5 +137,5 @@ const styles = StyleSheet.create({
   },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
   wrapping: { flexWrap: 'wrap' },
-  fill: { flex: 1 },
+  fill: FILL_ROW,
 });

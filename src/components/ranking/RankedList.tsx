@@ -48,10 +48,10 @@ function RankCell({ index }: RankCellProps): ReactElement | null {
 
 const renderCell = ({ item }: { item: number }): ReactElement => <RankCell index={item} />;
 
-type CellListProps = { count: number; hasRoom: boolean; isExpanded: boolean };
+type CellListProps = { count: number; isExpanded: boolean };
 
-/** Knows only how many rows there are, so a new list of ten neither builds nor measures it again. */
-const CellList = memo(function CellList({ count, hasRoom, isExpanded }: CellListProps) {
+/** Takes only the row count, so that a new list of ten does not render or measure it again. */
+const CellList = memo(function CellList({ count, isExpanded }: CellListProps) {
   const scrollable = useBottomSheetScrollableCreator();
   const list = useRef<FlashListRef<number>>(null);
   const indexes = useMemo(() => Array.from({ length: count }, (_, index) => index), [count]);
@@ -62,7 +62,7 @@ const CellList = memo(function CellList({ count, hasRoom, isExpanded }: CellList
         data={indexes}
         keyExtractor={String}
         renderItem={renderCell}
-        ListEmptyComponent={<RankedListEmpty hasRoom={hasRoom} />}
+        ListEmptyComponent={RankedListEmpty}
         ListFooterComponent={TieFooter}
         renderScrollComponent={scrollable}
         drawDistance={DRAW_DISTANCE}
@@ -76,7 +76,7 @@ const CellList = memo(function CellList({ count, hasRoom, isExpanded }: CellList
 
 type ScrollResetProps = { list: RefObject<FlashListRef<number> | null>; isExpanded: boolean };
 
-/** A new list, and the resting sheet, start at the cheapest. */
+/** Scrolls back to rank 1 when the list changes, and when the sheet opens or closes. */
 function ScrollReset({ list, isExpanded }: ScrollResetProps): null {
   const key = useListKey();
   useEffect(() => {
@@ -86,13 +86,12 @@ function ScrollReset({ list, isExpanded }: ScrollResetProps): null {
 }
 
 type RankedListProps = {
-  hasRoom: boolean;
   isExpanded: boolean;
   onRowFocus: (rank: number) => void;
 };
 
 export const RankedList = memo(function RankedList(props: RankedListProps): ReactElement {
-  const { hasRoom, isExpanded, onRowFocus: onFocus } = props;
+  const { isExpanded, onRowFocus: onFocus } = props;
   const key = useListKey();
   const rows = useRankRows(useTopTen());
   const error = useFetchError(key);
@@ -108,7 +107,7 @@ export const RankedList = memo(function RankedList(props: RankedListProps): Reac
   );
   return (
     <RowsContext value={context}>
-      <CellList count={count} hasRoom={hasRoom} isExpanded={isExpanded} />
+      <CellList count={count} isExpanded={isExpanded} />
     </RowsContext>
   );
 });

@@ -16,6 +16,7 @@ import { useListKey, useTopTen } from '@/hooks/useTopTen';
 import { findArea } from '@/model/areas/areas';
 import { FUEL_TYPES, type FuelType } from '@/model/fuel';
 import { listKey } from '@/model/priceBook';
+import { isLargeText } from '@/theme/metrics';
 
 import { ActionButton } from '../ui/ActionButton';
 import { AppIcon } from '../ui/AppIcon';
@@ -30,18 +31,16 @@ function useSavedFuels(areaCode: string): FuelType[] {
   );
 }
 
-type RankedListEmptyProps = { hasRoom: boolean };
-
-/** Why there are no rows, and where the driver can go from here. */
-export function RankedListEmpty({ hasRoom }: RankedListEmptyProps): ReactElement | null {
+/** Says why there are no rows, and offers Retry, the entire region or a saved fuel. */
+export function RankedListEmpty(): ReactElement | null {
   const { t, placeName } = useFormatters();
   const { refreshList, chooseArea, chooseFuel } = useAppActions();
   const area = useChosenArea();
   const fuel = useChosenFuel();
   const isEmpty = useTopTen() !== undefined;
   const error = useFetchError(useListKey());
-  const savedFuels = useSavedFuels(area?.code ?? '').filter((each) => each !== fuel);
-  const isScaled = useTextScale() > 1;
+  const savedFuels = useSavedFuels(area?.code ?? '').filter((each) => !isEmpty && each !== fuel);
+  const textScale = useTextScale();
 
   const isOffline = error === 'offline';
   const failure = error && t(isOffline ? 'ranking.offlineUnsaved' : `fetchError.${error}`);
@@ -61,23 +60,23 @@ export function RankedListEmpty({ hasRoom }: RankedListEmptyProps): ReactElement
         />
       )}
       {!isEmpty && <ActionButton testID="retry" text={t('action.retry')} onPress={refreshList} />}
-      {!isEmpty &&
-        savedFuels.map((saved) => (
-          <ActionButton
-            key={saved}
-            kind="tinted"
-            testID={`saved-fuel-${saved}`}
-            text={t('ranking.showSaved', { fuel: t(`fuel.${saved}`) })}
-            onPress={() => chooseFuel(saved)}
-          />
-        ))}
+      {savedFuels.map((saved) => (
+        <ActionButton
+          key={saved}
+          kind="tinted"
+          testID={`saved-fuel-${saved}`}
+          text={t('ranking.showSaved', { fuel: t(`fuel.${saved}`) })}
+          onPress={() => chooseFuel(saved)}
+        />
+      ))}
     </View>
   );
-  // Where a long message could push the buttons under the tab bar, they come first.
-  const areButtonsFirst = isScaled && !hasRoom;
+  // In large text, a long message would push the buttons under the tab bar.
+  const areButtonsFirst = isLargeText(textScale);
+  const hasRoomForIcon = textScale <= 1 && savedFuels.length === 0;
   return (
     <View className="items-center gap-2 px-4 pb-2">
-      {hasRoom && !isScaled && (
+      {hasRoomForIcon && (
         <AppIcon icon={isEmpty ? Fuel : isOffline ? WifiOff : CloudOff} size={36} colour="muted" />
       )}
       {areButtonsFirst && buttons}

@@ -63,11 +63,7 @@ export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): R
           {hasArea ? (
             <>
               <RankedHeader isExpanded={isExpanded} onToggle={toggle} />
-              <RankedList
-                hasRoom={isExpanded || rowsAtRest > 2}
-                isExpanded={isExpanded}
-                onRowFocus={revealRow}
-              />
+              <RankedList isExpanded={isExpanded} onRowFocus={revealRow} />
             </>
           ) : (
             <FirstRunPrompt />

@@ -11,7 +11,7 @@ const READING_MS = 4000;
 const DECIDING_MS = 8000;
 
 type ToastCardProps = {
-  /** A new subject is announced and timed anew, even if its text is the same. */
+  /** When this changes, the toast is announced and its timer restarts, even with the same text. */
   subject: object;
   text: string;
   action?: { label: string; testID: string; onPress: () => void };

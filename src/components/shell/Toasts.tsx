@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+import { useFrame } from '@/device/frame';
 import { useAppActions } from '@/hooks/useAppActions';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
@@ -23,9 +24,17 @@ function ToastStack(): ReactElement {
     'book',
     ({ stations }) => stations.get(removal?.favourite.stationId ?? '')?.station.name ?? '',
   );
+  const { top, aboveTabs } = useScreenEdges();
+  const { toastBottom } = useMapLayout();
+  const isOverMap = useAppStore('session', (now) => now.isMapInFront && !now.isPickerOpen);
+  const maxHeight = useFrame().height - top - 2 * GAP;
   const picker = { label: t('action.chooseRegion'), testID: 'toast-action', onPress: openPicker };
   return (
-    <View pointerEvents="box-none" className="w-full max-w-column items-center gap-2 px-4">
+    <View
+      pointerEvents="box-none"
+      className="w-full max-w-column items-center gap-2 px-4"
+      style={{ maxHeight }}
+    >
       {toast && (
         <ToastCard
           subject={toast}
@@ -42,6 +51,11 @@ function ToastStack(): ReactElement {
           onExpire={dismissUndo}
         />
       )}
+      {/* Lifts the cards over the sheet, and shrinks if they would leave the top of the screen. */}
+      <View
+        pointerEvents="none"
+        style={{ height: isOverMap ? toastBottom - GAP : aboveTabs, flexShrink: 1 }}
+      />
     </View>
   );
 }
@@ -51,25 +65,17 @@ const CONFIG = { stack: () => <ToastStack /> };
 
 /** Toasts float above the sheets, the map's buttons and the tab bar. */
 function ToastHost(): ReactElement {
-  const { aboveTabs } = useScreenEdges();
-  const { toastBottom } = useMapLayout();
-  const isOverMap = useAppStore('session', (now) => now.isMapInFront && !now.isPickerOpen);
   useEffect(() => Toast.show({ autoHide: false }), []);
   return (
-    <View
-      pointerEvents="box-none"
-      className="absolute left-0 right-0 top-0"
-      style={{ bottom: isOverMap ? toastBottom : aboveTabs + GAP }}
-    >
-      <Toast
-        config={CONFIG}
-        type="stack"
-        position="bottom"
-        bottomOffset={0}
-        swipeable={false}
-        animationConfig={{ type: 'timing', duration: 0 }}
-      />
-    </View>
+    <Toast
+      config={CONFIG}
+      type="stack"
+      position="bottom"
+      bottomOffset={GAP}
+      keyboardOffset={GAP}
+      swipeable={false}
+      animationConfig={{ type: 'timing', duration: 0 }}
+    />
   );
 }
 

@@ -17,7 +17,7 @@ type PriceTileProps = {
   isLead: boolean;
   priceKrw: number | undefined;
   isUnreported: boolean;
-  /** Given where this price is older than the sheet's own time says. */
+  /** Set if this price is stale and was fetched at another time than the first tile's. */
   time: string | undefined;
 };
 

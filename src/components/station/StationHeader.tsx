@@ -65,7 +65,7 @@ export const StationHeader = memo(function StationHeader(props: StationHeaderPro
 });
 
 const styles = StyleSheet.create({
-  // The icons, not their touch targets, line up with the gutter.
+  // The negative margin lines the icons up with the gutter.
   header: { flexDirection: 'row', marginRight: -8 },
   titles: { flex: 1, justifyContent: 'center', gap: 2 },
   brand: { flexDirection: 'row', alignItems: 'center', gap: 4 },

@@ -14,7 +14,7 @@ import { stationName } from '@/model/shortName';
 import { addressOf } from '@/model/station';
 import type { StationRecord } from '@/model/stationRecord';
 import { stationKey } from '@/store/selectors';
-import { TOUCH_SIZE, TYPE_SCALE } from '@/theme/metrics';
+import { FILL_ROW, TOUCH_SIZE, TYPE_SCALE } from '@/theme/metrics';
 
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
@@ -37,10 +37,11 @@ export function StationInfo({ record, fuel }: StationInfoProps): ReactElement {
     t('time.checked', { time: formatDeviceTime(t, fetchedAt, now) }),
     isLoading && t('station.loading'),
   ]);
+  // The phone number is first, so that it does not break at a hyphen.
   const extras = joinFacts([
-    station.name !== stationName(station.name) && station.name,
-    ...facilities.map((facility) => t(`facility.${facility}`)),
     phone,
+    ...facilities.map((facility) => t(`facility.${facility}`)),
+    station.name !== stationName(station.name) && station.name,
   ]);
 
   return (
@@ -85,7 +86,7 @@ const styles = StyleSheet.create({
     marginRight: -8,
     marginVertical: -2,
   },
-  address: { flex: 1 },
+  address: FILL_ROW,
   callSlot: { width: TOUCH_SIZE },
   facts: { minHeight: 2 * TYPE_SCALE.small[1] },
 });

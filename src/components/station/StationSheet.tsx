@@ -21,7 +21,7 @@ export function StationSheet(): ReactElement | null {
   const activeStation = useAppStore('session', (session) => session.activeStation);
   const { closeStation, setStationSheetHeight } = useAppActions();
   const { top, bottom } = useScreenEdges();
-  // No shorter than the resting list, which it then covers without moving the map.
+  // At least as tall as the resting list, so that it covers the list and the map need not move.
   const minHeight = useMapLayout().ranked.rest - SHEET_HANDLE_HEIGHT;
   const maxHeight = useFrame().height - top - MIN_MAP_HEIGHT;
 

@@ -26,7 +26,7 @@ type StationWarningsProps = {
   isUnusual: boolean;
 };
 
-/** What the driver should know before trusting the price, if anything. */
+/** Every reason to doubt the price, with Retry where asking again could help. */
 export function StationWarnings(props: StationWarningsProps): ReactElement | null {
   const { record, fuel, initialPriceKrw, isUnusual } = props;
   const { t } = useTranslation();

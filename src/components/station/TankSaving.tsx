@@ -10,7 +10,7 @@ import { AppText } from '../ui/AppText';
 
 type TankSavingProps = { item: RankedStation; items: readonly RankedStation[]; position: LatLng };
 
-/** Whether a cheaper station is worth the drive past the nearest of the ten. */
+/** What a tank here saves against the nearest of the ten. */
 export const TankSaving = memo(function TankSaving(props: TankSavingProps): ReactElement | null {
   const { item, items, position } = props;
   const { t } = useTranslation();

@@ -32,7 +32,7 @@ test.each([
   ['a usual phone', PHONE, 3],
   ['a 375×667 phone', { ...SMALL_PHONE, view: { width: 375, height: 667 }, top: 20 }, 2],
   ['a small phone', SMALL_PHONE, 1],
-  ['a small phone with a message', { ...SMALL_PHONE, hasMessage: true }, 2],
+  ['a small phone with a message', { ...SMALL_PHONE, hasMessage: true }, 3],
   ['a small phone at 200% text', { ...SMALL_PHONE, textScale: 2 }, 1],
 ])('the resting sheet of %s shows whole rows', (_, screen, count) => {
   const { rest, full, rowsAtRest } = mapScreenLayout(screen).ranked;

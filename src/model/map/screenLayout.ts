@@ -19,8 +19,8 @@ const LABEL_ROOM = 280;
 const MIN_LABEL_ROOM = 240;
 const WELCOME_HEIGHT = 164;
 const MAX_ROWS_AT_REST = 3;
-/** A message and its Retry button are as tall as this many rows. */
-const MESSAGE_ROWS = 2;
+/** A message and its buttons are as tall as this many rows. Rows of large text are taller. */
+const MESSAGE_ROWS = { usual: 3, largeText: 2 };
 const EDGE = 4;
 /** Google's terms keep its logo uncovered. The map draws it at the bottom left of its padding. */
 const LOGO: Size = { width: 76, height: 30 };
@@ -113,7 +113,8 @@ function rankedSheetHeights(screen: Screen, controlsBottom: number): MapScreenLa
   // Larger labels get only part of the room that they would need, since they can drop their names.
   const labelRoom = LABEL_ROOM * Math.sqrt(mapTextScale(textScale));
   const spare = belowControls - 2 * EDGE - labelRoom - frame;
-  const minRows = hasMessage ? MESSAGE_ROWS : 1;
+  const messageRows = isLargeText(textScale) ? MESSAGE_ROWS.largeText : MESSAGE_ROWS.usual;
+  const minRows = hasMessage ? messageRows : 1;
   const rowsAtRest = clamp(Math.floor(spare / pitch), minRows, MAX_ROWS_AT_REST);
   const rest = Math.min(frame + rowsAtRest * pitch, tallest - 1);
   const welcome = SHEET_HANDLE_HEIGHT + WELCOME_HEIGHT * Math.max(textScale, 1) + aboveTabs;

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { settings } from '@/config/settings';
 
 /** react-native-maps has a separate implementation, with faults of its own, for each of these. */
-export type NativeMap = 'googleAndroid' | 'googleIos' | 'apple';
+type NativeMap = 'googleAndroid' | 'googleIos' | 'apple';
 
 export function currentNativeMap(): NativeMap {
   if (Platform.OS === 'android') return 'googleAndroid';

@@ -8,7 +8,7 @@ import { boundsOf, COUNTRY_BOUNDS } from '@/model/areas/places';
 import type { LatLng } from '@/model/geo';
 
 /** What the camera fits. A new `key` also ends the driver's own pan or zoom. */
-export type CameraTarget = { key: string; points: readonly LatLng[] };
+type CameraTarget = { key: string; points: readonly LatLng[] };
 
 type ListTarget = CameraTarget & { choiceSerial: number; stationIds: readonly string[] };
 

@@ -7,7 +7,7 @@ import type { MapScreenLayout } from '@/model/map/screenLayout';
 
 import { useCameraTarget } from './useCameraTarget';
 
-export type MapCamera = {
+type MapCamera = {
   camera: Camera;
   /** The driver has panned or zoomed away from the fit. */
   isOffFit: boolean;

@@ -47,7 +47,8 @@ test('1. Seoul, then a district: ten markers and rows by price, with the camera 
   expect(screen.getByText('Choose a region, or use your current location.')).toBeOnTheScreen();
   expect(source.topTen).not.toHaveBeenCalled();
 
-  await tapButton('Choose region');
+  // The area chip has the same name as the prompt's button.
+  await tap(screen.getAllByRole('button', { name: 'Choose region' }).at(-1));
   expect(screen.getAllByTestId(/^region-/)).toHaveLength(17);
   await tapButton('Seoul');
   await tapButton('Guro-gu');

@@ -19,7 +19,7 @@ function nameSources({ nodes }: Profiler.Profile, sources: SourceMap): void {
   for (const { callFrame } of nodes) {
     if (!callFrame.url.endsWith(BUNDLE_FILE)) continue;
     const origin = sources.findEntry(callFrame.lineNumber, callFrame.columnNumber);
-    if (!('originalSource' in origin)) continue;
+    if (!('originalSource' in origin && origin.originalSource)) continue;
     callFrame.url = origin.originalSource.replace(/^\//, '');
     callFrame.lineNumber = origin.originalLine;
     callFrame.columnNumber = origin.originalColumn;

@@ -73,12 +73,10 @@ export const RankRow = memo(function RankRow(props: RankRowProps): ReactElement 
         { minHeight: rowPitch(textScale) - ROW_GAP, backgroundColor: colours.card },
       ]}
     >
-      <View style={styles.rank}>
-        <View style={[styles.badge, rank === 1 && { backgroundColor: colours.accent }]}>
-          <AppText tone={rank === 1 ? 'onAccent' : 'ink'} bold limitScale tabular>
-            {rank}
-          </AppText>
-        </View>
+      <View style={[styles.badge, rank === 1 && { backgroundColor: colours.accent }]}>
+        <AppText tone={rank === 1 ? 'onAccent' : 'ink'} bold limitScale tabular>
+          {rank}
+        </AppText>
       </View>
       {isLarge ? (
         <>
@@ -127,8 +125,9 @@ const styles = StyleSheet.create({
     paddingRight: 12,
     borderRadius: RADIUS.card,
   },
-  rank: { position: 'absolute', top: 0, bottom: 0, left: 8, justifyContent: 'center' },
   badge: {
+    position: 'absolute',
+    left: 8,
     width: BADGE_SIZE,
     height: BADGE_SIZE,
     alignItems: 'center',

@@ -16,6 +16,8 @@ import { FavouriteRow } from './FavouriteRow';
 
 /** Few rows are built beyond the screen, so that the tab opens quickly. */
 const DRAW_DISTANCE = 100;
+/** The list would otherwise build two rows at a time, and lay the page out after each pair. */
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
 /** Lets the last row scroll clear of an undo toast. */
 const TOAST_ROOM = 56;
 // Anchoring would hide a row that is added or restored at the top.
@@ -58,6 +60,7 @@ export function FavouritesList(): ReactElement {
       keyExtractor={({ stationId }) => stationId}
       renderItem={({ item }) => <FavouriteRow favourite={item} {...shared} />}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_DRAW}
       refreshing={useIsPending(FAVOURITES_REQUEST)}
       onRefresh={refreshFavourites}
       maintainVisibleContentPosition={NO_ANCHORING}

@@ -23,9 +23,9 @@ export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): R
   const { setListExpanded } = useAppActions();
   const reduceMotion = useAppStore('session', (session) => session.reduceMotion);
   const isExpanded = useAppStore('session', (session) => session.isListExpanded);
-  const isStationOpen = useAppStore('session', (session) => session.activeStation !== null);
+  const hasActiveStation = useAppStore('session', (session) => session.activeStation !== null);
   // An open station needs the map, so the list is lowered until it closes.
-  const isRaised = isExpanded && !isStationOpen;
+  const isRaised = isExpanded && !hasActiveStation;
 
   const handlesBack = useAppStore(
     'session',
@@ -49,8 +49,8 @@ export const RankedSheet = memo(function RankedSheet(props: RankedSheetProps): R
 
   return (
     <InertView
-      isInert={isStationOpen}
-      pointerEvents={isStationOpen ? 'none' : 'box-none'}
+      isInert={hasActiveStation}
+      pointerEvents={hasActiveStation ? 'none' : 'box-none'}
       style={StyleSheet.absoluteFill}
     >
       <SheetFrame

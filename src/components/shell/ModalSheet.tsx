@@ -36,21 +36,21 @@ type ModalSheetProps = SheetLayoutProps & {
 export function ModalSheet(props: ModalSheetProps): ReactElement | null {
   const { isOpen, onDismiss, onArrive, children, ...layout } = props;
   const reduceMotion = useAppStore('session', (session) => session.reduceMotion);
-  const [phase, setPhase] = useState<'open' | 'closing' | 'closed'>('closed');
+  const [status, setStatus] = useState<'open' | 'closing' | 'closed'>('closed');
   const [openings, setOpenings] = useState(0);
-  if (isOpen && phase !== 'open') {
-    setPhase('open');
+  if (isOpen && status !== 'open') {
+    setStatus('open');
     setOpenings(openings + 1);
-  } else if (!isOpen && phase === 'open') {
-    setPhase(reduceMotion ? 'closed' : 'closing');
+  } else if (!isOpen && status === 'open') {
+    setStatus(reduceMotion ? 'closed' : 'closing');
   }
 
-  const settle = useEffectEvent(() => (isOpen ? onArrive() : setPhase('closed')));
+  const settle = useEffectEvent(() => (isOpen ? onArrive() : setStatus('closed')));
   useEffect(() => {
-    if (phase === 'closed') return;
+    if (status === 'closed') return;
     const timer = setTimeout(settle, SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [phase]);
+  }, [status]);
 
   useEffect(() => (isOpen ? addBackHandler(onDismiss) : undefined), [isOpen, onDismiss]);
   const onDragEnd = useCallback((index: number) => index === CLOSED && onDismiss(), [onDismiss]);
@@ -61,7 +61,7 @@ export function ModalSheet(props: ModalSheetProps): ReactElement | null {
       isInert={!isOpen}
       pointerEvents={isOpen ? 'box-none' : 'none'}
       // A closed sheet's shadow would show at the screen's edge.
-      style={[StyleSheet.absoluteFill, { opacity: phase === 'closed' ? 0 : 1 }]}
+      style={[StyleSheet.absoluteFill, { opacity: status === 'closed' ? 0 : 1 }]}
       onAccessibilityEscape={onDismiss}
     >
       <SheetFrame
@@ -71,7 +71,7 @@ export function ModalSheet(props: ModalSheetProps): ReactElement | null {
         reduceMotion={reduceMotion}
         {...layout}
       >
-        {phase !== 'closed' && <Fragment key={openings}>{children}</Fragment>}
+        {status !== 'closed' && <Fragment key={openings}>{children}</Fragment>}
       </SheetFrame>
     </InertView>
   );

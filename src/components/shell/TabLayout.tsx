@@ -95,10 +95,10 @@ const TabPill = memo(function TabPill(): ReactElement {
 function TabBar(): ReactElement {
   const { aboveTabs } = useScreenEdges();
   const { screen } = useColours();
-  const isStationOpen = useAppStore('session', ({ activeStation }) => activeStation !== null);
+  const hasActiveStation = useAppStore('session', ({ activeStation }) => activeStation !== null);
   return (
     <InertView
-      isInert={isStationOpen}
+      isInert={hasActiveStation}
       style={[styles.band, { height: aboveTabs, backgroundColor: screen }]}
     >
       <TabPill />

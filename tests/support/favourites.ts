@@ -1,5 +1,4 @@
 import { screen } from 'expo-router/testing-library';
-import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import { actAndSettle } from './app';
 import { storage } from './phone';
@@ -23,12 +22,32 @@ export function storeFavourites(stations) {
 
 export const favouriteRow = ({ id }) => screen.getByTestId(`favourite-${id}`);
 
-/** Drags a row to the left by so many dp. */
+/** A responder event for one finger that has moved along x, at the given time. */
+function moveEvent(fromX, toX, at) {
+  const from = { previousPageX: fromX, previousPageY: 0 };
+  const touch = {
+    touchActive: true,
+    ...from,
+    currentPageX: toX,
+    currentPageY: 0,
+    currentTimeStamp: at,
+  };
+  const history = { numberActiveTouches: 1, indexOfSingleActiveTouch: 0, mostRecentTimeStamp: at };
+  return { nativeEvent: { touches: [touch] }, touchHistory: { ...history, touchBank: [touch] } };
+}
+
+/** Drags a row to the left by so many dp, as the responder system would report it. */
 export function swipeLeft(station, distance = 200) {
-  let pan = favouriteRow(station);
-  while (pan.props.gesture?.handlerName !== 'PanGestureHandler') pan = pan.parent;
-  const drag = [0, distance / 2, distance].map((left) => ({ translationX: -left, velocityX: 0 }));
-  return actAndSettle(() => fireGestureHandler(pan.props.gesture, drag));
+  let row = favouriteRow(station);
+  while (!row.props.onMoveShouldSetResponderCapture) row = row.parent;
+  const handlers = row.props;
+  const [start, end] = [moveEvent(0, -20, 1), moveEvent(-20, -distance, 2)];
+  return actAndSettle(() => {
+    if (!handlers.onMoveShouldSetResponderCapture(start)) return;
+    handlers.onResponderGrant(start);
+    handlers.onResponderMove(end);
+    handlers.onResponderRelease(end);
+  });
 }
 
 export function pullToRefresh() {

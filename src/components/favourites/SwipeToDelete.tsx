@@ -1,14 +1,13 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Animated, PanResponder, Platform, StyleSheet, View } from 'react-native';
 
 import { GUTTER, RADIUS } from '@/theme/metrics';
 import { useColours } from '@/theme/useColours';
 
 import { AppText } from '../ui/AppText';
 
-const DELETE_DISTANCE = 80;
+const DELETE_DISTANCE = 70;
 const START_DISTANCE = 12;
 /** In a browser, the press that began a swipe still ends as a click. */
 const CLICK_DELAY_MS = 100;
@@ -29,39 +28,41 @@ type SwipeToDeleteProps = {
   children: (isSwiping: boolean) => ReactNode;
 };
 
-/** One pan gesture a row. The gesture library's Swipeable takes several times as long to build. */
+/** Uses PanResponder, because a gesture handler for each row made the tab slow to open. */
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const [translateX] = useState(() => new Animated.Value(0));
   const [isSwiping, setIsSwiping] = useState(false);
-  const pan = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX(-START_DISTANCE)
-        .failOffsetY([-START_DISTANCE, START_DISTANCE])
-        .onStart(() => setIsSwiping(true))
-        .onUpdate(({ translationX }) => translateX.setValue(Math.min(translationX, 0)))
-        .onEnd(({ translationX }, isCompleted) => {
-          const isDeleting = isCompleted && translationX <= -DELETE_DISTANCE;
-          // The list reuses this row for another station, so it goes back to rest either way.
-          void (isDeleting ? onDelete() : Promise.resolve()).then(() => {
-            translateX.setValue(0);
-            setTimeout(() => setIsSwiping(false), CLICK_DELAY_MS);
-          });
-        }),
-    [onDelete, translateX],
-  );
+  const { panHandlers } = useMemo(() => {
+    // The list reuses this row for another station, so it goes back even after a deletion.
+    function reset(): void {
+      translateX.setValue(0);
+      setTimeout(() => setIsSwiping(false), CLICK_DELAY_MS);
+    }
+    return PanResponder.create({
+      onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
+        Math.abs(dx) > Math.max(START_DISTANCE, 2 * Math.abs(dy)),
+      onPanResponderTerminationRequest: () => false,
+      onPanResponderGrant: () => setIsSwiping(true),
+      onPanResponderMove: (_, { dx }) => translateX.setValue(Math.min(dx, 0)),
+      onPanResponderRelease: (_, { dx }) =>
+        dx <= -DELETE_DISTANCE ? void onDelete().then(reset) : reset(),
+      onPanResponderTerminate: reset,
+    });
+  }, [onDelete, translateX]);
+
   return (
     <>
       {isSwiping && <DeleteBackground />}
-      <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={{ transform: [{ translateX }] }}>{children(isSwiping)}</Animated.View>
-      </GestureDetector>
+      <Animated.View {...panHandlers} style={[styles.row, { transform: [{ translateX }] }]}>
+        {children(isSwiping)}
+      </Animated.View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  // A browser would otherwise take a sideways drag for a pan or a text selection.
+  row: { ...Platform.select({ web: { touchAction: 'pan-y', userSelect: 'none' } }) },
   background: {
     position: 'absolute',
     // Just inside the row, so that no colour shows at its corners.

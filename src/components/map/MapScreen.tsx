@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useMapFocus } from '@/hooks/useMapFocus';
@@ -7,8 +7,8 @@ import { useMapLayout } from './hooks/useMapLayout';
 import { PriceMap } from './PriceMap';
 import { RankedSheet } from '../ranking/RankedSheet';
 
-export function MapScreen(): ReactElement {
-  useMapFocus();
+/** Memoised, because the router renders the screen again at each change of tab. */
+const MapAndList = memo(function MapAndList(): ReactElement {
   const layout = useMapLayout();
   return (
     <View className="flex-1 bg-card">
@@ -16,4 +16,9 @@ export function MapScreen(): ReactElement {
       <RankedSheet {...layout.ranked} />
     </View>
   );
+});
+
+export function MapScreen(): ReactElement {
+  useMapFocus();
+  return <MapAndList />;
 }

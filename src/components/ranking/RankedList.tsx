@@ -24,6 +24,7 @@ import { useRankRows, type RankRowText } from './useRankRows';
 
 /** Far enough for all ten at any text size, so that a screen reader finds them in order. */
 const DRAW_DISTANCE = 3000;
+const FIRST_DRAW = { initialDrawBatchSize: RANKING_LENGTH };
 const NO_ANCHORING = { disabled: true };
 
 type Rows = {
@@ -66,6 +67,7 @@ const CellList = memo(function CellList({ count, isExpanded }: CellListProps) {
         ListFooterComponent={TieFooter}
         renderScrollComponent={scrollable}
         drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_DRAW}
         maintainVisibleContentPosition={NO_ANCHORING}
         showsVerticalScrollIndicator={false}
       />

@@ -8,6 +8,7 @@ import { loadFonts } from '@/device/fonts';
 import { watchForeground } from '@/device/foreground';
 import { triggerHaptic } from '@/device/haptics';
 import { openLink } from '@/device/links';
+import { cancelLostDrags } from '@/device/lostDrags';
 import { watchReducedMotion } from '@/device/motion';
 import { watchNetwork } from '@/device/network';
 import { readPosition } from '@/device/position';
@@ -59,6 +60,7 @@ export function useStartUp(): AppContextValue | null {
       watchForeground(actions.returnToForeground),
       watchReducedMotion(actions.setReduceMotion),
       undoStrayScrolls(),
+      cancelLostDrags(),
     ];
     void actions.start();
     return () => watchers.forEach((stop) => stop());

@@ -187,3 +187,25 @@ test('a search field tapped while the picker rises keeps the focus', async ({ ap
   await page.keyboard.insertText('gu');
   await expect(app.get('area-search')).toHaveValue('gu');
 });
+
+test('a drag still ends when the rows under it are replaced', async ({ app, page }) => {
+  await app.openOn(GURO);
+  await app.tap('list-toggle');
+  await app.settle();
+  Object.assign(app.opinet, { fault: 'error', delayMs: 1500 });
+  await app.tap('fuel-DIESEL');
+  await page.mouse.move(195, 430);
+  await page.mouse.down();
+  await page.mouse.move(195, 715, { steps: 2 });
+  await expect(app.get('retry')).toBeAttached();
+  // Released over the tab bar, which is outside the sheet.
+  await page.mouse.move(195, 830);
+  await page.mouse.up();
+  await app.settle();
+  expect(await strandedSheets(page)).toEqual([]);
+
+  const before = await app.get('list-toggle').boundingBox();
+  await app.get('retry').hover();
+  await app.settle();
+  expect(await app.get('list-toggle').boundingBox()).toEqual(before);
+});

@@ -1,4 +1,4 @@
-import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import {
   useCallback,
   useEffect,
@@ -23,6 +23,7 @@ import { GUTTER } from '@/theme/metrics';
 import { AreaList } from './AreaList';
 import { PickerHeader } from './PickerHeader';
 import { SearchField } from './SearchField';
+import { SheetScrollView } from '../ui/SheetScrollView';
 
 const TYPING_PAUSE_MS = 700;
 
@@ -90,14 +91,14 @@ export function PickerSteps({ heading: headingRef, isOpen }: PickerStepsProps): 
   // Memoised, so that closing the picker does not render the scroll view again.
   const list = useMemo(
     () => (
-      <BottomSheetScrollView
+      <SheetScrollView
         ref={scroller}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
       >
         <AreaList region={region} matches={matches} onOpenRegion={showStep} />
-      </BottomSheetScrollView>
+      </SheetScrollView>
     ),
     [paddingBottom, region, matches, showStep],
   );

@@ -1,4 +1,3 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +7,13 @@ import { useAppActions } from '@/hooks/useAppActions';
 
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
+import { SheetScrollView } from '../ui/SheetScrollView';
 
 export function FirstRunPrompt(): ReactElement {
   const { t } = useTranslation();
   const { openPicker, locate } = useAppActions();
   return (
-    <BottomSheetScrollView>
+    <SheetScrollView>
       <View className="gap-2 px-4 pt-2">
         <View className="pb-1">
           <AppText role="heading" size="heading" bold>
@@ -26,6 +26,6 @@ export function FirstRunPrompt(): ReactElement {
         <ActionButton icon={LocateFixed} text={t('action.findNearMe')} onPress={locate} />
         <ActionButton kind="tinted" text={t('action.chooseRegion')} onPress={openPicker} />
       </View>
-    </BottomSheetScrollView>
+    </SheetScrollView>
   );
 }

@@ -1,21 +1,17 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { announce } from '@/device/screenReader';
 import { useAppActions } from '@/hooks/useAppActions';
-import { useAppStore } from '@/hooks/useAppStore';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useIsPending } from '@/hooks/useRequest';
-import { useChosenArea, useChosenFuel } from '@/hooks/useSelection';
+import { useChosenFuel } from '@/hooks/useSelection';
 import { useListKey, useTopTen } from '@/hooks/useTopTen';
-import { formatAmount } from '@/i18n/formats';
-import { cautionOf } from '@/model/ranking';
 import { GUTTER, TOUCH_SIZE, TYPE_SCALE } from '@/theme/metrics';
 
+import { ListAnnouncer } from './ListAnnouncer';
 import { ListStatus } from './ListStatus';
 import { BusyButton } from '../shell/BusyButton';
 import { AppIcon } from '../ui/AppIcon';
@@ -33,30 +29,6 @@ function RefreshButton(): ReactElement {
       onPress={useAppActions().refreshList}
     />
   );
-}
-
-/** Tells a screen reader when the ten change. */
-function ListAnnouncer(): null {
-  const { t, areaName } = useFormatters();
-  const area = useChosenArea();
-  const topTen = useTopTen();
-  const isMapInFront = useAppStore('session', (session) => session.isMapInFront);
-  const first = topTen?.items[0];
-  const caution = first && cautionOf(first);
-  const summary =
-    area &&
-    first &&
-    t('ranking.announce', {
-      area: areaName(area),
-      fuel: t(`fuel.${topTen.fuel}`),
-      n: topTen.items.length,
-      amount: formatAmount(first.priceKrw),
-    });
-  const text = summary && caution ? `${summary} ${t(`caution.${caution}`)}` : summary;
-  useEffect(() => {
-    if (text && isMapInFront) announce(text);
-  }, [text, isMapInFront]);
-  return null;
 }
 
 type RankedHeaderProps = { isExpanded: boolean; onToggle: () => void };

@@ -3,33 +3,21 @@ import Fuel from 'lucide-react-native/icons/fuel';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { useTextScale } from '@/device/textScale';
 import { useAlertAnnouncement } from '@/hooks/useAlertAnnouncement';
 import { useAppActions } from '@/hooks/useAppActions';
-import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useFetchError } from '@/hooks/useRequest';
+import { useSavedFuels } from '@/hooks/useSavedFuels';
 import { useChosenArea, useChosenFuel } from '@/hooks/useSelection';
 import { useListKey, useTopTen } from '@/hooks/useTopTen';
 import { findArea } from '@/model/areas/areas';
-import { FUEL_TYPES, type FuelType } from '@/model/fuel';
-import { listKey } from '@/model/priceBook';
 import { isLargeText } from '@/theme/metrics';
 
 import { ActionButton } from '../ui/ActionButton';
 import { AppIcon } from '../ui/AppIcon';
 import { AppText } from '../ui/AppText';
-
-function useSavedFuels(areaCode: string): FuelType[] {
-  return useAppStore(
-    'book',
-    useShallow(({ lists }) =>
-      FUEL_TYPES.filter((fuel) => lists.get(listKey({ areaCode, fuel }))?.stationIds.length),
-    ),
-  );
-}
 
 /** Says why there are no rows, and offers Retry, the entire region or a saved fuel. */
 export function RankedListEmpty(): ReactElement | null {

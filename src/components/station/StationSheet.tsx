@@ -1,4 +1,4 @@
-import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { GUTTER, SHEET_HANDLE_HEIGHT } from '@/theme/metrics';
 import { StationDetails } from './StationDetails';
 import { useMapLayout } from '../map/hooks/useMapLayout';
 import { ModalSheet } from '../shell/ModalSheet';
+import { SheetScrollView } from '../ui/SheetScrollView';
 
 /** Left above the sheet for the controls and the open station's label. */
 const MIN_MAP_HEIGHT = 190;
@@ -46,7 +47,7 @@ export function StationSheet(): ReactElement | null {
       enableDynamicSizing
       maxDynamicContentSize={maxHeight}
     >
-      <BottomSheetScrollView ref={scrollView}>
+      <SheetScrollView ref={scrollView}>
         <View
           testID="station-sheet"
           role="dialog"
@@ -63,7 +64,7 @@ export function StationSheet(): ReactElement | null {
             heading={heading}
           />
         </View>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </ModalSheet>
   );
 }

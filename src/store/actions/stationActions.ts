@@ -13,7 +13,7 @@ export type StationActions = {
   refreshStation: () => void;
   setStationSheetHeight: (height: number) => void;
   copyAddress: (address: string) => Promise<void>;
-  openInApp: (app: KoreanNavigator | 'maps' | 'phone', url: string) => Promise<void>;
+  openInApp: (app: KoreanNavigator | 'maps' | 'phone' | 'browser', url: string) => Promise<void>;
 };
 
 export function createStationActions(context: ActionContext): StationActions {

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,8 +11,14 @@ import { AppIcon } from '../ui/AppIcon';
 import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
 
+const PRICE_TEXT = {
+  plain: { size: 'small', tone: 'muted' },
+  bold: { bold: true },
+  dated: { tone: 'muted' },
+} as const;
+
 const styles = StyleSheet.create({
-  // The details drop under the name when the line is full, so nothing is ever cut.
+  // What does not fit drops under the name, so nothing is ever cut.
   cell: {
     width: '100%',
     flexDirection: 'row',
@@ -26,14 +33,8 @@ const styles = StyleSheet.create({
   },
   half: { width: `${HALF_WIDTH_PERCENT}%` },
   name: { flexGrow: 1, flexShrink: 1 },
-  note: { flexShrink: 1 },
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
-    alignItems: 'center',
-    columnGap: CELL_GAP,
-  },
+  shrink: { flexShrink: 1 },
+  ending: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', columnGap: CELL_GAP },
 });
 
 export type AreaOptionProps = {
@@ -43,6 +44,8 @@ export type AreaOptionProps = {
   /** A search result's region, or the time of a recent area's price. */
   note?: string;
   price?: string;
+  /** A price that is not from today is dated, or it would pass for the cheapest. */
+  priceStyle?: 'bold' | 'dated';
   isPriceBold?: boolean;
   spokenLabel: string;
   isCurrent: boolean;
@@ -51,8 +54,8 @@ export type AreaOptionProps = {
 };
 
 export const AreaOption = memo(function AreaOption(props: AreaOptionProps): ReactElement {
-  const { testID, code, name, note, price, isPriceBold, spokenLabel, isCurrent, isHalf, onPress } =
-    props;
+  const { testID, code, name, note, price, spokenLabel, isCurrent, isHalf, onPress } = props;
+  const { priceStyle = props.isPriceBold ? 'bold' : 'plain' } = props;
   const { card } = useColours();
   return (
     <AppPressable
@@ -65,15 +68,18 @@ export const AreaOption = memo(function AreaOption(props: AreaOptionProps): Reac
       <AppText tone={isCurrent ? 'accent' : 'ink'} style={styles.name}>
         {name}
       </AppText>
-      {(note || price || isCurrent) && (
-        <View style={styles.details}>
-          {note && (
-            <AppText size="small" tone="muted" style={styles.note}>
-              {note}
-            </AppText>
+      {note && (
+        <AppText size="small" tone="muted" style={styles.shrink}>
+          {note}
+        </AppText>
+      )}
+      {(price || isCurrent) && (
+        <View style={styles.ending}>
+          {price && priceStyle === 'dated' && (
+            <AppIcon icon={ClockAlert} size={14} colour="muted" />
           )}
           {price && (
-            <AppText tabular {...(isPriceBold ? { bold: true } : { size: 'small', tone: 'muted' })}>
+            <AppText tabular {...PRICE_TEXT[priceStyle]} style={styles.shrink}>
               {price}
             </AppText>
           )}

@@ -9,15 +9,29 @@ import { useColours } from '@/theme/useColours';
 import type { RankRowText } from './useRankRows';
 import { AppIcon } from '../ui/AppIcon';
 import { AppPressable } from '../ui/AppPressable';
-import { AppText, type Tone } from '../ui/AppText';
+import { AppText } from '../ui/AppText';
 
 const BADGE_SIZE = 28;
 
-const NOTE_TONES: Record<RankRowText['noteKind'], Tone> = {
-  lowest: 'cheapest',
-  dearer: 'muted',
-  caution: 'warning',
-};
+function renderNote({ note, noteKind }: RankRowText): ReactElement | null {
+  if (note === '') return null;
+  if (noteKind === 'caution') {
+    return (
+      <View style={[styles.line, styles.shrink]}>
+        <AppIcon icon={TriangleAlert} size={14} colour="warning" />
+        <AppText size="small" tone="warning" bold tabular style={styles.shrink}>
+          {note}
+        </AppText>
+      </View>
+    );
+  }
+  const isLowest = noteKind === 'lowest';
+  return (
+    <AppText size="small" tone={isLowest ? 'cheapest' : 'muted'} bold={isLowest} tabular>
+      {note}
+    </AppText>
+  );
+}
 
 type RankRowProps = RankRowText & {
   textScale: number;
@@ -26,10 +40,11 @@ type RankRowProps = RankRowText & {
 };
 
 export const RankRow = memo(function RankRow(props: RankRowProps): ReactElement {
-  const { rank, stationId, name, facts, price, note, noteKind, isStarred, nearestTag } = props;
+  const { rank, stationId, name, facts, price, noteKind, isStarred, nearestTag } = props;
   const { spoken, hint, textScale, onOpen, onFocus } = props;
   const colours = useColours();
   const isLarge = isLargeText(textScale);
+  const hasCaution = noteKind === 'caution';
 
   const nameText = (
     <AppText bold style={!isLarge && styles.fill}>
@@ -46,16 +61,8 @@ export const RankRow = memo(function RankRow(props: RankRowProps): ReactElement 
     </AppText>
   );
   const factsText = (
-    <AppText size="small" tone="muted" style={!isLarge && styles.fill}>
+    <AppText size="small" tone="muted" style={!isLarge && (hasCaution ? styles.grow : styles.fill)}>
       {facts}
-    </AppText>
-  );
-  const sign = noteKind === 'caution' && (
-    <AppIcon icon={TriangleAlert} size={14} colour="warning" />
-  );
-  const noteText = (
-    <AppText size="small" tone={NOTE_TONES[noteKind]} bold={noteKind !== 'dearer'} tabular>
-      {note}
     </AppText>
   );
 
@@ -83,8 +90,7 @@ export const RankRow = memo(function RankRow(props: RankRowProps): ReactElement 
           {/* The price leads, since a long name can fill the resting sheet. */}
           <View style={[styles.line, styles.wrapping]}>
             {priceText}
-            {sign}
-            {noteText}
+            {renderNote(props)}
           </View>
           {nameText}
           {factsText}
@@ -95,10 +101,9 @@ export const RankRow = memo(function RankRow(props: RankRowProps): ReactElement 
             {nameText}
             {priceText}
           </View>
-          <View style={styles.line}>
+          <View style={[styles.line, hasCaution && styles.cautionFirst]}>
             {factsText}
-            {sign}
-            {noteText}
+            {renderNote(props)}
           </View>
         </>
       )}
@@ -136,5 +141,9 @@ const styles = StyleSheet.create({
   },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
   wrapping: { flexWrap: 'wrap' },
+  // A caution that leaves the facts too little room stays under the price, and they go below it.
+  cautionFirst: { flexWrap: 'wrap-reverse', justifyContent: 'flex-end' },
   fill: FILL_ROW,
+  grow: { flexGrow: 1, flexShrink: 1 },
+  shrink: { flexShrink: 1 },
 });

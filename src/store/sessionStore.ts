@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FuelType } from '@/model/fuel';
 import type { LatLng } from '@/model/geo';
 import type { Timestamp } from '@/model/station';
+import { TOUCH_SIZE } from '@/theme/metrics';
 
 export type UserPosition = {
   position: LatLng;
@@ -39,6 +40,7 @@ export type SessionState = {
     isFromFavourites: boolean;
   } | null;
   stationSheetHeight: number;
+  listHeaderHeight: number;
   userPosition: UserPosition | null;
   isLocating: boolean;
   /** The serial grows with each choice, even of the same area. */
@@ -56,6 +58,7 @@ export function createSessionStore(): StoreApi<SessionState> {
     isListExpanded: false,
     activeStation: null,
     stationSheetHeight: 0,
+    listHeaderHeight: TOUCH_SIZE,
     userPosition: null,
     isLocating: false,
     areaChoice: { serial: 0, includesUser: false },

@@ -13,6 +13,7 @@ export type SelectionActions = {
   chooseDefaultFuel: (fuel: FuelType | null) => void;
   choosePriceUnit: (unit: PriceUnit) => void;
   setListExpanded: (isExpanded: boolean) => void;
+  setListHeaderHeight: (height: number) => void;
   refreshList: () => void;
 };
 
@@ -68,6 +69,8 @@ export function createSelectionActions(context: ActionContext): SelectionActions
     choosePriceUnit: (priceUnit) => changePrefs({ priceUnit }),
 
     setListExpanded: (isListExpanded) => session.setState({ isListExpanded }),
+
+    setListHeaderHeight: (listHeaderHeight) => session.setState({ listHeaderHeight }),
 
     refreshList: () => revalidate('refresh', ['list']),
   };

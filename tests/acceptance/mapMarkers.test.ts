@@ -90,6 +90,28 @@ test('an unchanged refresh renders no marker, and opening a station only its own
   expect(rendered().map(({ props }) => props.testID)).toEqual([undefined, 'rank-marker-3']);
 });
 
+test('a marker is redrawn when its content changes, and only then', async () => {
+  await launchIn();
+  await tap('zoom-out');
+  expect(total('redraws')).toBe(0);
+  await tap('rank-marker-3');
+  expect([markerWith('rank-marker-3').redraws, total('redraws')]).toEqual([1, 2]);
+  await tap('station-close');
+  await tap('fuel-DIESEL');
+  expect(markerWith('rank-marker-1').redraws).toBe(1);
+});
+
+test('a quick Gasoline, Diesel, Gasoline redraws every label both times', async () => {
+  await launchIn();
+  for (const fuel of ['DIESEL', 'GASOLINE']) await tap(`fuel-${fuel}`);
+  await wait(SECOND);
+  const labels = markers().map(({ props }) => markerWith(props.testID));
+  const before = labels.map(({ redraws }) => redraws);
+
+  for (const fuel of ['DIESEL', 'GASOLINE']) await startTap(`fuel-${fuel}`);
+  expect(labels.map(({ redraws }, index) => redraws - before[index])).toEqual(Array(10).fill(2));
+});
+
 describe('a label', () => {
   const fillOf = (rank) =>
     markers()
@@ -154,6 +176,16 @@ if (isIos) {
     expect([total('moves'), nativeMap.danglingSelections]).toEqual([0, 0]);
   });
 
+  test("while a list loads, Apple's map holds none of the last one's markers", async () => {
+    build.iosMapProvider = 'apple';
+    await launchIn();
+    fake.delayMs = 5 * SECOND;
+    await tap('fuel-DIESEL');
+    expect(screen.UNSAFE_queryAllByType(Marker)).toHaveLength(0);
+    await wait(5 * SECOND);
+    expect(markers()).toHaveLength(10);
+  });
+
   test('an Apple marker never changes its size', async () => {
     build.iosMapProvider = 'apple';
     await launchIn();
@@ -162,17 +194,6 @@ if (isIos) {
     expect(total('resizes')).toBe(0);
   });
 } else {
-  test('a marker is redrawn when its content changes, and only then', async () => {
-    await launchIn();
-    await tap('zoom-out');
-    expect(total('redraws')).toBe(0);
-    await tap('rank-marker-3');
-    expect([markerWith('rank-marker-3').redraws, total('redraws')]).toEqual([1, 2]);
-    await tap('station-close');
-    await tap('fuel-DIESEL');
-    expect(markerWith('rank-marker-1').redraws).toBe(1);
-  });
-
   test('a rebuilt map gets new lines, since it would draw the old ones as they first were', async () => {
     await launchIn();
     const before = mounted(Polyline);

@@ -37,10 +37,10 @@ export const PhoneMarker = memo(function PhoneMarker(props: PhoneMarkerProps): R
   const nativeMap = currentNativeMap();
   const marker = useRef<MapMarker>(null);
 
-  // Android draws new content only if it happens to be tracking the marker, so it is told to.
+  // Google draws new content only if it happens to be tracking the marker, so it is told to.
   const drawnKey = useRef(contentKey);
   useEffect(() => {
-    if (nativeMap === 'googleAndroid' && drawnKey.current !== contentKey) marker.current?.redraw();
+    if (nativeMap !== 'apple' && drawnKey.current !== contentKey) marker.current?.redraw();
     drawnKey.current = contentKey;
   }, [nativeMap, contentKey]);
 

@@ -4,6 +4,7 @@ import { Polyline } from 'react-native-maps';
 import { useColours } from '@/theme/useColours';
 
 import { LINE_STROKES, type MapCanvasProps } from './canvasProps';
+import { currentNativeMap } from './nativeMap';
 import { markerKey, PhoneMarker } from './PhoneMarker';
 
 type PhoneLineProps = Record<'fromLat' | 'fromLng' | 'toLat' | 'toLng', number> & {
@@ -45,6 +46,8 @@ export const PhoneStations = memo(function PhoneStations(props: PhoneStationsPro
     return <></>;
   }
   const isHidden = stations === null;
+  // Apple's map controls its markers' alpha too, so a hidden one could reappear with an old price.
+  const markers = (currentNativeMap() === 'apple' ? stations : mounted)?.markers;
 
   return (
     <>
@@ -59,7 +62,7 @@ export const PhoneStations = memo(function PhoneStations(props: PhoneStationsPro
           isHidden={isHidden}
         />
       ))}
-      {mounted?.markers.map((marker) => (
+      {markers?.map((marker) => (
         <PhoneMarker
           key={markerKey(marker, reduceMotion)}
           {...marker}

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { shortName, stationName } from './shortName';
+import { hasUsefulRegisteredName, shortName, stationName, stationNames } from './shortName';
 
 test.each([
   [' 현대오일뱅크㈜ 직영 고대셀프주유소', '고대셀프'],
@@ -13,7 +13,6 @@ test.each([
   ['대성주유소(주)대성에너지', '대성'],
   ['카카오스테이션 ㈜오일컴퍼니', '카카오스테이션'],
   ['천년에너지 광명주유소', '광명'],
-  ['(주)경상석유마창주유소', '마창'],
   ['SK큰나무셀프주유소', '큰나무셀프'],
   ['구도일주유소 센텀시티', '센텀시티'],
   ['주)세운주유소', '세운'],
@@ -24,7 +23,9 @@ test.each([
   ['구도일주유소 ㈜디오티디 인천킹크랩', '인천킹크랩'],
   ['에너지 플러스 허브 내곡', '내곡'],
   ['오일스타 ㈜송천지점', '송천지점'],
-  ['반디석유시청점', '시청점'],
+  ['새들농업협동조합(주유소)', '새들농협'],
+  ['(주)가람IC주유소(GS칼텍스)', '가람IC'],
+  ['가온 네트웍스(주) 직영점', '가온 네트웍스'],
 ])('drops the company from %s', (name, short) => {
   expect(shortName(name)).toBe(short);
 });
@@ -81,6 +82,49 @@ test.each([
   ['솔주유소 효천점(유)', '솔주유소 효천점'],
 ])('a row calls %s %s', (name, own) => {
   expect(stationName(name)).toBe(own);
+});
+
+test.each(['가람유통단지주유소', '한결에너지뱅크', '누리석유마을주유소', '가람직영셀프주유소'])(
+  'never cuts inside the word %s',
+  (name) => {
+    expect(stationName(name)).toBe(name);
+    expect(stationName(`(주)${name}`)).toBe(name);
+    expect(shortName(name)).toBe(name.replace('주유소', ''));
+  },
+);
+
+test.each([
+  [
+    ['가람에너지㈜ 중앙주유소', '중앙주유소', '㈜한결석유 버들주유소'],
+    ['가람에너지 중앙주유소', '중앙주유소', '버들주유소'],
+  ],
+  [
+    ['양산주유소(SK)', '양산주유소'],
+    ['양산주유소(SK)', '양산주유소'],
+  ],
+  [
+    ['(주)중앙주유소', '중앙주유소'],
+    ['(주)중앙주유소', '중앙주유소'],
+  ],
+  [
+    ['㈜한결석유 버들주유소', '㈜한결석유 버들주유소'],
+    ['버들주유소', '버들주유소'],
+  ],
+])('one list calls %j %j', (names, shown) => {
+  expect(stationNames(names)).toEqual(shown);
+});
+
+test.each([
+  ['(주)서울에너지 궁동주유소', true],
+  ['신암로주유소(금강개발대구지점)', true],
+  ['버들주유소', false],
+  ['(주)버들 주유소', false],
+  ['주식회사 버들', false],
+  ['새들농업협동조합(주유소)', false],
+  ['(주)가람IC주유소(GS칼텍스)', false],
+  ['가온 네트웍스(주) 직영점', false],
+])('whether %s says more than the name shown: %s', (name, isUseful) => {
+  expect(hasUsefulRegisteredName(name)).toBe(isUseful);
 });
 
 test('neither name is blank unless the registered one is', () => {

@@ -1,5 +1,7 @@
 import { memoize } from '@/utils/memoize';
 
+import { tellApart } from './tellApart';
+
 /** Ltd., LLC and the like, some with a bracket missing. NFKC has already turned ㈜ into (주). */
 const LEGAL_FORM =
   /\((?:주|유|유한|합|합자|사|재)\)|^\s*[주유]\)|(?:주식|유한(?:책임)?|합자|합명)회사|농업회사법인/g;
@@ -16,13 +18,12 @@ const STATION_WORD = /주유소|셀프|self|스테이션/i;
 /** A branch name, such as 동부지점 (east branch), needs its company's name to mean anything. */
 const BRANCH = /..(?:점|사업소)$/;
 
-const REFINER = /^(?:SK에너지|(?:지에스|GS)칼텍스|(?:HD)?현대오일뱅크|에쓰오일|S-?OIL|SK|GS)$/i;
+const REFINERS = 'SK에너지|(?:지에스|GS)칼텍스|(?:HD)?현대오일뱅크|에쓰오일|S-?OIL|SK|GS';
+const REFINER = new RegExp(`^(?:${REFINERS})$`, 'i');
+const BRAND_TAG = new RegExp(`\\((?:${REFINERS})\\)`, 'gi');
 
-/** Endings that mark a word as a company's name rather than a station's. */
-const COMPANY_SUFFIXES =
-  '에너지|석유|유업|유화|유통|상사|홀딩스|개발|도로공사|오일뱅크|칼텍스|직영';
-const COMPANY = new RegExp(`.(?:${COMPANY_SUFFIXES})$|${REFINER.source}`, 'i');
-const JOINED_COMPANY = new RegExp(`^.+(?:${COMPANY_SUFFIXES})`);
+/** A company's name, known by its ending. Inside a word these mean nothing: 가람유통단지주유소. */
+const COMPANY = /.(?:에너지|석유|유업|유화|유통|상사|홀딩스|개발|도로공사|오일뱅크|칼텍스|직영)$/;
 
 /** Chains that put their own name first, with no legal form to mark it. */
 const CHAIN =
@@ -49,19 +50,24 @@ function wordsOf(text: string): string[] {
   return text.split(/\s+/).filter(Boolean);
 }
 
-/** Unifies spellings and spacing, and drops brand tags, road names and LPG or hydrogen suffixes. */
-function normalizeName(name: string): string {
+function unifySpelling(name: string): string {
   return name
     .normalize('NFKC')
     .replace(LEGAL_FORM, LEGAL_MARK)
-    .replace(/\((?:SK|GS|S-?OIL)\)/gi, '')
     .replace(/셀프\s*\(?self\)?/gi, '셀프')
+    .replace(/직영점/g, '직영')
+    .replace(/농업협동조합/g, '농협');
+}
+
+/** Also unifies spacing, and drops brand tags, road names and LPG or hydrogen suffixes. */
+function normalizeName(name: string): string {
+  return unifySpelling(name)
+    .replace(BRAND_TAG, '')
     .replace(/주유소?[/,]?\S*충전소|충전소[/,]?주유소|주유소\s?지점/g, STATION_SUFFIX)
     .replace(/\s(?:LPG|수소)?충전소,?/g, ' ')
     .replace(/\s(?:P-OIL|\S+고속(?=\())/g, '') // 망향주유소 경부고속(부산방향)
-    .replace(/농업협동조합/g, '농협')
     .replace(/주유소\([^()]+지점\)/g, STATION_SUFFIX) // 신암로주유소(금강개발대구지점)
-    .replace(/\(([^()]+(?:주유소|셀프))\)/g, ' $1') // 대득에너지(금천셀프주유소)
+    .replace(/\(([^()]*주유소|[^()]+셀프)\)/g, ' $1') // 대득에너지(금천셀프주유소)
     .replace(/\s([^\s()]+방향)\s*$/, '($1)') // 정읍주유소 천안방향
     .replace(/\s+(?=주유소|\()/g, '');
 }
@@ -95,9 +101,9 @@ function wordsOutsideCompany(name: string): string[] {
   if (leading.length === 1 && !STATION_WORD.test(before) && isDistinctive(after)) {
     return /\s$/.test(before) && !name.includes(STATION_SUFFIX) ? leading : trailing;
   }
-  // Company last: 두바이주유소 도안씨티㈜, but not 풍경주유소 ㈜풍경에너지 or 솔주유소 효천점(유)
+  // Company last: 두바이주유소 도안씨티㈜, but not 풍경주유소 ㈜풍경에너지 or 가온 네트웍스㈜
   const last = leading[leading.length - 1] ?? '';
-  const endsInCompany = leading.length > 1 && !/\s$/.test(before);
+  const endsInCompany = STATION_WORD.test(before) && !/\s$/.test(before);
   if (endsInCompany && !STATION_WORD.test(last) && !BRANCH.test(last)) leading.pop();
   const stationFollows = !before.includes(STATION_SUFFIX) && after.includes(STATION_SUFFIX);
   return stationFollows && isDistinctive(after) ? trailing : leading;
@@ -110,23 +116,31 @@ function stripIfDistinctive(pattern: RegExp, name: string): string {
   return !head.startsWith(' ') && isDistinctive(head, 2) ? rest : name;
 }
 
-/** Also removes a company that no legal mark sets off: 천년에너지 광명주유소, ㈜경상석유마창주유소. */
+/** Also removes a company that no legal mark sets off: 천년에너지 광명주유소. */
 function ownName(name: string): string {
-  const outside = wordsOutsideCompany(name);
-  const words = outside.map((word) => word.replace(/^직영/, '')).filter((word) => word !== '지점');
+  const words = wordsOutsideCompany(name)
+    .map((word) => word.replace(/^직영/, ''))
+    .filter((word) => word !== '지점');
   const own = words.filter((word, index) => {
     const next = words[index + 1];
     const isRepeatedOrBranch =
       next?.includes(STATION_SUFFIX) && (next.startsWith(word) || word.endsWith('지점'));
-    return !COMPANY.test(word) && !isRepeatedOrBranch;
+    return !COMPANY.test(word) && !REFINER.test(word) && !isRepeatedOrBranch;
   });
   const joined = (isDistinctive(own.join(' ')) ? own : words).join(' ').trim();
   // 디오티디 아산부엉이주유소 has a name of its own, but 구도일주유소 두꺼비 needs its chain's.
   const afterChain = stripIfDistinctive(CHAIN, joined);
-  if (afterChain !== joined) return afterChain.includes(STATION_SUFFIX) ? afterChain : joined;
-  // If a company was already removed, the rest is the station's: 그린에너지프라자주유소 keeps 에너지.
-  const isFirstWord = name.replace(/^[㈜\s]+/, '').startsWith(outside[0] ?? '');
-  return isFirstWord ? stripIfDistinctive(JOINED_COMPANY, joined) : joined;
+  return afterChain.includes(STATION_SUFFIX) ? afterChain : joined;
+}
+
+/** The registered name without its legal form. */
+function fullName(registeredName: string): string {
+  return wordsOf(unifySpelling(registeredName).replaceAll(LEGAL_MARK, ' ')).join(' ');
+}
+
+function withoutSuffix(name: string): string {
+  const short = wordsOf(name.replaceAll(STATION_SUFFIX, '')).join(' ');
+  return short === '' || BRAND_OR_NUMBER.test(short) ? name : short;
 }
 
 /** A station's own name, with 주유소 and without its company, for rows. Blank only for a blank name. */
@@ -149,9 +163,29 @@ export const stationName = memoize((registeredName: string): string => {
 export const shortName = memoize((registeredName: string): string => {
   const own = stationName(registeredName);
   const branch = companyAndBranch(own)?.pop();
-  const name = branch
-    ? stripIfDistinctive(JOINED_COMPANY, branch)
-    : stripIfDistinctive(BRAND_PREFIX, stripIfDistinctive(CHAIN, own));
-  const short = wordsOf(name.replaceAll(STATION_SUFFIX, '')).join(' ');
-  return short === '' || BRAND_OR_NUMBER.test(short) ? name : short;
+  return withoutSuffix(branch ?? stripIfDistinctive(BRAND_PREFIX, stripIfDistinctive(CHAIN, own)));
 });
+
+/** The `stationName` of each station in one list. Two that would be the same keep their companies. */
+export function stationNames(registeredNames: readonly string[]): string[] {
+  return tellApart(registeredNames, [stationName, fullName]);
+}
+
+/** The `shortName` of each station in one list. Two that would be the same lose less. */
+export function shortNames(registeredNames: readonly string[]): string[] {
+  return tellApart(registeredNames, [
+    shortName,
+    (name) => withoutSuffix(stationName(name)),
+    (name) => withoutSuffix(fullName(name)),
+    fullName,
+  ]);
+}
+
+/** Whether the registered name says more than `stationName`, such as which company runs it. */
+export function hasUsefulRegisteredName(registeredName: string): boolean {
+  const gist = (name: string): string =>
+    fullName(name)
+      .replace(BRAND_TAG, '')
+      .replace(/주유소|직영|[\s()]/g, '');
+  return gist(registeredName) !== gist(stationName(registeredName));
+}

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { labelName } from './labelName';
+import { labelName, labelNames } from './labelName';
 import { LABEL } from './labelSize';
 import { textWidth } from './textWidth';
 
@@ -17,6 +17,37 @@ test.each([
   ['정산농협목면지점', '정산…목면지점'],
 ])('%s reads %s', (registered, shown) => {
   expect(labelName(registered)).toBe(shown);
+});
+
+test.each([
+  [
+    ['SK시민주유소', '(주)서울에너지 시민주유소', '㈜한결석유 버들주유소'],
+    ['SK시민', '시민', '버들'],
+  ],
+  [
+    ['가람석유㈜두꺼비주유소', '두꺼비주유소'],
+    ['가람석…두꺼비', '두꺼비'],
+  ],
+  [
+    ['㈜한결 동부지점', '가온㈜동부지점'],
+    ['한결 동부지점', '가온 동부지점'],
+  ],
+  [
+    ['새들농협목면제일지점', '새들농협청남제일지점'],
+    ['새들농협목면…', '새들농협청남…'],
+  ],
+  [
+    ['무지개대공원동문셀프주유소', '무지개대공원서문셀프주유소'],
+    ['무지…동문셀프', '무지…서문셀프'],
+  ],
+])('one list labels %j %j', (names, shown) => {
+  expect(labelNames(names)).toEqual(shown);
+});
+
+test('two labels in one list are the same only if their registered names are', () => {
+  const parts = fc.constantFrom('㈜', '(주)', ' ', '가람', '한결에너지', 'SK', '셀프', '주유소');
+  const names = fc.uniqueArray(fc.string({ unit: parts, minLength: 1 }), { maxLength: 10 });
+  fc.assert(fc.property(names, (ten) => new Set(labelNames(ten)).size === ten.length));
 });
 
 const syllables = (minLength, maxLength) =>

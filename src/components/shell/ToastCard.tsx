@@ -30,8 +30,7 @@ export function ToastCard({ subject, text, action, onExpire }: ToastCardProps): 
 
   return (
     <View
-      pointerEvents={action ? 'auto' : 'none'}
-      className="min-h-touch max-w-full flex-row flex-wrap content-center items-center justify-end rounded-card border border-accent bg-screen"
+      className="min-h-touch w-full flex-row flex-wrap content-center items-center justify-end rounded-card border border-accent bg-screen"
       style={FLOATING_SHADOW}
     >
       <AppText role="alert" size="small" className="shrink grow px-4 py-2">
@@ -40,7 +39,6 @@ export function ToastCard({ subject, text, action, onExpire }: ToastCardProps): 
       {action && (
         <AppPressable
           testID={action.testID}
-          guardDoubleTap
           className="justify-center px-4"
           onPress={action.onPress}
         >

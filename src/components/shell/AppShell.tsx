@@ -13,6 +13,7 @@ import { ThemedRoot } from './ThemedRoot';
 import { Toasts } from './Toasts';
 import { AreaPicker } from '../area/AreaPicker';
 import { StationSheet } from '../station/StationSheet';
+import { recordTouch } from '../ui/doubleTap';
 import { EmptyState } from '../ui/EmptyState';
 import { InertView } from '../ui/InertView';
 
@@ -32,7 +33,7 @@ function Screens({ children }: AppShellProps): ReactElement | null {
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView onTouchStart={recordTouch}>
       <InertView isInert={isPickerOpen} className="flex-1">
         {children}
       </InertView>

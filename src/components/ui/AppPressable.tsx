@@ -11,7 +11,7 @@ import {
 
 import { TOUCH_SIZE } from '@/theme/metrics';
 
-import { countTaps } from './doubleTap';
+import { useDoubleTapGuard } from './doubleTap';
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE },
@@ -22,8 +22,8 @@ export type AppPressableProps = Omit<PressableProps, 'style'> & {
   ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   /**
-   * Ignores the second half of a double tap, wherever the first half landed. For a control that
-   * must not act twice, or that can slide under the finger between the two.
+   * Every control ignores the second half of a double tap that began elsewhere. This one ignores
+   * its own too, because it deletes, opens a link, spends a call or changes meaning when pressed.
    */
   guardDoubleTap?: boolean;
 };
@@ -34,9 +34,9 @@ export type AppPressableProps = Omit<PressableProps, 'style'> & {
  */
 export function AppPressable(props: AppPressableProps): ReactElement {
   const { className, style, guardDoubleTap, onPress, ...rest } = props;
+  const isIntended = useDoubleTapGuard(guardDoubleTap);
   const press = (event: GestureResponderEvent): void => {
-    const isRepeat = countTaps(event) > 1;
-    if (!(guardDoubleTap && isRepeat)) onPress?.(event);
+    if (isIntended(event)) onPress?.(event);
   };
   // NativeWind drops a style that is a function, so with class names the dimming is a class too.
   const styling: PressableProps =

@@ -4,6 +4,7 @@ import {
   useMemo,
   useRef,
   useState,
+  type MouseEvent,
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ import type { MapCanvasProps } from './canvasProps';
 import { createPreviewMap, type PreviewMap } from './previewMap.web';
 import { PreviewMarker } from './PreviewMarker.web';
 import { paint } from './previewPainter.web';
+import { useDoubleTapGuard } from '../../ui/doubleTap';
 
 const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
 /** All of Leaflet's style sheet that a map with no layers needs. */
@@ -81,10 +83,22 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     return () => void map.leaflet.off('move', place);
   }, [map, view, markers]);
 
+  // Leaflet's own double click would also zoom if its first half pressed a button that has gone.
+  const isIntended = useDoubleTapGuard();
+  const clickMap = (click: MouseEvent): void => {
+    if (isIntended(click) && click.detail === 2) map?.zoomInAt(click.nativeEvent);
+  };
+
   return (
     <>
       <canvas ref={canvas} aria-hidden style={{ ...FILL, background: colours.sea }} />
-      <div ref={element} role="group" aria-label={t('map.label')} style={GESTURE_AREA}>
+      <div
+        ref={element}
+        role="group"
+        aria-label={t('map.label')}
+        style={GESTURE_AREA}
+        onClick={clickMap}
+      >
         <div
           ref={markerLayer}
           data-testid="marker-layer"

@@ -5,6 +5,7 @@ import { Marker, type MapMarker } from 'react-native-maps';
 import type { CanvasMarker } from './canvasProps';
 import { currentNativeMap } from './nativeMap';
 import { toCoordinate } from './phoneCamera';
+import { useDoubleTapGuard } from '../../ui/doubleTap';
 
 const CENTRED = { x: 0.5, y: 0.5 };
 /** Long enough for new content to be laid out and drawn. */
@@ -36,6 +37,7 @@ export const PhoneMarker = memo(function PhoneMarker(props: PhoneMarkerProps): R
   const { width, height, zIndex, content, contentKey, stationId, isHidden, onStationPress } = props;
   const nativeMap = currentNativeMap();
   const marker = useRef<MapMarker>(null);
+  const isIntended = useDoubleTapGuard();
 
   // Google draws new content only if it happens to be tracking the marker, so it is told to.
   const drawnKey = useRef(contentKey);
@@ -56,7 +58,7 @@ export const PhoneMarker = memo(function PhoneMarker(props: PhoneMarkerProps): R
     // Google on iOS selects a tapped marker, and at the next tap sends it an event even if it has
     // been unmounted. This deselects it while it still exists.
     if (nativeMap === 'googleIos') marker.current?.hideCallout();
-    if (stationId && !isHidden) onStationPress?.(stationId);
+    if (stationId && !isHidden && isIntended()) onStationPress?.(stationId);
   }
 
   return (

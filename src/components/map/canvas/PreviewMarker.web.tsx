@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import type { MouseEvent, ReactElement } from 'react';
 
 import type { CanvasMarker, MapCanvasProps } from './canvasProps';
 import { AppPressable } from '../../ui/AppPressable';
+import { useDoubleTapGuard } from '../../ui/doubleTap';
 
 type PreviewMarkerProps = CanvasMarker & Pick<MapCanvasProps, 'onStationPress'>;
 
@@ -9,6 +10,11 @@ type PreviewMarkerProps = CanvasMarker & Pick<MapCanvasProps, 'onStationPress'>;
 export function PreviewMarker(props: PreviewMarkerProps): ReactElement {
   const { width, height, zIndex, content, stationId, accessibilityLabel, testID, isActive } = props;
   const onPress = stationId ? () => props.onStationPress(stationId) : undefined;
+  const isIntended = useDoubleTapGuard();
+  const clickDot = (click: MouseEvent): void => {
+    click.stopPropagation();
+    if (isIntended(click)) onPress?.();
+  };
   const style = {
     width,
     height,
@@ -37,7 +43,7 @@ export function PreviewMarker(props: PreviewMarkerProps): ReactElement {
       data-testid={testID}
       role={accessibilityLabel && 'img'}
       aria-label={accessibilityLabel}
-      onClick={onPress}
+      onClick={onPress && clickDot}
     >
       {content}
     </div>

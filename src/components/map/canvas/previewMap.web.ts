@@ -12,6 +12,7 @@ export type PreviewMap = {
   /** Whether the press that is now ending dragged the map. */
   wasDragged: () => boolean;
   moveTo: (camera: Camera, view: Size, isAnimated: boolean) => void;
+  zoomInAt: (click: MouseEvent) => void;
 };
 
 /** Uses Leaflet for gestures and animation only, so it loads no tiles. Reports the user's moves. */
@@ -32,6 +33,7 @@ export function createPreviewMap(
     zoomAnimation: false,
     inertia: false,
     boxZoom: false,
+    doubleClickZoom: false,
     trackResize: false,
   });
   const { x: width, y: height } = leaflet.getSize();
@@ -68,5 +70,9 @@ export function createPreviewMap(
     isAppMove = false;
   }
 
-  return { leaflet, cameraNow, wasDragged: () => wasDragged, moveTo };
+  function zoomInAt(click: MouseEvent): void {
+    leaflet.setZoomAround(leaflet.mouseEventToContainerPoint(click), leaflet.getZoom() + 1);
+  }
+
+  return { leaflet, cameraNow, wasDragged: () => wasDragged, moveTo, zoomInAt };
 }

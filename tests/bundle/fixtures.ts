@@ -9,8 +9,9 @@ export { expect };
 /** Each test gets a first launch on a new device, and fails on any JavaScript error. */
 export const test = base.extend({
   platform: ['android', { option: true }],
-  device: async ({ platform }, run) => {
-    const device = new Device(platform);
+  settings: [{}, { option: true }],
+  device: async ({ platform, settings }, run) => {
+    const device = new Device(platform, settings);
     await run(device);
     expect(device.errors).toEqual([]);
   },
@@ -20,7 +21,7 @@ export const test = base.extend({
 
 export const GURO = '0116';
 
-export const chooseGuro = (app) => app.tap('area-chip', 'region-01', `district-${GURO}`);
+export const chooseGuro = (app) => app.scrollAndTap('area-chip', 'region-01', `district-${GURO}`);
 
 /** The stations that the list should rank, worked out from what the stand-in for Opinet holds. */
 export const cheapestIn = ({ stations }, code) =>
@@ -33,7 +34,7 @@ export const priceOf = ({ prices }) => prices.B027.toLocaleString('en');
 
 export function expectTopTen(app, code) {
   for (const [index, station] of cheapestIn(app.device, code).entries()) {
-    expect(app.text(`rank-marker-${index + 1}`)).toContain(priceOf(station));
+    expect(app.drawnText(`rank-marker-${index + 1}`)).toContain(priceOf(station));
     expect(app.text(`rank-row-${index + 1}`)).toContain(priceOf(station));
   }
 }

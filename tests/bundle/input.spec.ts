@@ -1,4 +1,5 @@
 import { cheapestIn, chooseGuro, expect, GURO, test } from './fixtures';
+import { nameOf } from './runner/view';
 
 test("Android's Back undoes one step at a time, and only then leaves", async ({ app, device }) => {
   test.skip(device.platform !== 'android', 'iOS has no Back button.');
@@ -44,8 +45,13 @@ test('a double tap on Delete spares the row that slides under the finger', async
 
 test("a double tap on a row does not press the opening sheet's star", async ({ app }) => {
   await chooseGuro(app);
-  await app.touch('rank-row-1');
-  await app.wait(100);
-  await app.tap('station-star', 'station-close', 'tab-favourites');
+  await app.tap('rank-row-1');
+  const { x } = app.pointOn('station-star');
+  await app.tap('station-close');
+  const spot = { ...app.pointOn('rank-row-1'), x };
+
+  await app.touch(spot);
+  await app.waitUntil(() => nameOf(app.screen.viewAt(spot)) === 'station-star', 250);
+  await app.tap(spot, 'station-close', 'tab-favourites');
   expect(app.text()).toContain('No favourites yet');
 });

@@ -1,6 +1,6 @@
 import { cheapestIn, chooseGuro, expect, expectTopTen, GURO, test } from './fixtures';
 import { App } from './runner/app';
-import { isMarker } from './runner/views';
+import { isMarker } from './runner/view';
 
 test.skip(({ platform }) => platform !== 'ios', 'Only iOS has two maps.');
 

@@ -1,6 +1,6 @@
 type Timer = { at: number; run: () => void; repeatMs?: number };
 
-const FRAME_MS = 16;
+export const FRAME_MS = 16;
 
 /** A clock that moves only when a test waits, so that every run does the same work. */
 export class Clock {
@@ -14,6 +14,10 @@ export class Clock {
   after(ms: number, run: () => void, repeatMs?: number): number {
     this.timers.set(++this.lastId, { at: this.now + ms, run, repeatMs });
     return this.lastId;
+  }
+
+  everyFrame(run: () => void): number {
+    return this.after(FRAME_MS, run, FRAME_MS);
   }
 
   cancel = (id: number): void => void this.timers.delete(id);

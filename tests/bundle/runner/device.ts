@@ -5,9 +5,33 @@ import { replyBody } from '../../support/opinetServer';
 export type Request = { url: URL; sendsCookies: boolean };
 export type CrashReport = { message: string; frames: { fn: string; file: string }[] };
 
-/** The phone around the app. It outlives a restart, and a test may change it at any time. */
+export type DeviceSettings = Partial<
+  Pick<
+    Device,
+    'screen' | 'insets' | 'language' | 'textScale' | 'colourScheme' | 'reducesMotion' | 'stations'
+  >
+>;
+
+export const PIXELS_PER_DP = 3;
+/** Keeps a float's error from adding or losing a pixel. */
+const TOLERANCE = 1e-3;
+
+export const ceilToPixel = (dp: number): number =>
+  Math.ceil(dp * PIXELS_PER_DP - TOLERANCE) / PIXELS_PER_DP;
+export const floorToPixel = (dp: number): number => -ceilToPixel(-dp);
+
+/** The phone around the app. It outlives a restart. */
 export class Device {
+  // The app reads these at its launch. `App` has methods for those that can change afterwards.
+  screen = { width: 360, height: 780 };
+  insets = { top: 24, right: 0, bottom: 24, left: 0 };
+  language: 'en' | 'ko' = 'en';
+  textScale = 1;
+  colourScheme: 'light' | 'dark' = 'light';
+  reducesMotion = false;
   isOnline = true;
+
+  // A test may change these at any time.
   canOpenLinks = true;
   location = {
     isOn: true,
@@ -17,6 +41,7 @@ export class Device {
   };
   reply = (url: URL): string => replyBody(this.stations, url);
 
+  readonly stations: ReturnType<typeof inventedStations>;
   readonly storage = new Map<string, string>();
   readonly requests: Request[] = [];
   readonly links: string[] = [];
@@ -28,6 +53,9 @@ export class Device {
 
   constructor(
     readonly platform: Platform,
-    readonly stations = inventedStations(),
-  ) {}
+    { stations = inventedStations(), ...settings }: DeviceSettings = {},
+  ) {
+    this.stations = stations;
+    Object.assign(this, settings);
+  }
 }

@@ -18,7 +18,7 @@ export function expoModules(device: Device, appConfig: object): object {
   const modules: Record<string, object> = {
     ExponentConstants: { manifest: JSON.stringify(appConfig), executionEnvironment: 'bare' },
     ExpoLocalization: {
-      getLocales: () => [{ languageCode: 'en', languageTag: 'en-US' }],
+      getLocales: () => [{ languageCode: device.language, languageTag: `${device.language}-KR` }],
       getCalendars: () => [],
     },
     ExpoLinking: { getLinkingURL: () => null },

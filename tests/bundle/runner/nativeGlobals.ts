@@ -1,4 +1,5 @@
 import { expoModules } from './expoModules';
+import { uiManager } from './fabric';
 import { reactNativeModules } from './reactNativeModules';
 import { lazyObject, type NativeSide } from './standIns';
 
@@ -10,7 +11,7 @@ const legacyViewConfig = (name: string): object | undefined =>
 
 /** The globals that a phone installs before it loads the bundle. */
 export function nativeGlobals(native: NativeSide, appConfig: object): object {
-  const { device, clock, views } = native;
+  const { device, clock } = native;
   return {
     ...clock.globals(),
     TextEncoder,
@@ -23,7 +24,7 @@ export function nativeGlobals(native: NativeSide, appConfig: object): object {
     nativeLoggingHook(text: string, level: number) {
       if (level >= ERROR_LOG_LEVEL) device.errors.push(text);
     },
-    nativeFabricUIManager: views.uiManager(),
+    nativeFabricUIManager: uiManager(native),
     nativeModuleProxy: reactNativeModules(native),
     expo: expoModules(device, appConfig),
     RN$Bridgeless: true,

@@ -16,28 +16,39 @@ const LIKE_HERMES = `
     constructor(...parts) { super(...(parts.length ? parts : [Date.now()])); }
   };`;
 
-/** The JavaScript world of one run, apart from the test's own. */
+/** What native code has attached to an object, out of JavaScript's sight. */
+export const nativeState = new WeakMap<object, unknown>();
+
+/** The JavaScript world of one thread in one run, apart from the test's own. */
 export class Realm {
   // Node would otherwise intercept every use of a global, and make `Math.max` look expensive.
   readonly globals = createContext(constants.DONT_CONTEXTIFY);
-  private readonly objectPrototype = this.evaluate('Object.prototype') as object;
 
-  constructor(wallClock: () => number) {
+  constructor(
+    private readonly filename: string,
+    readonly wallClock: () => number,
+  ) {
     this.globals.wallClock = wallClock;
     this.evaluate(LIKE_HERMES);
   }
 
-  /** Runs code under the bundle's file name. */
   evaluate(code: string): unknown {
-    return runInContext(code, this.globals, { filename: BUNDLE_FILE, displayErrors: false });
+    return runInContext(code, this.globals, { filename: this.filename, displayErrors: false });
   }
 
   /** Rebuilds a value's objects in this realm. Worklets refuses those of another. */
   copy<Value>(value: Value): Value {
     if (typeof value !== 'object' || value === null) return value;
     if (Array.isArray(value)) return value.map((item) => this.copy(item)) as Value;
-    const copy = Object.create(this.objectPrototype);
+    const copy = new this.globals.Object();
     for (const key in value) copy[key] = this.copy(value[key]);
     return copy;
+  }
+
+  /** An object of this realm with native state. */
+  holding(state: unknown, members: object = {}): object {
+    const holder = this.copy(members);
+    nativeState.set(holder, state);
+    return holder;
   }
 }

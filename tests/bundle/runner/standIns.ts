@@ -1,5 +1,6 @@
 import type { Clock } from './clock';
 import type { Device } from './device';
+import type { GestureHandlers } from './gestureHandlers';
 import type { Realm } from './realm';
 import type { Views } from './views';
 
@@ -8,6 +9,7 @@ export type NativeSide = {
   device: Device;
   clock: Clock;
   views: Views;
+  gestures: GestureHandlers;
   realm: Realm;
   /** Sends JavaScript a device event. */
   emit: (name: string, event?: unknown) => void;

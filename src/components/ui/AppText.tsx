@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { FONT_FAMILY, MAX_CONTROL_TEXT_SCALE, TYPE_SCALE, type TypeSize } from '@/theme/metrics';
+import { TextScaleContext } from '@/theme/textScaleContext';
 import { useColours } from '@/theme/useColours';
+import { memoize } from '@/utils/memoize';
 
 export type Tone =
   | 'ink'
@@ -23,9 +25,10 @@ function sizeStyles(toLength: (dp: number) => number | string): Record<TypeSize,
   return StyleSheet.create(Object.fromEntries(styles) as Record<TypeSize, TextStyle>);
 }
 
-const FIXED_SIZES = sizeStyles((dp) => dp);
 // In rem, a browser's text size acts like a phone's.
-const SCALING_SIZES = Platform.OS === 'web' ? sizeStyles((dp) => `${dp / 16}rem`) : FIXED_SIZES;
+const DEVICE_SIZES = sizeStyles((dp) => (Platform.OS === 'web' ? `${dp / 16}rem` : dp));
+// Limited text is scaled here: Android would not limit its line height, nor a browser its size.
+const sizesAt = memoize((scale: number) => sizeStyles((dp) => dp * scale));
 
 // Keeps Korean words whole in a browser, as `lineBreakStrategyIOS` does on an iPhone.
 const wholeWords = Platform.select({ web: { wordBreak: 'keep-all' } });
@@ -48,18 +51,28 @@ type AppTextProps = TextProps & {
 
 /** Text in the theme's type and colours. It is cheapest without a `className`. */
 export function AppText(props: AppTextProps): ReactElement {
-  const { size = 'body', tone = 'ink', bold, tabular, limitScale, style, ...rest } = props;
+  const {
+    size = 'body',
+    tone = 'ink',
+    bold,
+    tabular,
+    limitScale,
+    maxFontSizeMultiplier: maxScale = limitScale ? MAX_CONTROL_TEXT_SCALE : undefined,
+    style,
+    ...rest
+  } = props;
   const colours = useColours();
+  const sizes = maxScale ? sizesAt(Math.min(use(TextScaleContext), maxScale)) : DEVICE_SIZES;
   return (
     <Text
       style={[
-        (limitScale ? FIXED_SIZES : SCALING_SIZES)[size],
+        sizes[size],
         bold ? styles.bold : styles.regular,
         tabular && styles.tabular,
         { color: colours[tone] },
         style,
       ]}
-      maxFontSizeMultiplier={limitScale ? MAX_CONTROL_TEXT_SCALE : undefined}
+      allowFontScaling={!maxScale}
       lineBreakStrategyIOS="hangul-word"
       {...rest}
     />

@@ -40,6 +40,11 @@ export function columnMargin(width: number): number {
   return Math.max(0, (width - MAX_COLUMN_WIDTH) / 2);
 }
 
+/** The width between the gutters of a sheet or a list. */
+export function contentWidth(screenWidth: number): number {
+  return Math.min(screenWidth, MAX_COLUMN_WIDTH) - 2 * GUTTER;
+}
+
 export const ROW_GAP = 6;
 
 /** Large text leaves no room for the price beside the name. */

@@ -1,4 +1,4 @@
-import { GUTTER, MAX_COLUMN_WIDTH, TYPE_SCALE } from '@/theme/metrics';
+import { contentWidth, TYPE_SCALE } from '@/theme/metrics';
 
 export const HALF_WIDTH_PERCENT = 49;
 export const CELL_PADDING = 12;
@@ -20,7 +20,7 @@ export function fitsTwoColumns(
   screenWidth: number,
   textScale: number,
 ): boolean {
-  const rowWidth = Math.min(screenWidth, MAX_COLUMN_WIDTH) - 2 * GUTTER;
+  const rowWidth = contentWidth(screenWidth);
   const room = (rowWidth * HALF_WIDTH_PERCENT) / 100 - 2 * CELL_PADDING - CELL_GAP - TICK_SIZE;
   const roomEm = room / (TYPE_SCALE.body[0] * textScale);
   return (

@@ -7,7 +7,7 @@ import { useAppActions } from '@/hooks/useAppActions';
 import { useChosenFuel } from '@/hooks/useSelection';
 import { FUEL_TYPES, type FuelType } from '@/model/fuel';
 import { mapTextScale } from '@/model/map/screenLayout';
-import { textWidth } from '@/model/map/textWidth';
+import { scaleToFit, textWidth } from '@/model/map/textWidth';
 import { FLOATING_SHADOW, RADIUS, TYPE_SCALE, type TypeSize } from '@/theme/metrics';
 import { useColours } from '@/theme/useColours';
 
@@ -39,7 +39,6 @@ const FuelOption = memo(function FuelOption(props: FuelOptionProps): ReactElemen
           size={size}
           tone={isChosen ? 'onAccent' : 'ink'}
           bold
-          limitScale
           maxFontSizeMultiplier={maxScale}
           numberOfLines={1}
         >
@@ -64,7 +63,7 @@ export const FuelSwitch = memo(function FuelSwitch({ maxWidth }: FuelSwitchProps
   const around = (padding: number): number => 2 * (INSET + FUEL_TYPES.length * padding);
   const room = maxWidth - around(NAME_PADDING.min);
   const size = namesWidth('body') <= room ? 'body' : 'small';
-  const maxScale = mapTextScale(room / namesWidth(size));
+  const maxScale = scaleToFit(names, size, room);
   const width = Math.min(namesWidth(size) * textScale + around(NAME_PADDING.max), maxWidth);
 
   return (

@@ -5,11 +5,15 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFrame } from '@/device/frame';
+import { useTextScale } from '@/device/textScale';
 import { useAppActions } from '@/hooks/useAppActions';
 import { useIsPending } from '@/hooks/useRequest';
 import { useChosenFuel } from '@/hooks/useSelection';
 import { useListKey, useTopTen } from '@/hooks/useTopTen';
-import { GUTTER, TOUCH_SIZE, TYPE_SCALE } from '@/theme/metrics';
+import { minListHeaderHeight } from '@/model/map/screenLayout';
+import { scaleToFit } from '@/model/map/textWidth';
+import { contentWidth, GUTTER, TOUCH_SIZE, TYPE_SCALE } from '@/theme/metrics';
 
 import { ListAnnouncer } from './ListAnnouncer';
 import { ListStatus } from './ListStatus';
@@ -17,6 +21,9 @@ import { BusyButton } from '../shell/BusyButton';
 import { AppIcon } from '../ui/AppIcon';
 import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
+
+/** What the chevron and Refresh take from the title's line. */
+const WIDTH_BESIDE_TITLE = 58;
 
 function RefreshButton(): ReactElement {
   const { t } = useTranslation();
@@ -38,6 +45,11 @@ function ListToggle({ isExpanded, onToggle }: RankedHeaderProps): ReactElement {
   const n = useTopTen()?.items.length;
   const fuel = t(`fuel.${useChosenFuel()}`);
   const title = n ? t('ranking.title', { n, fuel }) : t('ranking.untitled', { fuel });
+  const maxScale = scaleToFit(
+    title,
+    'heading',
+    contentWidth(useFrame().width) - WIDTH_BESIDE_TITLE,
+  );
   return (
     <AppPressable
       testID="list-toggle"
@@ -46,7 +58,7 @@ function ListToggle({ isExpanded, onToggle }: RankedHeaderProps): ReactElement {
       onPress={onToggle}
       style={styles.toggle}
     >
-      <AppText size="heading" bold limitScale style={styles.shrink}>
+      <AppText size="heading" bold maxFontSizeMultiplier={maxScale} style={styles.shrink}>
         {title}
       </AppText>
       <AppIcon icon={isExpanded ? ChevronDown : ChevronUp} size={18} colour="muted" />
@@ -55,8 +67,14 @@ function ListToggle({ isExpanded, onToggle }: RankedHeaderProps): ReactElement {
 }
 
 export const RankedHeader = memo(function RankedHeader(props: RankedHeaderProps): ReactElement {
+  const { setListHeaderHeight } = useAppActions();
+  const minHeight = minListHeaderHeight(useTextScale());
   return (
-    <View style={styles.header}>
+    <View
+      testID="list-header"
+      style={[styles.header, { minHeight }]}
+      onLayout={({ nativeEvent }) => setListHeaderHeight(Math.round(nativeEvent.layout.height))}
+    >
       <View style={styles.lines}>
         <ListToggle {...props} />
         <ListStatus />

@@ -1,9 +1,13 @@
 import * as fc from 'fast-check';
 
-import { isLargeText, rowPitch, TOUCH_SIZE } from '@/theme/metrics';
+import en from '@/i18n/locales/en.json';
+import ko from '@/i18n/locales/ko.json';
+import { isLargeText, rowPitch, TOUCH_SIZE, TYPE_SCALE } from '@/theme/metrics';
 
+import { DISTRICTS } from '../areas/areas';
 import { overlaps } from './geometry';
 import { mapScreenLayout } from './screenLayout';
+import { textWidth } from './textWidth';
 
 const PHONE = {
   view: { width: 390, height: 844 },
@@ -24,6 +28,7 @@ const anyScreen = fc.record({
   aboveTabs: fc.integer({ min: 76, max: 124 }),
   textScale: fc.constantFrom(0.82, 1, 1.15, 1.3, 1.5, 2, 3.1),
   hasArea: fc.boolean(),
+  listHeader: fc.integer({ min: TOUCH_SIZE, max: 200 }),
   stationSheet: fc.constantFrom(0, 280, 360),
   hasMessage: fc.boolean(),
 });
@@ -106,6 +111,35 @@ test('the open list leaves the logo a strip below the controls, and moves no lab
       expect(open.space).toEqual(mapScreenLayout(screen).space);
     }),
   );
+});
+
+test('the resting sheet grows with its header, so that its rows stay whole', () => {
+  const restWith = (change) => mapScreenLayout({ ...SMALL_PHONE, ...change }).ranked.rest;
+  expect(restWith({ listHeader: 62 }) - restWith({})).toBe(18);
+  expect(restWith({ textScale: 1.3 }) - restWith({})).toBe(12 + rowPitch(1.3) - rowPitch(1));
+});
+
+test('on any screen, "Locate me" lies above the resting list, and no two buttons overlap', () => {
+  fc.assert(
+    fc.property(anyScreen, (screen) => {
+      const { buttons, covered } = mapScreenLayout({ ...screen, hasArea: true, stationSheet: 0 });
+      expect(buttons.locate.y + TOUCH_SIZE).toBeLessThan(screen.view.height - covered);
+      const frames = Object.values(buttons);
+      expect(frames.filter((a) => frames.some((b) => a !== b && overlaps(a, b)))).toEqual([]);
+    }),
+  );
+});
+
+test.each([1, 1.15, 1.3])('at 320 wide and text scale %d, "Search here" cuts no name', (scale) => {
+  const view = { width: 320, height: 568 };
+  const { searchHere } = mapScreenLayout({ ...SMALL_PHONE, view, textScale: scale }).buttons;
+  const paddingAndIcon = 44;
+  const texts = DISTRICTS.flatMap(({ name, nameEn }) => [
+    ko.map.searchHere.replace('{{district}}', name),
+    en.map.searchHere.replace('{{district}}', nameEn),
+  ]);
+  const widthOf = (text) => textWidth(text, TYPE_SCALE.small[0] * scale, 'bold') + paddingAndIcon;
+  expect(texts.filter((text) => widthOf(text) > searchHere.width)).toEqual([]);
 });
 
 test('rows are stacked only above 130% text, and are never too low to tap', () => {

@@ -4,6 +4,7 @@ import {
   rowPitch,
   SHEET_HANDLE_HEIGHT,
   TOUCH_SIZE,
+  TYPE_SCALE,
 } from '@/theme/metrics';
 
 import { RANKING_LENGTH } from '../ranking';
@@ -24,8 +25,12 @@ const MESSAGE_ROWS = { usual: 3, largeText: 2 };
 const EDGE = 4;
 /** Google's terms keep its logo uncovered. The map draws it at the bottom left of its padding. */
 const LOGO: Size = { width: 76, height: 30 };
-/** At 100% text. */
-const BUTTON_WIDTH = { showAll: 140, searchHere: 200 };
+/** At 100% text, for the longest wording and district name in either language. */
+const BUTTON_WIDTH = { showAll: 140, searchHere: 212 };
+/** A row of buttons on the map, with the gap below it. */
+const BUTTON_ROW = TOUCH_SIZE + CONTROL_GAP;
+/** Around the two lines of the list's header. */
+const HEADER_PADDING = 4;
 
 type Screen = {
   view: Size;
@@ -35,13 +40,16 @@ type Screen = {
   hasArea: boolean;
   /** The open station sheet's height, or 0. */
   stationSheet: number;
+  /** The measured height of the list's header, whose status may wrap. */
+  listHeader?: number;
   /** The ranked sheet shows a message in place of rows. */
   hasMessage?: boolean;
   /** The ranked sheet is open and in view. */
   isListExpanded?: boolean;
 };
 
-export type MapButtonFrames = { locate: Rect; showAll: Rect; searchHere: Rect };
+/** "Search here" is left out where the map has room for only one row of buttons. */
+export type MapButtonFrames = { locate: Rect; showAll: Rect; searchHere?: Rect };
 
 export type MapScreenLayout = {
   /** Where labels may go. Opening the list does not change it. */
@@ -49,7 +57,7 @@ export type MapScreenLayout = {
   /** Where the camera fits the ten. It may reach under a tall station sheet. */
   fitSpace: MapSpace;
   controlsTop: number;
-  /** Null if a sheet leaves them no room. */
+  /** Null if the open list, a station or the first run's prompt leaves them no room. */
   buttons: MapButtonFrames | null;
   /** How much of the map's bottom lies under a sheet. */
   covered: number;
@@ -64,6 +72,12 @@ export function mapTextScale(textScale: number): number {
   return clamp(textScale, 1, MAX_CONTROL_TEXT_SCALE);
 }
 
+/** The list's title and one line of status. Keeping both spares the sheet a jump as a list loads. */
+export function minListHeaderHeight(textScale: number): number {
+  const lines = TYPE_SCALE.heading[1] * mapTextScale(textScale) + TYPE_SCALE.small[1] * textScale;
+  return Math.max(Math.ceil(lines) + HEADER_PADDING, TOUCH_SIZE);
+}
+
 /** Shares the screen's height between the controls, the labels and the sheet. */
 export function mapScreenLayout(screen: Screen): MapScreenLayout {
   const { view, top, aboveTabs, textScale, hasArea, stationSheet, isListExpanded } = screen;
@@ -73,7 +87,12 @@ export function mapScreenLayout(screen: Screen): MapScreenLayout {
   const ranked = rankedSheetHeights(screen, controlsBottom);
 
   const buttonsAbove = (sheet: number): MapButtonFrames | null =>
-    buttonFrames(view.width, freeTop + EDGE, view.height - sheet - CONTROL_GAP, textScale);
+    buttonFrames(
+      view.width,
+      controlsBottom + CONTROL_GAP,
+      view.height - sheet - CONTROL_GAP,
+      textScale,
+    );
 
   const spaceAbove = (sheet: number): MapSpace => {
     const bottom = Math.max(view.height - sheet - EDGE, freeTop);
@@ -94,17 +113,15 @@ export function mapScreenLayout(screen: Screen): MapScreenLayout {
     controlsTop,
     buttons,
     covered: isListExpanded ? ranked.full : belowLabels,
-    toastBottom: isListExpanded
-      ? aboveTabs
-      : belowLabels + (buttons ? CONTROL_GAP + TOUCH_SIZE : LOGO.height),
+    toastBottom: isListExpanded ? aboveTabs : belowLabels + (buttons ? BUTTON_ROW : LOGO.height),
     ranked,
   };
 }
 
 function rankedSheetHeights(screen: Screen, controlsBottom: number): MapScreenLayout['ranked'] {
-  const { view, aboveTabs, textScale, hasMessage } = screen;
+  const { view, aboveTabs, textScale, listHeader = 0, hasMessage } = screen;
   const pitch = rowPitch(textScale);
-  const header = isLargeText(textScale) ? Math.ceil(TOUCH_SIZE * textScale) : TOUCH_SIZE;
+  const header = Math.max(listHeader, minListHeaderHeight(textScale));
   const frame = SHEET_HANDLE_HEIGHT + header + aboveTabs;
   const belowControls = view.height - controlsBottom;
   // The open list stops short of the controls, so that the logo shows between them.
@@ -116,7 +133,8 @@ function rankedSheetHeights(screen: Screen, controlsBottom: number): MapScreenLa
   const messageRows = isLargeText(textScale) ? MESSAGE_ROWS.largeText : MESSAGE_ROWS.usual;
   const minRows = hasMessage ? messageRows : 1;
   const rowsAtRest = clamp(Math.floor(spare / pitch), minRows, MAX_ROWS_AT_REST);
-  const rest = Math.min(frame + rowsAtRest * pitch, tallest - 1);
+  // The resting list always leaves room for "Locate me".
+  const rest = Math.min(frame + rowsAtRest * pitch, belowControls - CONTROL_GAP - BUTTON_ROW);
   const welcome = SHEET_HANDLE_HEIGHT + WELCOME_HEIGHT * Math.max(textScale, 1) + aboveTabs;
   // The extra row holds the line about ties beyond tenth place.
   const full = clamp(frame + (RANKING_LENGTH + 1) * pitch, rest + 1, tallest);
@@ -138,10 +156,8 @@ function buttonFrames(
   const locate = { x: viewWidth - CONTROL_MARGIN - TOUCH_SIZE, y, width: TOUCH_SIZE, height };
   const showAllRight = locate.x - CONTROL_GAP;
   const showAllWidth = Math.min(BUTTON_WIDTH.showAll * scale, showAllRight - LOGO.width);
+  const showAll = { x: showAllRight - showAllWidth, y, width: showAllWidth, height };
   const searchWidth = Math.min(BUTTON_WIDTH.searchHere * scale, viewWidth - 2 * CONTROL_MARGIN);
-  return {
-    locate,
-    showAll: { x: showAllRight - showAllWidth, y, width: showAllWidth, height },
-    searchHere: { x: (viewWidth - searchWidth) / 2, y: top, width: searchWidth, height },
-  };
+  const searchHere = { x: (viewWidth - searchWidth) / 2, y: top, width: searchWidth, height };
+  return y - top < BUTTON_ROW ? { locate, showAll } : { locate, showAll, searchHere };
 }

@@ -1,3 +1,7 @@
+import { MAX_CONTROL_TEXT_SCALE, TYPE_SCALE, type TypeSize } from '@/theme/metrics';
+
+import { clamp } from './geometry';
+
 type Advances = readonly (readonly [characters: RegExp, ems: number])[];
 
 /** The widest advance of each class in Pretendard Regular, and in SemiBold with tabular figures. */
@@ -5,17 +9,19 @@ const ADVANCES: Record<'regular' | 'bold', Advances> = {
   regular: [
     [/[가-힣]/, 0.865],
     [/[ ().,/·Iijlfrt]/, 0.35],
-    [/[MWmw…]/, 0.915],
+    [/[MWmw…]/, 0.916],
     [/[A-Z]/, 0.73],
     [/[\da-z&#-]/, 0.625],
   ],
   bold: [
     [/\d/, 0.643],
-    [/[ ,il]/, 0.28],
+    [/[ ,.·Iijl]/, 0.28],
     [/[가-힣]/, 0.865],
-    [/[₩MWmw]/, 0.914],
-    [/[A-Z]/, 0.74],
-    [/[a-z]/, 0.61],
+    [/[₩Mmw]/, 0.914],
+    [/[A-VX-Z]/, 0.746],
+    [/[frt]/, 0.38],
+    [/[bdghnopqu]/, 0.61],
+    [/[a-z-]/, 0.57],
   ],
 };
 /** ㈜, the widest character in station names. */
@@ -29,4 +35,9 @@ export function textWidth(text: string, fontSize: number, weight: keyof typeof A
     ems += advances.find(([characters]) => characters.test(character))?.[1] ?? OTHER_ADVANCE;
   }
   return ems * fontSize;
+}
+
+/** How far one line of bold text in a control may grow with the device's text size, and still fit. */
+export function scaleToFit(text: string, size: TypeSize, room: number): number {
+  return clamp(room / textWidth(text, TYPE_SCALE[size][0], 'bold'), 1, MAX_CONTROL_TEXT_SCALE);
 }

@@ -27,6 +27,7 @@ export function useMapLayout(): MapScreenLayout {
     aboveTabs,
     textScale: useTextScale(),
     hasArea: useChosenArea() !== null,
+    listHeader: useAppStore('session', (now) => now.listHeaderHeight),
     hasMessage: topTen ? topTen.items.length === 0 : Boolean(error),
     stationSheet: useAppStore('session', (now) => (now.activeStation ? now.stationSheetHeight : 0)),
     // An open station hides the list until it is closed.

@@ -32,7 +32,6 @@ function Backdrop({ animatedIndex, style }: BottomSheetBackdropProps): ReactElem
         role="none"
         accessible={false}
         tabIndex={-1}
-        guardDoubleTap
         onPress={closePicker}
         style={styles.closeArea}
       />

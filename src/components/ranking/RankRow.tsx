@@ -72,7 +72,6 @@ export const RankRow = memo(function RankRow(props: RankRowProps): ReactElement 
       testID={`rank-row-${rank}`}
       aria-label={spoken}
       accessibilityHint={hint}
-      guardDoubleTap
       onPress={() => onOpen(stationId)}
       onFocus={() => onFocus(rank)}
       style={[

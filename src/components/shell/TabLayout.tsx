@@ -64,8 +64,6 @@ function TabButton({ name, icon }: TabButtonProps): ReactElement {
       role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={isFocused}
       testID={`tab-${name}`}
-      // A double tap on a sheet's button could land here once the sheet has closed.
-      guardDoubleTap
       onPress={() => switchTab(name, {})}
       style={[styles.button, isFocused && { backgroundColor: tint }]}
     >

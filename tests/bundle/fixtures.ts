@@ -15,7 +15,15 @@ export const test = base.extend({
     await run(device);
     expect(device.errors).toEqual([]);
   },
-  bundle: ({ platform }, run) => run(readBundle(bundleFolder('current'), platform)),
+  /** Laid over those in the bundle's app config. */
+  buildSettings: [{}, { option: true }],
+  bundle: ({ platform, buildSettings }, run) => {
+    const { code, appConfig } = readBundle(bundleFolder('current'), platform);
+    return run({
+      code,
+      appConfig: { ...appConfig, extra: { ...appConfig.extra, ...buildSettings } },
+    });
+  },
   app: async ({ bundle, device }, run) => run(await new App(bundle, device).launch()),
 });
 
@@ -23,18 +31,21 @@ export const GURO = '0116';
 
 export const chooseGuro = (app) => app.scrollAndTap('area-chip', 'region-01', `district-${GURO}`);
 
+export const GASOLINE = 'B027';
+export const DIESEL = 'D047';
+
 /** The stations that the list should rank, worked out from what the stand-in for Opinet holds. */
-export const cheapestIn = ({ stations }, code) =>
+export const cheapestIn = ({ stations }, code, product = GASOLINE) =>
   stations
-    .filter(({ district }) => district === code)
-    .sort((a, b) => a.prices.B027 - b.prices.B027 || a.id.localeCompare(b.id))
+    .filter(({ district }) => district.startsWith(code))
+    .sort((a, b) => a.prices[product] - b.prices[product] || a.id.localeCompare(b.id))
     .slice(0, 10);
 
-export const priceOf = ({ prices }) => prices.B027.toLocaleString('en');
+export const priceOf = ({ prices }, product = GASOLINE) => prices[product].toLocaleString('en');
 
-export function expectTopTen(app, code) {
-  for (const [index, station] of cheapestIn(app.device, code).entries()) {
-    expect(app.drawnText(`rank-marker-${index + 1}`)).toContain(priceOf(station));
-    expect(app.text(`rank-row-${index + 1}`)).toContain(priceOf(station));
+export function expectTopTen(app, code, product = GASOLINE) {
+  for (const [index, station] of cheapestIn(app.device, code, product).entries()) {
+    expect(app.drawnText(`rank-marker-${index + 1}`)).toContain(priceOf(station, product));
+    expect(app.text(`rank-row-${index + 1}`)).toContain(priceOf(station, product));
   }
 }

@@ -10,6 +10,7 @@ test("Android's Back undoes one step at a time, and only then leaves", async ({ 
   expect(app.find('region-02')).toBeDefined();
   await app.pressBack();
   expect(app.find('area-picker')).toBeUndefined();
+  expect(app.text('area-chip')).toContain('Guro-gu');
 
   await app.tap('rank-marker-1');
   await app.pressBack();
@@ -22,6 +23,13 @@ test("Android's Back undoes one step at a time, and only then leaves", async ({ 
 
   await app.pressBack();
   expect(device.hasLeftApp).toBe(true);
+});
+
+test('a search finds a district from a half-typed syllable', async ({ app }) => {
+  await app.tap('area-chip');
+  await app.type('area-search', '해운ㄷ');
+  await app.tap('district-1009');
+  expect(app.text('area-chip')).toContain('Haeundae-gu');
 });
 
 test('a double tap on Delete spares the row that slides under the finger', async ({

@@ -20,6 +20,11 @@ test('an area and a starred station survive a restart, with no new call', async 
   expect(device.requests).toHaveLength(2);
 });
 
+test('"Entire region" ranks all its districts together', async ({ app }) => {
+  await app.tap('area-chip', 'region-01', 'entire-region');
+  expectTopTen(app, '01');
+});
+
 test('pulling the favourites refreshes them, and the spinner stops', async ({ app, device }) => {
   const [cheapest] = cheapestIn(device, GURO);
   await chooseGuro(app);

@@ -6,17 +6,30 @@ export type NamePair = readonly [korean: string, english: string];
 
 const MERGED_CITY = ['전남광주', '전남광주통합특별시', 'Jeonnam-Gwangju'];
 
+/** The old provinces, each of which is a north and a south region. */
+const CHUNGCHEONG = ['충청도', 'Chungcheong-do', 'Chungcheong'];
+const JEOLLA = ['전라도', 'Jeolla-do', 'Jeolla'];
+const GYEONGSANG = ['경상도', 'Gyeongsang-do', 'Gyeongsang'];
+
 /** Official, former and romanised names. */
 export const REGION_NAMES: ByAreaCode<string> = {
   '01': ['서울특별시', '서울시', 'Seoul-si'],
   '02': ['경기도', 'Gyeonggi-do'],
   '03': ['강원특별자치도', '강원도', 'Gangwon-do'],
-  '04': ['충청북도', 'Chungbuk', 'Chungcheongbuk-do', 'Chungcheongbuk'],
-  '05': ['충청남도', 'Chungnam', 'Chungcheongnam-do', 'Chungcheongnam'],
-  '06': ['전북특별자치도', '전라북도', 'Jeonbuk', 'Jeonbuk-do', 'Jeollabuk-do', 'Jeollabuk'],
-  '07': ['전라남도', 'Jeonnam', 'Jeollanam-do', 'Jeollanam', ...MERGED_CITY],
-  '08': ['경상북도', 'Gyeongbuk', 'Gyeongsangbuk-do', 'Gyeongsangbuk'],
-  '09': ['경상남도', 'Gyeongnam', 'Gyeongsangnam-do', 'Gyeongsangnam'],
+  '04': ['충청북도', 'Chungbuk', 'Chungcheongbuk-do', 'Chungcheongbuk', ...CHUNGCHEONG],
+  '05': ['충청남도', 'Chungnam', 'Chungcheongnam-do', 'Chungcheongnam', ...CHUNGCHEONG],
+  '06': [
+    '전북특별자치도',
+    '전라북도',
+    'Jeonbuk',
+    'Jeonbuk-do',
+    'Jeollabuk-do',
+    'Jeollabuk',
+    ...JEOLLA,
+  ],
+  '07': ['전라남도', 'Jeonnam', 'Jeollanam-do', 'Jeollanam', ...JEOLLA, ...MERGED_CITY],
+  '08': ['경상북도', 'Gyeongbuk', 'Gyeongsangbuk-do', 'Gyeongsangbuk', ...GYEONGSANG],
+  '09': ['경상남도', 'Gyeongnam', 'Gyeongsangnam-do', 'Gyeongsangnam', ...GYEONGSANG],
   '10': ['부산광역시', '부산시', 'Busan-si', 'Pusan'],
   '11': ['제주특별자치도', '제주도', 'Jeju-do'],
   '14': ['대구광역시', '대구시', 'Daegu-si'],
@@ -25,6 +38,15 @@ export const REGION_NAMES: ByAreaCode<string> = {
   '17': ['대전광역시', '대전시', 'Daejeon-si'],
   '18': ['울산광역시', '울산시', 'Ulsan-si'],
   '19': ['세종특별자치시'],
+};
+
+/** Districts that are better known as islands. */
+export const ISLAND_NAMES: ByAreaCode<string> = {
+  '0844': ['울릉도', 'Ulleung-do'],
+  '0910': ['거제도', 'Geoje-do'],
+  '0934': ['남해도', 'Namhae-do'],
+  '1512': ['영종도', 'Yeongjong-do'],
+  '1531': ['강화도', 'Ganghwa-do'],
 };
 
 /** Prices are listed by city, so a ward finds its city. */

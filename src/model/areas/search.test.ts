@@ -2,7 +2,7 @@ import { assemble, disassemble } from 'es-hangul';
 import * as fc from 'fast-check';
 
 import { DISTRICTS, REGIONS, districtsOf, findArea } from './areas';
-import { FORMER_NAMES, REGION_NAMES, WARDS } from './otherNames';
+import { FORMER_NAMES, ISLAND_NAMES, REGION_NAMES, WARDS } from './otherNames';
 import { searchAreas, unambiguousArea } from './search';
 
 const codes = (query: string) => searchAreas(query).map(({ area }) => area.code);
@@ -91,7 +91,14 @@ test.each([
   ['(04524) 대한민국 서울특별시 중구 세종대로 110', '0102'],
   ['110, Sejong-daero, Jung-gu, Seoul, Republic of Korea', '0102'],
   ['경상북도 포항시 남구 대송로 290', '0801'],
-  ['세종특별자치시 조치원읍 세종로 2654', '1901'],
+  ['100 Yeongdong-daero, Gangnam-gu', '0113'],
+  ['창녕군 성산면 경남대로 100', '0924'],
+  ['12 Daesong-ro, Nam-gu, Pohang-si', '0801'],
+  ['1 Jungang ro, Dong gu, Busan', '1003'],
+  ['경기 광주 초월읍', '0228'],
+  ['일산 동구 장항동', '0219'],
+  ['경북 군위군 군위읍', '1432'],
+  ['중랑구 면', '0120'],
   [`서울 구로구 ${'가'.repeat(1e6)}`, '0116'],
   ['Jeju City', '1101'],
   ['Gangnam District', '0113'],
@@ -106,6 +113,42 @@ test.each([
   ['강\u3164남\u200E', '0113'],
 ])('forgives query %#', (query, code) => {
   expect(codes(query)).toEqual([code]);
+});
+
+test.each([
+  '평창동',
+  '거제동',
+  '성산읍',
+  '김포공항',
+  '거제시장',
+  '영동대로 100',
+  '영동 대로 100',
+  '서산영덕고속도로 25',
+  'Pyeongchang-dong',
+  'Pyeongchang dong',
+  '100 Yeongdong-daero',
+  'vudckdehd',
+])('finds nothing for %s, which only starts like an area', (query) => {
+  expect(codes(query)).toEqual([]);
+});
+
+test('finds no district in a road that is named after it', () => {
+  const roads = DISTRICTS.flatMap(({ name, nameEn }) => [
+    `${name.slice(0, -1)}대로 100`,
+    `100 ${nameEn.replace(/-\w+$/, '-daero')}`,
+  ]);
+  expect(roads.filter((road) => codes(road).length > 0)).toEqual([]);
+});
+
+test.each([
+  ['충청도', '04', '05'],
+  ['전라도', '06', '07'],
+  ['경상도', '08', '09'],
+  ['Chungcheong-do', '04', '05'],
+  ['jeollado', '06', '07'],
+  ['Gyeongsang Province', '08', '09'],
+])('%s gives both of its regions', (query, ...regions) => {
+  expect(codes(query).slice(0, 2)).toEqual(regions);
 });
 
 test('finds every district in a full address', () => {
@@ -141,6 +184,10 @@ test.each([
   ['양주', null, '0221'],
   ['해운', null, '1009'],
   ['서울', null, '01'],
+  ['서울 평창동', null, '01'],
+  ['세종특별자치시 조치원읍 세종로 2654', null, '19'],
+  ['North Jeolla Province', null, '06'],
+  ['충청도', null, undefined],
   ['중구', null, undefined],
   ['중구', '10', '1001'],
   ['중구', '15', undefined],
@@ -179,6 +226,6 @@ test('never throws or lists an area twice', () => {
 });
 
 test('other names belong to areas that exist', () => {
-  const listed = Object.keys({ ...REGION_NAMES, ...WARDS, ...FORMER_NAMES });
+  const listed = Object.keys({ ...REGION_NAMES, ...ISLAND_NAMES, ...WARDS, ...FORMER_NAMES });
   expect(listed.filter((code) => !findArea(code))).toEqual([]);
 });

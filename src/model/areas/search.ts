@@ -8,53 +8,61 @@ import { Rank, rankAreas, type AreaMatch } from './searchRank';
 /** A whole address fits, even in English. The rest of a longer query is ignored. */
 const MAX_QUERY_LENGTH = 120;
 
-/** An address names its region and district among its first few place names. */
-const MAX_NAMES = 4;
+/** Spacing or punctuation, but no hyphen: Yeongdong-daero is one word. */
+const WORD_BREAK = /\s|(?!\p{Pd})\p{P}/u;
+
+/** The space in "Yeongdong daero" or "Pyeongchang dong", which name a road and a town. */
+const BEFORE_SUFFIX = /\s+(?=대로|(?:daero|ro|gil|eup|myeon|dong(?!\W*(?:gu|district)))\b)/gi;
 
 const EXACT_RANKS = [Rank.OfficialName, Rank.Region, Rank.Name, Rank.Alias];
 
-let index: SearchIndex | undefined;
+let searchIndex: SearchIndex | undefined;
 
-/** The place names in a text, as keystrokes. Each starts a word or follows another name. */
-function namesIn(text: string, known: ReadonlySet<string>): string[] {
-  const letters = [...text.normalize('NFC')].map(keystrokesOf);
-  const names: string[] = [];
-  let start = 0;
-  while (start < letters.length && names.length < MAX_NAMES) {
-    let keys = '';
-    let nameEnd = 0;
-    for (let end = start + 1; end <= letters.length; end++) {
-      keys += letters[end - 1];
-      if (known.has(keys) && !isInitials(keys)) nameEnd = end;
-    }
-    if (nameEnd > 0) names.push(letters.slice(start, nameEnd).join(''));
-    // Spacing and punctuation have no keystrokes, so they end a word.
-    start = nameEnd || letters.indexOf('', start) + 1 || letters.length;
-  }
-  return names;
+/** The words of a text, as keystrokes. */
+function wordsOf(text: string, { addressStarts }: SearchIndex): string[] {
+  return addressStarts
+    .reduce((spaced, start) => spaced.replace(start, '$1 $2 '), text.normalize('NFC'))
+    .replace(BEFORE_SUFFIX, '')
+    .split(WORD_BREAK)
+    .map(keystrokesOf)
+    .filter(Boolean);
 }
 
-/** Ways to read a query, as keystrokes, from the most literal to the most forgiving. */
-function* interpretations(query: string, known: ReadonlySet<string>): Generator<string> {
+/** The place names among `words`. Each is a whole word, or the longest run of them: 일산 동구. */
+function namesIn(words: readonly string[], known: ReadonlySet<string>): string[] {
+  for (let length = words.length; length > 0; length--) {
+    const keys = words.slice(0, length).join('');
+    if (known.has(keys) && !isInitials(keys)) return [keys, ...namesIn(words.slice(length), known)];
+  }
+  return words.length > 0 ? namesIn(words.slice(1), known) : [];
+}
+
+/** What the surest name in a text means, narrowed by each other name that agrees with it. */
+function areasNamedIn(text: string, index: SearchIndex): AreaMatch[] {
+  const [surest = [], ...others] = namesIn(wordsOf(text, index), index.names)
+    .map((name) => rankAreas(index.regions, name).filter(({ rank }) => rank <= Rank.Alias))
+    .sort(([a], [b]) => (a?.rank ?? Rank.None) - (b?.rank ?? Rank.None));
+  return others.reduce((matches, other) => {
+    const agreed = matches.filter(({ area }) => other.some((match) => match.area === area));
+    return agreed.length > 0 ? agreed : matches;
+  }, surest);
+}
+
+/** What a query finds in each way of reading it, from the most literal to the most forgiving. */
+function* readings(query: string, index: SearchIndex): Generator<AreaMatch[]> {
   // The second is Korean typed in Latin mode: rkdska is 강남.
   const texts = new Set([query, convertQwertyToAlphabet(query.toLowerCase())]);
-  for (const text of texts) yield keystrokesOf(text);
-  // Only the names count: 부산 and 해운대구 in an address, or 울릉 in 울릉도.
-  for (const text of texts) {
-    const names = namesIn(text, known);
-    yield* names.slice(1).map((name, previous) => names[previous] + name);
-    yield* names.slice(0, 1);
-  }
+  for (const text of texts) yield rankAreas(index.regions, keystrokesOf(text));
+  for (const text of texts) yield areasNamedIn(text, index);
 }
 
 /** Regions and districts that match what has been typed so far, best first. */
 export function searchAreas(query: string, leadingRegion: Region | null = null): AreaMatch[] {
   const text = query.slice(0, MAX_QUERY_LENGTH);
   if (keystrokesOf(text) === '') return [];
-  index ??= buildSearchIndex();
+  searchIndex ??= buildSearchIndex();
 
-  for (const keys of interpretations(text, index.names)) {
-    const matches = rankAreas(index.regions, keys);
+  for (const matches of readings(text, searchIndex)) {
     if (matches.length === 0) continue;
     const leading = matches.filter(({ area }) => area.region === leadingRegion);
     return [...new Set([...leading, ...matches])];

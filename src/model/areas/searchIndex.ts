@@ -1,8 +1,15 @@
 import { getChoseong } from 'es-hangul';
 
-import { AREAS_BY_REGION, type Area, type District } from './areas';
+import {
+  AREAS_BY_REGION,
+  districtsOf,
+  REGIONS,
+  type Area,
+  type District,
+  type Region,
+} from './areas';
 import { keystrokesOf } from './keystrokes';
-import { FORMER_NAMES, REGION_NAMES, WARDS, type NamePair } from './otherNames';
+import { FORMER_NAMES, ISLAND_NAMES, REGION_NAMES, WARDS, type NamePair } from './otherNames';
 
 /** A name that finds a district without being its own. */
 export type Alias = { kind: 'former' | 'ward'; name: string; nameEn: string };
@@ -25,6 +32,8 @@ export type SearchIndex = {
   regions: readonly RegionEntry[];
   /** Every spelling of every region and district. */
   names: ReadonlySet<string>;
+  /** For each region, its name and then a district's, which need no spaces: 서울구로구구로동. */
+  addressStarts: readonly RegExp[];
 };
 
 /** 강남구 may drop its suffix. 중구 and Seo-gu may not: "seo" is more likely the start of Seoul. */
@@ -51,7 +60,7 @@ function spellings(names: readonly string[]): string[] {
 }
 
 function districtEntries(area: Area, { code, name, nameEn }: District): DistrictEntry[] {
-  const own = [name, nameEn].flatMap(withStem);
+  const own = [...[name, nameEn].flatMap(withStem), ...(ISLAND_NAMES[code] ?? [])];
 
   function aliasEntry(kind: Alias['kind'], pair: NamePair): DistrictEntry {
     const names = pair.flatMap(withStem);
@@ -70,15 +79,22 @@ function districtEntries(area: Area, { code, name, nameEn }: District): District
   ];
 }
 
+function regionNames({ code, name, nameEn }: Region): string[] {
+  return [name, nameEn, ...(REGION_NAMES[code] ?? [])];
+}
+
+function addressStart(region: Region): RegExp {
+  const districts = districtsOf(region.code).map(({ name }) => name);
+  return new RegExp(`(${regionNames(region).join('|')})\\s*(${districts.join('|')})`);
+}
+
 export function buildSearchIndex(): SearchIndex {
-  const regions = AREAS_BY_REGION.map(([area, ...districts]): RegionEntry => {
-    const { code, name, nameEn } = area.region;
-    return {
-      area,
-      names: spellings([name, nameEn, ...(REGION_NAMES[code] ?? [])]),
-      districts: districts.flatMap((each) => districtEntries(each, each.district)),
-    };
-  });
+  const regions = AREAS_BY_REGION.map(([area, ...districts]): RegionEntry => ({
+    area,
+    names: spellings(regionNames(area.region)),
+    districts: districts.flatMap((each) => districtEntries(each, each.district)),
+  }));
   const entries = regions.flatMap((region) => [region, ...region.districts]);
-  return { regions, names: new Set(entries.flatMap(({ names }) => names)) };
+  const names = new Set(entries.flatMap((entry) => entry.names));
+  return { regions, names, addressStarts: REGIONS.map(addressStart) };
 }

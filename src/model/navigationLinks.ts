@@ -39,8 +39,14 @@ export function navigatorLink(
   }[app];
 }
 
-/** Null where the text is not one plain number. */
+/** A number with its area, mobile or internet code, or a business's 1588-1234. */
+const PHONE_NUMBER = /^(?:(?:0|\+820?)[1-8]\d{7,10}|1[568]\d{6})$/;
+
+/** What a station types to fill the field: 031-000-0000 or 02-111-1111. */
+const PLACEHOLDER = /(\d)\1{6}$/;
+
+/** Null unless the text is one Korean number that can be dialled. */
 export function phoneLink(phone: string): string | null {
   const digits = phone.replace(/[\s().-]/g, '');
-  return /^\+?\d{7,13}$/.test(digits) ? `tel:${digits}` : null;
+  return PHONE_NUMBER.test(digits) && !PLACEHOLDER.test(digits) ? `tel:${digits}` : null;
 }

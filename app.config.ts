@@ -33,6 +33,7 @@ export default function appConfig(): ExpoConfig {
     iosMapProvider,
     crashReports: { android: Boolean(firebase.android), ios: Boolean(firebase.ios) },
     appId,
+    privacyPolicyUrl: setting('PRIVACY_POLICY_URL') ?? '',
   };
 
   return {
@@ -53,6 +54,9 @@ export default function appConfig(): ExpoConfig {
       supportsTablet: true,
       googleServicesFile: firebase.ios,
       config: { usesNonExemptEncryption: false },
+      // Apple refuses an upload whose libraries could ask for something that has no sentence, even
+      // if the app never asks. Firebase and expo-file-system link Photos, and expo-location Motion.
+      infoPlist: { NSPhotoLibraryUsageDescription: locales.en.ios.NSPhotoLibraryUsageDescription },
     },
     android: {
       package: appId,
@@ -65,12 +69,16 @@ export default function appConfig(): ExpoConfig {
         monochromeImage: './assets/images/monochrome-icon.png',
         backgroundColor: '#0B7A8D',
       },
-      // Expo's template, expo-file-system and NetInfo ask for these; the app uses none of them.
       blockedPermissions: [
+        // Expo's template, expo-file-system and NetInfo ask for these; the app uses none of them.
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.ACCESS_WIFI_STATE',
+        // From WorkManager, which react-native-maps uses only for tile overlays. Its WAKE_LOCK
+        // stays: Google's closed libraries may take one, and would crash without it.
+        'android.permission.RECEIVE_BOOT_COMPLETED',
+        'android.permission.FOREGROUND_SERVICE',
       ],
     },
     web: {
@@ -79,7 +87,12 @@ export default function appConfig(): ExpoConfig {
       output: 'single',
       favicon: './assets/images/favicon.png',
     },
+    // Of two plugins that edit one file, the one listed first edits it last.
     plugins: [
+      './config/withAndroidRelease.ts',
+      './config/withIosRelease.ts',
+      // The floating button would cover the map's zoom buttons.
+      ['expo-dev-client', { toolsButton: false }],
       ['expo-router', { sitemap: false }],
       ['expo-localization', { supportedLocales: Object.keys(locales) }],
       [
@@ -100,10 +113,10 @@ export default function appConfig(): ExpoConfig {
         'expo-location',
         {
           locationWhenInUsePermission: locales.en.ios.NSLocationWhenInUseUsageDescription,
+          motionUsagePermission: locales.en.ios.NSMotionUsageDescription,
           // The plugin adds each of these unless it is false.
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
         },
       ],
       [
@@ -118,12 +131,18 @@ export default function appConfig(): ExpoConfig {
         'expo-build-properties',
         {
           android: { usesCleartextTraffic: false },
-          // Firebase's pods need frameworks, and Google Maps needs those to be static.
-          ios: firebase.ios
-            ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] }
-            : {},
+          ios: {
+            // Built with Xcode 27, an app without scenes stops at launch on iOS 27.
+            enableSceneSupport: true,
+            // Firebase's pods need frameworks, and Google Maps needs those to be static.
+            ...(firebase.ios && {
+              useFrameworks: 'static',
+              forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+            }),
+          },
         },
       ],
+      // After expo-build-properties: Firebase anchors on an AppDelegate line that scenes remove.
       './config/withCrashlytics.ts',
     ],
   };

@@ -24,6 +24,7 @@ test('a release with nothing set names every missing key and makes nothing', asy
     made: [],
     named: [
       'OPINET_API_KEY',
+      'PRIVACY_POLICY_URL',
       'GOOGLE_MAPS_ANDROID_KEY',
       'ANDROID_KEYSTORE_FILE',
       'ANDROID_KEYSTORE_PASSWORD',
@@ -35,7 +36,7 @@ test('a release with nothing set names every missing key and makes nothing', asy
 test('a release reads the production .env files, and the environment wins over them', async () => {
   const files = {
     '.env': 'OPINET_API_KEY="secret-value"\nOPINET_BASE_URL=https://prices.example.test',
-    '.env.production': 'GOOGLE_MAPS_IOS_KEY=secret-value',
+    '.env.production': 'GOOGLE_MAPS_IOS_KEY=secret-value\nPRIVACY_POLICY_URL=https://example.test',
     '.env.development': 'APPLE_TEAM_ID=TEAM',
   };
   const { named, stderr } = await buildPhone(['release', 'ios'], files, {

@@ -15,9 +15,12 @@ function fail(...lines: string[]): never {
   process.exit(1);
 }
 
-function run({ command, args, cwd }: Step): void {
-  const { status, error } = spawnSync(command, args, { cwd, stdio: 'inherit' });
-  // The arguments are left out: they may hold the keystore's password.
+function run({ command, args, cwd, env }: Step): void {
+  const { status, error } = spawnSync(command, args, {
+    cwd,
+    env: { ...process.env, ...env },
+    stdio: 'inherit',
+  });
   if (error) fail(`Could not start ${command}. Is the toolchain in docs/building.md installed?`);
   if (status !== 0) process.exit(status ?? 1);
 }

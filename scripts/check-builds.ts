@@ -3,7 +3,7 @@
 import { checkAndroid } from './builds/checkAndroid';
 import { checkBundle } from './builds/checkBundle';
 import { checkIos } from './builds/checkIos';
-import type { Checks } from './builds/expectations';
+import { type Checks, KEYSTORE_PASSWORD } from './builds/expectations';
 import {
   androidSize,
   bundledModules,
@@ -11,7 +11,7 @@ import {
   MAX_SIZE_RATIO,
   SIPHON_BYTES,
 } from './builds/exportBundles';
-import { type Platform, PLATFORMS } from './builds/plan';
+import { type Platform, PLATFORMS, RELEASE_ENV } from './builds/plan';
 import { prebuild } from './builds/prebuild';
 import {
   completeSettings,
@@ -21,14 +21,24 @@ import {
   type Settings,
 } from './builds/sandbox';
 
-const PROJECTS: { name: string; firebase: readonly Platform[]; settings?: Settings }[] = [
-  { name: 'without Firebase', firebase: [] },
-  { name: 'with Firebase', firebase: PLATFORMS },
-  { name: 'with Firebase on iOS only', firebase: ['ios'] },
+const RELEASE = {
+  ...RELEASE_ENV,
+  ...PLACEHOLDER_KEYS,
+  ANDROID_KEYSTORE_PASSWORD: KEYSTORE_PASSWORD,
+};
+
+const PROJECTS: { name: string; firebase: readonly Platform[]; settings: Settings }[] = [
+  { name: 'release without Firebase', firebase: [], settings: RELEASE },
+  { name: 'release with Firebase', firebase: PLATFORMS, settings: RELEASE },
   {
-    name: 'with Firebase on Android only, and Apple Maps',
+    name: 'release with Firebase on Android only, and Apple Maps',
     firebase: ['android'],
-    settings: { IOS_MAP_PROVIDER: 'apple' },
+    settings: { ...RELEASE, IOS_MAP_PROVIDER: 'apple' },
+  },
+  {
+    name: 'development build with Firebase on iOS only, and no keys',
+    firebase: ['ios'],
+    settings: { NODE_ENV: 'development' },
   },
 ];
 
@@ -42,10 +52,9 @@ function report(title: string, checks: Checks): void {
 async function checkProjects(): Promise<void> {
   for (const { name, firebase, settings } of PROJECTS) {
     await inTemporaryFolder(async (folder) => {
-      const files = placeholderFirebase(folder, firebase);
-      const project = prebuild(folder, { ...PLACEHOLDER_KEYS, ...files, ...settings });
-      report(`android project ${name}`, await checkAndroid(project));
-      report(`ios project ${name}`, checkIos(project));
+      const project = prebuild(folder, { ...settings, ...placeholderFirebase(folder, firebase) });
+      report(`android ${name}`, await checkAndroid(project));
+      report(`ios ${name}`, checkIos(project));
     });
   }
 }

@@ -1,5 +1,7 @@
 import appConfig from '../app.config';
+import locales from '../config/locales.json';
 import { envWithoutSettings, PLACEHOLDER_KEYS, type Settings } from '../scripts/builds/sandbox';
+import korean from '../src/i18n/locales/ko.json';
 
 function configWith(settings: Settings) {
   jest.replaceProperty(process, 'env', { ...envWithoutSettings(), ...settings });
@@ -18,6 +20,7 @@ test('blank settings are unset', () => {
     iosMapProvider: 'google',
     crashReports: { android: false, ios: false },
     appId: 'app.gasstationpricemap',
+    privacyPolicyUrl: '',
   });
 });
 
@@ -42,9 +45,15 @@ test('settings are trimmed, and the map keys stay out of what the app reads', ()
     iosMapProvider: 'apple',
     crashReports: { android: true, ios: false },
     appId: 'kr.example.fuel',
+    privacyPolicyUrl: PLACEHOLDER_KEYS.PRIVACY_POLICY_URL,
   });
 });
 
 test('an unknown iOS map provider is refused by name', () => {
   expect(() => configWith({ IOS_MAP_PROVIDER: 'naver' })).toThrow(/IOS_MAP_PROVIDER.*"naver"/);
+});
+
+test('the app has one Korean name, on both home screens and inside', () => {
+  const { android, ios } = locales.ko;
+  expect([android.app_name, ios.CFBundleDisplayName]).toEqual([korean.appName, korean.appName]);
 });

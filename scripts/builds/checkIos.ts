@@ -7,6 +7,13 @@ import { XCODE_PROJECT } from './plan';
 import type { Project } from './prebuild';
 
 const APP = `ios/${XCODE_PROJECT}`;
+/** The app asks for the first alone. Apple wants the others because linked code could ask. */
+const PURPOSES = [
+  'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
+const LOCAL_NETWORK_KEYS = ['NSBonjourServices', 'NSLocalNetworkUsageDescription'];
 
 export function checkIos({ settings, has, read, libraries }: Project): Checks {
   const info: InfoPlist = plist.parse(read(`${APP}/Info.plist`));
@@ -17,30 +24,33 @@ export function checkIos({ settings, has, read, libraries }: Project): Checks {
   const linked = libraries('ios');
   const hasFirebase = 'FIREBASE_IOS_FILE' in settings;
 
-  const permissions = Object.keys(info)
-    .filter((key) => key.endsWith('UsageDescription'))
-    // The development client asks for the local network, and has a build phase to take that back.
-    .filter(
-      (key) =>
-        key !== 'NSLocalNetworkUsageDescription' ||
-        !xcodeProject.includes('Strip Local Network Keys for Release'),
-    )
-    .join(', ');
+  const purposes = Object.keys(info)
+    .filter((key) => key.endsWith('UsageDescription') && !LOCAL_NETWORK_KEYS.includes(key))
+    .sort();
   // Local networking is how a development build reaches Metro. It opens no public host.
   const transportExceptions = Object.entries(info.NSAppTransportSecurity ?? {}).filter(
     ([key, value]) => value && key !== 'NSAllowsLocalNetworking',
   );
 
   return {
-    'Google Maps and its key are there unless the provider is Apple': onlyWhen(
-      settings.IOS_MAP_PROVIDER !== 'apple',
+    'a scene starts React Native, as iOS 27 requires':
+      JSON.stringify(info.UIApplicationSceneManifest ?? {}).includes('EXExpoAppSceneDelegate') &&
+      appDelegate.includes('ExpoReactNativeFactoryProvider') &&
+      !appDelegate.includes('startReactNative'),
+    'Google Maps is linked only when it is the provider and has a key': onlyWhen(
+      settings.IOS_MAP_PROVIDER !== 'apple' && 'GOOGLE_MAPS_IOS_KEY' in settings,
       [
         appDelegate.includes(`provideAPIKey("${settings.GOOGLE_MAPS_IOS_KEY}")`),
         podfile.includes("pod 'react-native-maps/Google'"),
       ],
     ),
-    [`the only permission is location while in use (found ${permissions})`]:
-      permissions === 'NSLocationWhenInUseUsageDescription',
+    [`the purpose strings are ${PURPOSES.join()} (found ${purposes.join()})`]:
+      purposes.join() === PURPOSES.join(),
+    'only a development build asks for the local network': onlyWhen(
+      settings.NODE_ENV === 'development',
+      LOCAL_NETWORK_KEYS.map((key) => key in info),
+    ),
+    "Expo's Tools button is off": info.EXDevMenuShowFloatingActionButton === false,
     'nothing runs in the background': !info.UIBackgroundModes,
     'no cleartext traffic to public hosts is allowed': transportExceptions.length === 0,
     'the fonts are included': FONTS.every(
@@ -49,11 +59,11 @@ export function checkIos({ settings, has, read, libraries }: Project): Checks {
         info.UIAppFonts.includes(font) &&
         xcodeProject.includes(`${font} in Resources`),
     ),
-    'the name and the permission text are localised': Object.entries(locales).every(
-      ([language, { ios }]) =>
-        Object.entries(ios).every(([key, text]) =>
+    'the name and the purpose strings are localised': Object.entries(locales).every(
+      ([language, { ios }]: [string, { ios: Record<string, string> }]) =>
+        ['CFBundleDisplayName', ...PURPOSES].every((key) =>
           read(`${APP}/Supporting/${language}.lproj/InfoPlist.strings`).includes(
-            `${key} = "${text}"`,
+            `${key} = "${ios[key]}"`,
           ),
         ),
     ),

@@ -2,6 +2,7 @@
 export type Checks = Record<string, boolean>;
 
 export const FONTS = ['Pretendard-Regular.otf', 'Pretendard-SemiBold.otf'];
+export const KEYSTORE_PASSWORD = 'placeholder-keystore-password';
 export const FIREBASE_PACKAGES = [
   '@react-native-firebase/app',
   '@react-native-firebase/crashlytics',

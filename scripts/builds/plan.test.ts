@@ -1,6 +1,4 @@
-import { resolve } from 'node:path';
-
-import { developmentSteps, releaseProblems, releaseSteps, type Step } from './plan';
+import { developmentSteps, PLATFORMS, releaseProblems, releaseSteps, type Step } from './plan';
 import { envWithoutSettings, PLACEHOLDER_KEYS, type Settings } from './sandbox';
 
 const COMPLETE = {
@@ -39,13 +37,20 @@ describe('release problems', () => {
     expect(releaseProblems('ios')).toEqual([]);
   });
 
-  test.each(['http://prices.example.test/api', '/api', 'https://', 'https:api'])(
-    'include the base address %s',
-    (OPINET_BASE_URL) => {
-      given({ ...COMPLETE, OPINET_BASE_URL });
-      expect(releaseProblems('ios')).toEqual(['OPINET_BASE_URL must be a full https:// address.']);
-    },
-  );
+  describe.each(['OPINET_BASE_URL', 'PRIVACY_POLICY_URL'])('include %s', (name) => {
+    test.each(['http://example.test/page', 'example.test', '/page', 'https://', 'https:page'])(
+      'set to %s',
+      (address) => {
+        given({ ...COMPLETE, [name]: address });
+        expect(releaseProblems('ios')).toEqual([`${name} must be a full https:// address.`]);
+      },
+    );
+  });
+
+  test.each(PLATFORMS)('include a missing privacy policy on %s', (platform) => {
+    given({ ...COMPLETE, PRIVACY_POLICY_URL: '' });
+    expect(releaseProblems(platform)).toEqual(['PRIVACY_POLICY_URL is not set.']);
+  });
 
   test('include a file that is named but missing', () => {
     given({ ...COMPLETE, FIREBASE_ANDROID_FILE: 'nowhere.json' });
@@ -62,17 +67,16 @@ test('a development build starts from a clean project and passes options on', ()
   ]);
 });
 
-test("an Android release is signed with the owner's keystore", () => {
+test("an Android release puts nothing about the keystore on Gradle's command line", () => {
   given(COMPLETE);
   const [prebuild, gradle] = releaseSteps('android');
   expect(expoArgs(prebuild)).toBe('prebuild --clean --platform android');
-  expect(gradle?.args).toEqual([
-    ':app:bundleRelease',
-    `-Pandroid.injected.signing.store.file=${resolve('package.json')}`,
-    '-Pandroid.injected.signing.store.password=two words',
-    '-Pandroid.injected.signing.key.alias=upload',
-    '-Pandroid.injected.signing.key.password=two words',
-  ]);
+  expect(gradle?.args).toEqual([':app:bundleRelease']);
+});
+
+test.each(PLATFORMS)('every step of the %s release runs in production mode', (platform) => {
+  const modes = releaseSteps(platform).map(({ env }) => env?.NODE_ENV);
+  expect(modes).toEqual(['production', 'production']);
 });
 
 test('an iOS release is archived in the Release configuration', () => {

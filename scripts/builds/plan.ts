@@ -1,29 +1,32 @@
 import { existsSync } from 'node:fs';
-import { resolve } from 'node:path';
 
 import appConfig, { setting } from '../../app.config';
 import type { BuildSettings } from '../../src/config/settings';
 
 export const PLATFORMS = ['android', 'ios'] as const;
 export type Platform = (typeof PLATFORMS)[number];
-export type Step = { command: string; args: string[]; cwd?: string };
+export type Step = { command: string; args: string[]; cwd?: string; env?: Record<string, string> };
 
 /** Prebuild derives this from the app's name. The build checks fail if the two differ. */
 export const XCODE_PROJECT = 'GasPrices';
 
+/** Tells the config plugins, and Expo's tools inside Gradle and Xcode, that this is a release. */
+export const RELEASE_ENV = { NODE_ENV: 'production' };
+
+const URL_SETTINGS = ['OPINET_BASE_URL', 'PRIVACY_POLICY_URL'];
 const FILE_SETTINGS = {
   android: ['FIREBASE_ANDROID_FILE', 'ANDROID_KEYSTORE_FILE'],
   ios: ['FIREBASE_IOS_FILE'],
 };
 
 function requiredSettings(platform: Platform, { iosMapProvider }: BuildSettings): string[] {
+  const common = ['OPINET_API_KEY', 'PRIVACY_POLICY_URL'];
   if (platform === 'ios') {
     const mapKey = iosMapProvider === 'google' ? ['GOOGLE_MAPS_IOS_KEY'] : [];
-    return ['OPINET_API_KEY', ...mapKey, 'APPLE_TEAM_ID'];
+    return [...common, ...mapKey, 'APPLE_TEAM_ID'];
   }
-  // Without a keystore, Expo's project would sign the release with its public debug key.
   return [
-    'OPINET_API_KEY',
+    ...common,
     'GOOGLE_MAPS_ANDROID_KEY',
     'ANDROID_KEYSTORE_FILE',
     'ANDROID_KEYSTORE_PASSWORD',
@@ -31,20 +34,26 @@ function requiredSettings(platform: Platform, { iosMapProvider }: BuildSettings)
   ];
 }
 
+const isHttps = (url: string): boolean => /^https:\/\//i.test(url) && URL.canParse(url);
+
+/** Those of the settings that are set, but to a bad value. */
+function invalid(names: string[], isValid: (value: string) => boolean): string[] {
+  return names.filter((name) => {
+    const value = setting(name);
+    return value && !isValid(value);
+  });
+}
+
 /** Everything that stands in the way of a release, one sentence each. */
 export function releaseProblems(platform: Platform): string[] {
   const settings = appConfig().extra as BuildSettings;
   const missing = requiredSettings(platform, settings).filter((name) => !setting(name));
-  const notFound = FILE_SETTINGS[platform].filter((name) => {
-    const path = setting(name);
-    return path && !existsSync(path);
-  });
-  const secure =
-    /^https:\/\//i.test(settings.opinetBaseUrl) && URL.canParse(settings.opinetBaseUrl);
+  const notFound = invalid(FILE_SETTINGS[platform], existsSync);
+  const insecure = invalid(URL_SETTINGS, isHttps);
   return [
     ...missing.map((name) => `${name} is not set.`),
     ...notFound.map((name) => `${name} names a file that does not exist.`),
-    ...(secure ? [] : ['OPINET_BASE_URL must be a full https:// address.']),
+    ...insecure.map((name) => `${name} must be a full https:// address.`),
   ];
 }
 
@@ -60,19 +69,8 @@ export function developmentSteps(platform: Platform, runOptions: string[]): Step
   return [prebuild(platform), expoStep(`run:${platform}`, ...runOptions)];
 }
 
-function gradleBundle(): Step {
-  const signing = {
-    'store.file': resolve(setting('ANDROID_KEYSTORE_FILE') ?? ''),
-    'store.password': setting('ANDROID_KEYSTORE_PASSWORD'),
-    'key.alias': setting('ANDROID_KEY_ALIAS'),
-    // A PKCS12 keystore, keytool's default, has one password for the store and its keys.
-    'key.password': setting('ANDROID_KEYSTORE_PASSWORD'),
-  };
-  const properties = Object.entries(signing).map(
-    ([name, value]) => `-Pandroid.injected.signing.${name}=${value}`,
-  );
-  return { command: './gradlew', args: [':app:bundleRelease', ...properties], cwd: 'android' };
-}
+/** Gradle reads the upload key from the environment: see config/withAndroidRelease.ts. */
+const GRADLE_BUNDLE: Step = { command: './gradlew', args: [':app:bundleRelease'], cwd: 'android' };
 
 function xcodeArchive(): Step {
   const options = {
@@ -89,5 +87,6 @@ function xcodeArchive(): Step {
 }
 
 export function releaseSteps(platform: Platform): Step[] {
-  return [prebuild(platform), platform === 'android' ? gradleBundle() : xcodeArchive()];
+  const steps = [prebuild(platform), platform === 'android' ? GRADLE_BUNDLE : xcodeArchive()];
+  return steps.map((step) => ({ ...step, env: RELEASE_ENV }));
 }

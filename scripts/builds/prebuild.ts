@@ -1,4 +1,4 @@
-import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { Platform } from './plan';
@@ -10,6 +10,8 @@ export type Project = {
   path(file: string): string;
   has(file: string): boolean;
   read(file: string): string;
+  /** Whether any file in the platform's project holds this text. */
+  mentions(platform: Platform, text: string): boolean;
   /** The folder of each native library that autolinking adds, by package name. */
   libraries(platform: Platform): Map<string, string>;
 };
@@ -35,6 +37,11 @@ export function prebuild(folder: string, settings: Settings): Project {
     path,
     has: (file) => existsSync(path(file)),
     read: (file) => readFileSync(path(file), 'utf8'),
+    mentions: (platform, text) =>
+      readdirSync(path(platform), { recursive: true, withFileTypes: true }).some(
+        (entry) =>
+          entry.isFile() && readFileSync(join(entry.parentPath, entry.name)).includes(text),
+      ),
     libraries: (platform) => {
       const { dependencies } = autolinking('react-native-config', platform) as ReactNativeLinks;
       const expo = autolinking('search', platform) as Record<string, { path: string }>;

@@ -14,6 +14,7 @@ export const PLACEHOLDER_KEYS = {
   OPINET_API_KEY: 'placeholder-opinet-key',
   GOOGLE_MAPS_ANDROID_KEY: 'placeholder-android-map-key',
   GOOGLE_MAPS_IOS_KEY: 'placeholder-ios-map-key',
+  PRIVACY_POLICY_URL: 'https://example.test/privacy',
 };
 
 /** Writes stand-ins for Firebase's files, and returns the settings that name them. */

@@ -11,6 +11,8 @@ export type BuildSettings = {
   /** Whether Crashlytics is linked, for each platform. */
   crashReports: { android: boolean; ios: boolean };
   appId: string;
+  /** Empty when unset, which the release scripts refuse. */
+  privacyPolicyUrl: string;
 };
 
 export const settings = Constants.expoConfig?.extra as BuildSettings;

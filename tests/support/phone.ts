@@ -24,6 +24,7 @@ const newBuild = () => ({
   iosMapProvider: 'google',
   crashReports: { android: false, ios: false },
   appId: 'test.fuel.app',
+  privacyPolicyUrl: '',
 });
 
 export const phone = newPhone();

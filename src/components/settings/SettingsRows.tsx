@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -18,12 +19,16 @@ export function Group({ title, isChoice, children }: GroupProps): ReactElement {
         {title}
       </AppText>
       <View role={isChoice ? 'radiogroup' : 'group'} aria-label={title}>
-        {Children.map(children, (child, index) => (
-          <>
-            {index > 0 && <View className="mx-4 h-px bg-divider" />}
-            {child}
-          </>
-        ))}
+        {Children.map(
+          children,
+          (child, index) =>
+            child && (
+              <>
+                {index > 0 && <View className="mx-4 h-px bg-divider" />}
+                {child}
+              </>
+            ),
+        )}
       </View>
     </View>
   );
@@ -59,5 +64,26 @@ export function ValueRow({ label, value, onPress }: ValueRowProps): ReactElement
         {value}
       </AppText>
     </Row>
+  );
+}
+
+export function NoteRow({ text }: { text: string }): ReactElement {
+  return (
+    <AppText size="small" className="px-4 py-2">
+      {text}
+    </AppText>
+  );
+}
+
+type LinkRowProps = { label: string; onPress: () => void };
+
+export function LinkRow({ label, onPress }: LinkRowProps): ReactElement {
+  return (
+    <AppPressable role="link" guardDoubleTap onPress={onPress} className={ROW}>
+      <AppText tone="accent" bold>
+        {label}
+      </AppText>
+      <AppIcon icon={ExternalLink} colour="accent" />
+    </AppPressable>
   );
 }

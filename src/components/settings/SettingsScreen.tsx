@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 
-import { appVersion } from '@/config/settings';
+import { appVersion, settings } from '@/config/settings';
 import { useAppActions } from '@/hooks/useAppActions';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -9,7 +9,7 @@ import { useScreenEdges } from '@/hooks/useScreenEdges';
 import { FUEL_TYPES } from '@/model/fuel';
 import { PRICE_UNITS } from '@/model/prefs';
 
-import { ChoiceRow, Group, ValueRow } from './SettingsRows';
+import { ChoiceRow, Group, LinkRow, NoteRow, ValueRow } from './SettingsRows';
 import { ScreenLayout } from '../shell/ScreenLayout';
 
 const EXAMPLE_PRICE = 1689;
@@ -17,9 +17,10 @@ const EXAMPLE_PRICE = 1689;
 export function SettingsScreen(): ReactElement {
   const { t, price, priceUnit } = useFormatters();
   const { aboveTabs } = useScreenEdges();
-  const { chooseDefaultFuel, choosePriceUnit, clearCache } = useAppActions();
+  const { chooseDefaultFuel, choosePriceUnit, clearCache, openInApp } = useAppActions();
   const defaultFuel = useAppStore('prefs', (prefs) => prefs.defaultFuel);
   const n = useAppStore('book', ({ lists }) => lists.size);
+  const { crashReports, privacyPolicyUrl } = settings;
 
   return (
     <ScreenLayout title={t('tab.settings')}>
@@ -54,6 +55,16 @@ export function SettingsScreen(): ReactElement {
               onPress={clearCache}
             />
           </Group>
+          <Group title={t('settings.privacy')}>
+            <NoteRow text={t('settings.privacyNote')} />
+            {Platform.select(crashReports) && <NoteRow text={t('settings.crashNote')} />}
+            {privacyPolicyUrl !== '' && (
+              <LinkRow
+                label={t('settings.privacyPolicy')}
+                onPress={() => openInApp('browser', privacyPolicyUrl)}
+              />
+            )}
+          </Group>
           <Group title={t('settings.sources')}>
             <ValueRow label={t('settings.prices')} value={t('settings.pricesCredit')} />
             <ValueRow label={t('settings.outlines')} value={t('settings.outlinesCredit')} />
@@ -61,7 +72,6 @@ export function SettingsScreen(): ReactElement {
           </Group>
           <Group title={t('settings.about')}>
             <ValueRow label={t('appName')} value={`${t('settings.version')} ${appVersion}`} />
-            <ValueRow label={t('settings.privacy')} value={t('settings.privacyNote')} />
           </Group>
         </View>
       </ScrollView>

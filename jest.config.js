@@ -48,6 +48,9 @@ const phone = (platform) => ({
     ...shared.moduleNameMapper,
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    // As Metro does. Reanimated's Babel plugin misses worklets in the compiled copy.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '\\.css$': '<rootDir>/tests/support/empty.ts',
   },
 });

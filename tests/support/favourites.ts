@@ -22,32 +22,11 @@ export function storeFavourites(stations) {
 
 export const favouriteRow = ({ id }) => screen.getByTestId(`favourite-${id}`);
 
-/** A responder event for one finger that has moved along x, at the given time. */
-function moveEvent(fromX, toX, at) {
-  const from = { previousPageX: fromX, previousPageY: 0 };
-  const touch = {
-    touchActive: true,
-    ...from,
-    currentPageX: toX,
-    currentPageY: 0,
-    currentTimeStamp: at,
-  };
-  const history = { numberActiveTouches: 1, indexOfSingleActiveTouch: 0, mostRecentTimeStamp: at };
-  return { nativeEvent: { touches: [touch] }, touchHistory: { ...history, touchBank: [touch] } };
-}
-
-/** Drags a row to the left by so many dp, as the responder system would report it. */
-export function swipeLeft(station, distance = 200) {
+/** Reports a finished swipe. The gesture needs layout, so the browser and bundle tests make it. */
+export function swipeLeft(station) {
   let row = favouriteRow(station);
-  while (!row.props.onMoveShouldSetResponderCapture) row = row.parent;
-  const handlers = row.props;
-  const [start, end] = [moveEvent(0, -20, 1), moveEvent(-20, -distance, 2)];
-  return actAndSettle(() => {
-    if (!handlers.onMoveShouldSetResponderCapture(start)) return;
-    handlers.onResponderGrant(start);
-    handlers.onResponderMove(end);
-    handlers.onResponderRelease(end);
-  });
+  while (!row.props.onSwipeableWillOpen) row = row.parent;
+  return actAndSettle(() => row.props.onSwipeableWillOpen('left'));
 }
 
 export function pullToRefresh() {

@@ -13,6 +13,7 @@ import { FAVOURITES_REQUEST } from '@/store/selectors';
 import { isLargeText } from '@/theme/metrics';
 
 import { FavouriteRow } from './FavouriteRow';
+import { NO_ANCHORING } from '../ui/listAnchoring';
 
 /** Few rows are built beyond the screen, so that the tab opens quickly. */
 const DRAW_DISTANCE = 100;
@@ -20,8 +21,6 @@ const DRAW_DISTANCE = 100;
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
 /** Lets the last row scroll clear of an undo toast. */
 const TOAST_ROOM = 56;
-// Anchoring would hide a row that is added or restored at the top.
-const NO_ANCHORING = { disabled: true };
 
 /** Scrolls as little as it takes. `scrollToIndex` does not know that the tab bar covers the list. */
 function revealRow(list: FlashListRef<Favourite> | null, index: number, covered: number): void {

@@ -21,11 +21,13 @@ import { RankedListEmpty } from './RankedListEmpty';
 import { RankRow, SkeletonRow } from './RankRow';
 import { TieFooter } from './TieFooter';
 import { useRankRows, type RankRowText } from './useRankRows';
+import { NO_ANCHORING } from '../ui/listAnchoring';
+import { useGuardedScrollHandlers } from '../ui/useGuardedScrollHandlers';
 
 /** Far enough for all ten at any text size, so that a screen reader finds them in order. */
 const DRAW_DISTANCE = 3000;
 const FIRST_DRAW = { initialDrawBatchSize: RANKING_LENGTH };
-const NO_ANCHORING = { disabled: true };
+const SCROLLING = { scrollEventsHandlersHook: useGuardedScrollHandlers };
 
 type Rows = {
   /** Undefined while they load. */
@@ -53,7 +55,7 @@ type CellListProps = { count: number; isExpanded: boolean };
 
 /** Takes only the row count, so that a new list of ten does not render or measure it again. */
 const CellList = memo(function CellList({ count, isExpanded }: CellListProps) {
-  const scrollable = useBottomSheetScrollableCreator();
+  const scrollable = useBottomSheetScrollableCreator(SCROLLING);
   const list = useRef<FlashListRef<number>>(null);
   const indexes = useMemo(() => Array.from({ length: count }, (_, index) => index), [count]);
   return (

@@ -1,9 +1,11 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ComponentProps, ReactElement } from 'react';
 
+import { useGuardedScrollHandlers } from './useGuardedScrollHandlers';
+
 type SheetScrollViewProps = ComponentProps<typeof BottomSheetScrollView>;
 
 /** A scroll view inside a sheet. */
 export function SheetScrollView(props: SheetScrollViewProps): ReactElement {
-  return <BottomSheetScrollView {...props} />;
+  return <BottomSheetScrollView scrollEventsHandlersHook={useGuardedScrollHandlers} {...props} />;
 }

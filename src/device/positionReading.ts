@@ -1,6 +1,7 @@
 import type { LatLng } from '@/model/geo';
 
-export const FIX_TIMEOUT_MS = 10_000;
+/** With Precise Location off, iOS takes about 10 s to answer. */
+export const FIX_TIMEOUT_MS = 15_000;
 
 export type PositionProblem = 'denied' | 'off' | 'noFix';
 

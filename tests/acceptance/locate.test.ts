@@ -44,6 +44,24 @@ test('permission is asked for only on the tap, and one reading is taken', async 
   expect(location.getCurrentPositionAsync).toHaveBeenCalledTimes(1);
 });
 
+test('a permission that was given is not asked for again', async () => {
+  await launchIn();
+  await tap('locate');
+  await tap('locate');
+  expect(location.getCurrentPositionAsync).toHaveBeenCalledTimes(2);
+  expect(location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [30, 'will do', 'Seoul · Guro-gu'],
+  [31, 'is passed over', 'Busan · Haeundae-gu'],
+])('a fix that the phone took %i s ago %s', async (age, _, area) => {
+  await launch();
+  phone.location.last = { position: gasolineTen()[0], at: Date.now() - age * SECOND };
+  await tap('locate');
+  expect(chip()).toHaveTextContent(area);
+});
+
 test('the first-run prompt locates too, and centres on the dot before the ten arrive', async () => {
   fake.delayMs = 5 * SECOND;
   await launch();
@@ -73,11 +91,11 @@ test.each([
   },
 );
 
-test('it gives up after 10 s, and ignores the fix that comes later', async () => {
-  phone.location.fixMs = 12 * SECOND;
+test('it gives up after 15 s, and ignores the fix that comes later', async () => {
+  phone.location.fixMs = 17 * SECOND;
   await launchIn();
   await startTap('locate');
-  await wait(10 * SECOND - 1);
+  await wait(15 * SECOND - 1);
   expect(screen.getByTestId('locate')).toBeBusy();
 
   await wait(1);

@@ -46,9 +46,9 @@ test('location being off is explained', async ({ app, device }) => {
   await expectPickerOffered(app);
 });
 
-test('the app gives up on a fix after 10 s', async ({ app }) => {
+test('the app gives up on a fix after 15 s', async ({ app }) => {
   await app.touch('locate');
-  await app.wait(9_900);
+  await app.wait(14_900);
   expect(app.text()).not.toMatch(/couldn't find your position/i);
   await app.wait(200);
   expect(app.text()).toMatch(/couldn't find your position/i);

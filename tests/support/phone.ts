@@ -1,6 +1,7 @@
 // The phone that the app runs on in tests. Importing this replaces the native libraries, for that
 // test file only. A test sets `phone` before it launches the app.
 import storage from '@react-native-async-storage/async-storage/jest/async-storage-mock';
+import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo, AppState, Dimensions, useColorScheme } from 'react-native';
 
 import { setTimeZone } from './timeZone';
@@ -13,7 +14,7 @@ const newPhone = () => ({
   colourScheme: 'light',
   isOnline: true,
   reduceMotion: false,
-  location: { isOn: true, isGranted: true, fixMs: 0, position: null },
+  location: { isOn: true, isGranted: true, wasAsked: false, fixMs: 0, position: null, last: null },
 });
 
 const newBuild = () => ({
@@ -38,21 +39,36 @@ function listen(event, listener) {
   return { remove: () => listeners.delete(listener) };
 }
 
+const onSchemeChange = (listener) => listen('scheme', listener).remove;
+
 export function emit(event, value) {
   for (const [listener, wanted] of [...listeners]) if (wanted === event) listener(value);
 }
 
 export { storage };
 export const clipboard = { setStringAsync: jest.fn(async () => true) };
+const toFix = ({ lat, lng }, accuracy = 20) => ({
+  coords: { latitude: lat, longitude: lng, accuracy },
+});
 export const location = {
   Accuracy: { Balanced: 3, High: 4 },
   hasServicesEnabledAsync: jest.fn(async () => phone.location.isOn),
-  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: phone.location.isGranted })),
+  getForegroundPermissionsAsync: jest.fn(async () => ({
+    granted: phone.location.wasAsked && phone.location.isGranted,
+  })),
+  requestForegroundPermissionsAsync: jest.fn(async () => {
+    phone.location.wasAsked = true;
+    return { granted: phone.location.isGranted };
+  }),
+  getLastKnownPositionAsync: jest.fn(async ({ maxAge = Infinity }) => {
+    const { last } = phone.location;
+    return last && Date.now() - last.at <= maxAge ? toFix(last.position) : null;
+  }),
   getCurrentPositionAsync: jest.fn(async () => {
-    const { position, fixMs, accuracy = 20 } = phone.location;
+    const { position, fixMs, accuracy } = phone.location;
     await new Promise((resolve) => setTimeout(resolve, fixMs));
     if (!position) throw new Error('Location is unavailable');
-    return { coords: { latitude: position.lat, longitude: position.lng, accuracy } };
+    return toFix(position, accuracy);
   }),
 };
 export const netInfo = {
@@ -109,7 +125,9 @@ beforeEach(async () => {
   setTimeZone('Asia/Seoul');
   const window = { ...SCREEN, scale: 3, fontScale: 1 };
   Dimensions.set({ window, screen: window });
-  useColorScheme.mockImplementation(() => phone.colourScheme);
+  useColorScheme.mockImplementation(() =>
+    useSyncExternalStore(onSchemeChange, () => phone.colourScheme),
+  );
   AppState.addEventListener.mockImplementation(listen);
   AccessibilityInfo.addEventListener.mockImplementation(listen);
   AccessibilityInfo.isReduceMotionEnabled.mockImplementation(async () => phone.reduceMotion);

@@ -2,7 +2,7 @@
 import { screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
-import { actAndSettle, launch, launchIn, tap } from '../support/app';
+import { actAndSettle, launch, launchIn, setColourScheme, tap } from '../support/app';
 import { gasolineTen } from '../support/fixedStations';
 import { nativeMap } from '../support/mapStandIn';
 import { build, INSETS } from '../support/phone';
@@ -34,17 +34,39 @@ describe('the provider', () => {
     expect(markers()).toHaveLength(10);
   });
 
-  test('is never mounted without a key, and the list still works', async () => {
-    build[ownKey] = false;
-    // Drawing it even once would bring up the error screen.
-    nativeMap.fault = new Error('API key not found');
-    await launchIn();
-    expect(screen.getByText(/This build has no map key/)).toBeOnTheScreen();
-    expect(rows()).toHaveLength(10);
-    await tap('zoom-in');
-    await tap('rank-row-1');
-    expect(screen.getByTestId('station-sheet')).toBeOnTheScreen();
-  });
+  if (isIos) {
+    test("is Apple without Google's key", async () => {
+      build[ownKey] = false;
+      await launchIn();
+      expect(nativeMap.current.props.provider).toBeUndefined();
+      expect(markers()).toHaveLength(10);
+      expect(screen.getByTestId('zoom-in')).toBeOnTheScreen();
+    });
+  } else {
+    test('is never mounted without a key, nor are the zoom buttons, and the list works', async () => {
+      build[ownKey] = false;
+      // Drawing it even once would bring up the error screen.
+      nativeMap.fault = new Error('API key not found');
+      await launchIn();
+      expect(screen.getByText(/no map key. Set GOOGLE_MAPS_ANDROID_KEY/)).toBeOnTheScreen();
+      expect(screen.queryAllByTestId(/^zoom-/)).toEqual([]);
+      expect(rows()).toHaveLength(10);
+      await tap('rank-row-1');
+      expect(screen.getByTestId('station-sheet')).toBeOnTheScreen();
+    });
+  }
+});
+
+test('the map follows a change to dark mode, and stays where the driver put it', async () => {
+  await launchIn();
+  await actAndSettle(() => nativeMap.current.gesture({ dx: 30 }));
+  const { x, y } = pointOf(gasolineTen()[0]);
+  expect(nativeMap.current.scheme()).toBe('light');
+
+  await setColourScheme('dark');
+  expect(nativeMap.current.scheme()).toBe('dark');
+  expect(pointOf(gasolineTen()[0])).toEqual({ x: expect.closeTo(x, 0), y: expect.closeTo(y, 0) });
+  expect(markers()).toHaveLength(10);
 });
 
 describe('a map that is slow to start', () => {

@@ -121,6 +121,11 @@ export function setOnline(isOnline) {
   return actAndSettle(() => emit('network', { isConnected: isOnline }));
 }
 
+export function setColourScheme(scheme) {
+  phone.colourScheme = scheme;
+  return actAndSettle(() => emit('scheme', scheme));
+}
+
 /** A phone runs no timers for an app in the background. */
 export async function leaveFor(ms) {
   await actAndSettle(() => emit('change', 'background'));

@@ -44,6 +44,7 @@ const isGoogleOnIos = () =>
 export default class MapView extends Component {
   /** The projected point at the screen's top left corner, and dp per projected degree. */
   camera = null;
+  firstProps = this.props;
 
   componentDidMount() {
     nativeMap.current = this;
@@ -71,6 +72,11 @@ export default class MapView extends Component {
   becomeReady() {
     this.camera = null;
     this.props.onMapReady?.();
+  }
+
+  /** Android keeps the scheme that it was built with, and Google on iOS is light unless told. */
+  scheme() {
+    return (Platform.OS === 'ios' ? this.props : this.firstProps).userInterfaceStyle ?? 'light';
   }
 
   /** The part of the screen inside the map's padding. */

@@ -11,6 +11,7 @@ import { useColours } from '@/theme/useColours';
 
 import { AreaChip } from './AreaChip';
 import { AreaShortcuts } from './AreaShortcuts';
+import { hasMap } from './canvas/nativeMap';
 import { FuelSwitch } from './FuelSwitch';
 import { IconButton } from '../ui/IconButton';
 
@@ -49,22 +50,24 @@ export const MapControls = memo(function MapControls(props: MapControlsProps): R
       <RewindOnNewArea row={areaRow} />
       <View pointerEvents="box-none" style={styles.fuelRow}>
         <FuelSwitch maxWidth={width - 2 * CONTROL_MARGIN - CONTROL_GAP - ZOOM_WIDTH} />
-        <View style={[styles.zoom, { backgroundColor: raised }]}>
-          <IconButton
-            testID="zoom-out"
-            colour="accent"
-            icon={Minus}
-            label={t('map.zoomOut')}
-            onPress={() => onZoom(-1)}
-          />
-          <IconButton
-            testID="zoom-in"
-            colour="accent"
-            icon={Plus}
-            label={t('map.zoomIn')}
-            onPress={() => onZoom(1)}
-          />
-        </View>
+        {hasMap() && (
+          <View style={[styles.zoom, { backgroundColor: raised }]}>
+            <IconButton
+              testID="zoom-out"
+              colour="accent"
+              icon={Minus}
+              label={t('map.zoomOut')}
+              onPress={() => onZoom(-1)}
+            />
+            <IconButton
+              testID="zoom-in"
+              colour="accent"
+              icon={Plus}
+              label={t('map.zoomIn')}
+              onPress={() => onZoom(1)}
+            />
+          </View>
+        )}
       </View>
     </View>
   );

@@ -1,15 +1,14 @@
 import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import MapView, { Polygon, PROVIDER_GOOGLE, type Details, type Region } from 'react-native-maps';
 
-import { settings } from '@/config/settings';
 import { outlineOf } from '@/model/areas/outlines';
 import { isSameCamera, MAX_ZOOM, MIN_ZOOM, type Camera } from '@/model/map/camera';
 import { useColours } from '@/theme/useColours';
 
 import { OUTLINE_WIDTH, type MapCanvasProps } from './canvasProps';
-import { currentNativeMap } from './nativeMap';
+import { currentNativeMap, hasMap } from './nativeMap';
 import { cameraOfRegion, isNear, paddedCorners, regionBetween, toCoordinate } from './phoneCamera';
 import { markerKey, PhoneMarker } from './PhoneMarker';
 import { PhoneStations } from './PhoneStations';
@@ -34,7 +33,9 @@ const AreaOutline = memo(function AreaOutline({ areaCode }: AreaOutlineProps) {
   ));
 });
 
-function PhoneMap(props: MapCanvasProps): ReactElement {
+type PhoneMapProps = MapCanvasProps & { scheme: 'light' | 'dark' };
+
+function PhoneMap(props: PhoneMapProps): ReactElement {
   const { camera, view, padding, reduceMotion, outlinedArea, userMarker, onUserMove } = props;
   const nativeMap = currentNativeMap();
   const map = useRef<MapView>(null);
@@ -95,6 +96,8 @@ function PhoneMap(props: MapCanvasProps): ReactElement {
       testID="phone-map"
       provider={nativeMap === 'apple' ? undefined : PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
+      // Google on iOS is light unless it is told, and the library does not pass its default on.
+      userInterfaceStyle={props.scheme}
       initialRegion={initialRegion}
       mapPadding={readyCount > 0 ? { ...NO_EDGE, ...padding } : undefined}
       paddingAdjustmentBehavior="never"
@@ -125,11 +128,11 @@ function PhoneMap(props: MapCanvasProps): ReactElement {
 
 export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps): ReactElement {
   const { t } = useTranslation();
-  const nativeMap = currentNativeMap();
-  const hasKey = nativeMap === 'googleAndroid' ? settings.hasAndroidMapKey : settings.hasIosMapKey;
-  if (hasKey || nativeMap === 'apple') return <PhoneMap {...props} />;
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  // Android reads the scheme only when it builds the map.
+  const key = currentNativeMap() === 'googleAndroid' ? scheme : undefined;
+  if (hasMap()) return <PhoneMap key={key} {...props} scheme={scheme} />;
 
-  // A Google map with no key crashes Android.
   return (
     <View className="absolute left-12 right-12 justify-center" style={props.padding}>
       <EmptyState text={t('map.noKey')} />

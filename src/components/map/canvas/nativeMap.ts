@@ -7,5 +7,11 @@ type NativeMap = 'googleAndroid' | 'googleIos' | 'apple';
 
 export function currentNativeMap(): NativeMap {
   if (Platform.OS === 'android') return 'googleAndroid';
-  return settings.iosMapProvider === 'google' ? 'googleIos' : 'apple';
+  // Apple's map needs no key.
+  return settings.iosMapProvider === 'google' && settings.hasIosMapKey ? 'googleIos' : 'apple';
+}
+
+/** Android has only Google's map, which crashes without a key. */
+export function hasMap(): boolean {
+  return Platform.OS !== 'android' || settings.hasAndroidMapKey;
 }

@@ -56,7 +56,7 @@ type ValueRowProps = { label: string; value: string; onPress?: () => void };
 export function ValueRow({ label, value, onPress }: ValueRowProps): ReactElement {
   const Row = onPress ? AppPressable : View;
   return (
-    <Row accessible className={ROW} {...(onPress && { onPress })}>
+    <Row accessible className={ROW} {...(onPress && { onPress, guardDoubleTap: true })}>
       <AppText tone={onPress ? 'accent' : 'ink'} bold={onPress !== undefined}>
         {label}
       </AppText>

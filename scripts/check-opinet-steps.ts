@@ -3,10 +3,9 @@ import * as v from 'valibot';
 import { SourceError, type SourceErrorKind } from '../src/api/fuelSource';
 import { opinetAreaCode } from '../src/api/opinet/areaCodes';
 import type { OpinetClient } from '../src/api/opinet/client';
-import { controlCall, createOpinetSource } from '../src/api/opinet/opinetSource';
+import { createOpinetSource } from '../src/api/opinet/opinetSource';
 import { DISTRICTS, REGIONS } from '../src/model/areas/areas';
-import { addList, EMPTY_BOOK, listKey } from '../src/model/priceBook';
-import { RANKING_LENGTH, rankList } from '../src/model/ranking';
+import { judgeList, RANKING_LENGTH } from '../src/model/savedList';
 import { cleanText } from '../src/utils/cleanText';
 import { parseEach } from '../src/utils/parseEach';
 
@@ -34,10 +33,12 @@ async function tryPrices(call: OpinetClient, { ok, differs }: Report): Promise<v
   const source = createOpinetSource(call);
   const query = { areaCode: SEOUL, fuel: 'GASOLINE' } as const;
   const reply = await source.topTen(query.areaCode, query.fuel);
-  if (!reply) throw new SourceError('failed');
+  if (!reply) {
+    await source.controlCall();
+    return differs("Seoul's gasoline list is empty.");
+  }
   const { rows } = reply;
-  const book = addList(EMPTY_BOOK, query, reply, Date.now());
-  const ten = rankList(book, listKey(query), Date.now())?.items ?? [];
+  const ten = judgeList(query, reply).rows.slice(0, RANKING_LENGTH);
   const summary = `Seoul's gasoline list has ${rows.length} readable rows and ${ten.length} ranked.`;
   (ten.length === RANKING_LENGTH ? ok : differs)(summary);
   for (const { station } of ten) {
@@ -49,7 +50,9 @@ async function tryPrices(call: OpinetClient, { ok, differs }: Report): Promise<v
   const [cheapest] = ten;
   if (!cheapest) return;
   const { id, name } = cheapest.station;
-  const gasoline = (await source.detail(id))?.prices.GASOLINE;
+  const detail = await source.detail(id);
+  if (!detail) await source.controlCall();
+  const gasoline = detail?.prices.GASOLINE;
   if (!gasoline?.reportedAt) return differs(`The detail of ${id} has no dated gasoline price.`);
   const { priceKrw, reportedAt } = gasoline;
   ok(`${name}: ${cheapest.priceKrw} won listed, ${priceKrw} in its detail, as of ${reportedAt}.`);
@@ -58,7 +61,7 @@ async function tryPrices(call: OpinetClient, { ok, differs }: Report): Promise<v
 /** Compares the regions, or one region's districts. Resolves to the codes that both sides have. */
 async function compareAreas(call: OpinetClient, report: Report, region = ''): Promise<string[]> {
   const rows = await call('areaCode', region ? { area: region } : {});
-  if (rows.length === 0) await controlCall(call);
+  if (rows.length === 0) await createOpinetSource(call).controlCall();
   const theirs = new Map(parseEach(AreaRow, rows).map((row) => [row.AREA_CD, row.AREA_NM]));
   if (theirs.size === 0 && rows.length > 0) throw new SourceError('failed');
 
@@ -105,7 +108,7 @@ export async function checkOpinet(
   };
 
   try {
-    await controlCall(call);
+    await createOpinetSource(call).controlCall();
     report.ok('Opinet accepts the key.');
     await tryPrices(call, report);
     const regions = await compareAreas(call, report);

@@ -1,31 +1,16 @@
 import type { FuelType } from '@/model/fuel';
 import type { DetailReply, ListReply } from '@/model/station';
 
-export type ListListener = (areaCode: string, reply: ListReply) => void;
-
-/** A null detail means that the source truly has no such station. */
-export type DetailListener = (stationId: string, detail: DetailReply | null) => void;
-
-/** Where prices come from. Every request rejects with a SourceError if it fails or is refused. */
+/**
+ * Where prices come from. Each method is one call, and rejects with a SourceError. Null is an empty
+ * reply, which may be a refusal: `requestInBatch` finds out.
+ */
 export interface FuelSource {
-  /** Whether a region's list may have to be merged from its districts' lists. */
-  isMergedRegion(areaCode: string): boolean;
-  /** Null for a merged region whose cheapest cannot be fetched in one call. */
+  /** Gwangju and South Jeolla share one list, so each may get rows of the other. */
   topTen(areaCode: string, fuel: FuelType, signal?: AbortSignal): Promise<ListReply | null>;
-  /** Reports each district as it arrives, and rejects if any is missing. */
-  topTens(
-    districtCodes: readonly string[],
-    fuel: FuelType,
-    onList: ListListener,
-    signal?: AbortSignal,
-  ): Promise<void>;
   detail(stationId: string, signal?: AbortSignal): Promise<DetailReply | null>;
-  /** Reports each station as it arrives, and rejects if any is missing. */
-  details(
-    stationIds: readonly string[],
-    onDetail: DetailListener,
-    signal?: AbortSignal,
-  ): Promise<void>;
+  /** Rejects if the source is refusing calls. */
+  controlCall(signal?: AbortSignal): Promise<void>;
 }
 
 export type SourceErrorKind = 'unreachable' | 'timeout' | 'failed' | 'oversized' | 'refused';

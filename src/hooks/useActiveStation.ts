@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { FuelType } from '@/model/fuel';
+import type { Quote } from '@/model/quote';
 import type { Station } from '@/model/station';
 import { selectTopTen } from '@/store/selectors';
 
@@ -9,36 +9,28 @@ import { useListKey } from './useTopTen';
 
 type ActiveStation = {
   station: Station;
-  /** The fuel that it was opened on, which may not be the map's. */
-  fuel: FuelType;
-  priceKrw: number | null;
-  /** Its place among the ten on the map. */
+  /** Its fuel may not be the map's. */
+  tapped: Quote;
   rank: number | null;
   isFromFavourites: boolean;
 };
 
+/** A price's place among the ten on the map. Those ranks do not apply to another fuel. */
+export function useRank(quote: Quote | undefined): number | null {
+  const key = useListKey();
+  return useAppStore('book', (book) => {
+    const topTen = selectTopTen(book, key);
+    if (!quote || quote.fuel !== topTen?.fuel) return null;
+    return topTen.items.find(({ station }) => station.id === quote.station.id)?.rank ?? null;
+  });
+}
+
 /** The station whose sheet is open, as the map needs it. */
 export function useActiveStation(): ActiveStation | null {
   const active = useAppStore('session', ({ activeStation }) => activeStation);
-  const id = active?.stationId ?? '';
-  const key = useListKey();
-  const station = useAppStore('book', ({ stations }) => stations.get(id)?.station);
-  const priceKrw = useAppStore(
-    'book',
-    ({ stations }) => (active && stations.get(id)?.quotes[active.fuel]?.priceKrw) ?? null,
+  const rank = useRank(active?.tapped);
+  return useMemo(
+    () => active && { ...active, station: active.tapped.station, rank },
+    [active, rank],
   );
-  const rank = useAppStore(
-    'book',
-    (book) => selectTopTen(book, key)?.items.find((item) => item.station.id === id)?.rank ?? null,
-  );
-  return useMemo(() => {
-    if (!active || !station) return null;
-    return {
-      station,
-      fuel: active.fuel,
-      priceKrw,
-      rank,
-      isFromFavourites: active.isFromFavourites,
-    };
-  }, [active, station, priceKrw, rank]);
 }

@@ -5,8 +5,8 @@ import { formatAmount } from '@/i18n/formats';
 import type { Area } from '@/model/areas/areas';
 import type { Brand } from '@/model/brand';
 import type { PriceUnit } from '@/model/prefs';
-import { cautionOf, type RankedStation } from '@/model/ranking';
-import { stationName } from '@/model/shortName';
+import type { Caution } from '@/model/quote';
+import type { RankedStation } from '@/model/ranking';
 import { memoize } from '@/utils/memoize';
 
 import { useAppStore } from './useAppStore';
@@ -17,7 +17,8 @@ export type Formatters = {
   price: (won: number, unit?: PriceUnit) => string;
   spokenPrice: (won: number) => string;
   /** Includes the name, since stations in one list often share brand and price. */
-  spokenRow: (item: RankedStation) => string;
+  spokenRow: (item: RankedStation, name: string) => string;
+  cautionText: (price: { caution: Caution | null; newPriceKrw?: number | null }) => string | null;
   brandName: (brand: Brand) => string;
   placeName: (place: { name: string; nameEn: string }) => string;
   areaName: (area: Area) => string;
@@ -26,18 +27,19 @@ export type Formatters = {
 function createFormatters(t: TFunction, isKorean: boolean, priceUnit: PriceUnit): Formatters {
   const placeName: Formatters['placeName'] = (place) => (isKorean ? place.name : place.nameEn);
   const brandName = memoize((brand: Brand): string => t(`brand.${brand}`));
+  const cautionText: Formatters['cautionText'] = ({ caution, newPriceKrw }) =>
+    caution && t(`caution.${caution}`, { amount: formatAmount(newPriceKrw ?? 0) });
+  const spokenFacts = memoize(({ rank, station, priceKrw }: RankedStation): string =>
+    t('ranking.spoken', { rank, brand: brandName(station.brand), amount: formatAmount(priceKrw) }),
+  );
   return {
     t,
     priceUnit,
     price: (won, unit = priceUnit) => formatAmount(won) + (unit === 'word' ? '원/L' : ' ₩/L'),
     spokenPrice: (won) => t('ranking.spokenPrice', { amount: formatAmount(won) }),
-    spokenRow: memoize((item: RankedStation): string => {
-      const { rank, station, priceKrw } = item;
-      const facts = { rank, brand: brandName(station.brand), amount: formatAmount(priceKrw) };
-      const caution = cautionOf(item);
-      const spoken = `${t('ranking.spoken', facts)} ${stationName(station.name)}`;
-      return caution ? `${spoken}. ${t(`caution.${caution}`)}` : spoken;
-    }),
+    spokenRow: (item, name) =>
+      [`${spokenFacts(item)} ${name}`, cautionText(item)].filter(Boolean).join('. '),
+    cautionText,
     brandName,
     placeName,
     areaName: ({ region, district }) =>

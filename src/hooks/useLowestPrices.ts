@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 
-import { isFresh } from '@/model/freshness';
 import { listKey } from '@/model/priceBook';
-import { lowestTrustedPrice, rankList } from '@/model/ranking';
+import { lowestTrustedPrice } from '@/model/ranking';
+import { freshList } from '@/model/staleness';
 import type { Timestamp } from '@/model/station';
 
 import { useAppStore } from './useAppStore';
@@ -18,13 +18,10 @@ export function useLowestPrices(): (areaCode: string) => LowestPrice | null {
   const now = useNow();
   return useCallback(
     (areaCode) => {
-      const key = listKey({ areaCode, fuel });
-      const topTen = rankList(book, key, now);
-      const priceKrw = topTen && lowestTrustedPrice(topTen);
-      const fetchedAt = book.lists.get(key)?.fetchedAt;
-      return priceKrw && fetchedAt
-        ? { priceKrw, fetchedAt, isFresh: isFresh(fetchedAt, now) }
-        : null;
+      const list = book.lists.get(listKey({ areaCode, fuel }));
+      const priceKrw = list && lowestTrustedPrice(book, list, now);
+      if (!list || !priceKrw) return null;
+      return { priceKrw, fetchedAt: list.fetchedAt, isFresh: freshList(book, list, now) === list };
     },
     [book, fuel, now],
   );

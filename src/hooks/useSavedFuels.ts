@@ -10,7 +10,7 @@ export function useSavedFuels(areaCode: string): FuelType[] {
   return useAppStore(
     'book',
     useShallow(({ lists }) =>
-      FUEL_TYPES.filter((fuel) => lists.get(listKey({ areaCode, fuel }))?.stationIds.length),
+      FUEL_TYPES.filter((fuel) => lists.get(listKey({ areaCode, fuel }))?.rows.length),
     ),
   );
 }

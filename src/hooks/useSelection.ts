@@ -7,7 +7,8 @@ import { selectArea } from '@/store/selectors';
 
 import { useAppStore } from './useAppStore';
 
-const MAX_SHORTCUTS = 2;
+const MAX_SHORTCUTS = 3;
+const MAX_RECENT_IN_PICKER = 3;
 
 const toAreas = (codes: readonly string[]): Area[] => codes.flatMap((code) => findArea(code) ?? []);
 
@@ -22,19 +23,20 @@ export function useChosenFuel(): FuelType {
 /** Latest first, starting with the chosen area. */
 export function useRecentAreas(): readonly Area[] {
   const codes = useAppStore('prefs', ({ recentAreas }) => recentAreas);
-  return useMemo(() => toAreas(codes), [codes]);
+  return useMemo(() => toAreas(codes).slice(0, MAX_RECENT_IN_PICKER), [codes]);
 }
 
-/** The other districts around the driver while her position is known, or else her recent areas. */
+/** The previous area, so that a commuter's tap never moves; then nearby districts; then recent areas. */
 export function useShortcutAreas(): readonly Area[] {
   const chosen = useChosenArea();
-  const recent = useRecentAreas();
-  const nearbyCodes = useAppStore('session', ({ userPosition }) => userPosition?.nearbyCodes);
+  const recentCodes = useAppStore('prefs', ({ recentAreas }) => recentAreas);
+  const nearbyCodes = useAppStore('session', (session) => session.nearbyCodes);
   return useMemo(() => {
-    const others = (areas: readonly Area[]): Area[] => areas.filter((area) => area !== chosen);
-    const nearby = others(toAreas(nearbyCodes ?? []));
-    return (nearby.length > 0 ? nearby : others(recent)).slice(0, MAX_SHORTCUTS);
-  }, [chosen, recent, nearbyCodes]);
+    const recent = recentCodes.filter((code) => code !== chosen?.code);
+    const nearby = nearbyCodes.filter((code) => code !== chosen?.code);
+    const codes = new Set([...recent.slice(0, 1), ...nearby, ...recent]);
+    return toAreas([...codes]).slice(0, MAX_SHORTCUTS);
+  }, [chosen, recentCodes, nearbyCodes]);
 }
 
 /** The driver's position, if it is exact enough to measure distances from. */

@@ -17,5 +17,5 @@ export function useTopTen(): TopTen | undefined {
 /** Separate from `useTopTen`, so that a refresh with unchanged prices renders only the time. */
 export function useListFetchedAt(): Timestamp | undefined {
   const key = useListKey();
-  return useAppStore('book', (book) => selectTopTen(book, key) && book.lists.get(key)?.fetchedAt);
+  return useAppStore('book', (book) => book.lists.get(key)?.fetchedAt);
 }

@@ -37,10 +37,15 @@ function describe(t: TFunction, time: Date, today: Date): string {
   return year === today.getUTCFullYear() ? t('time.thisYear', parts) : t('time.otherYear', parts);
 }
 
+const onDevice = (at: number): Date => wallClock(at, deviceOffset(at));
+
+export function isToday(timestamp: string, now: number): boolean {
+  return dayOf(onDevice(Date.parse(timestamp))) === dayOf(onDevice(now));
+}
+
 /** By the device's clock: "14:05" today, "4 Jan 14:05" on another day. */
 export function formatDeviceTime(t: TFunction, timestamp: string, now: number): string {
-  const at = Date.parse(timestamp);
-  return describe(t, wallClock(at, deviceOffset(at)), wallClock(now, deviceOffset(now)));
+  return describe(t, onDevice(Date.parse(timestamp)), onDevice(now));
 }
 
 /** By the station's clock, which is named if the device keeps another. */

@@ -1,13 +1,21 @@
-import { isWithin } from './freshness';
-import type { Timestamp } from './station';
+import * as v from 'valibot';
+
+import { ageOf } from './freshness';
+import { TimestampSchema } from './station';
 
 const WAIT_MINUTES = [1, 5, 15, 30];
 
-/** The errors that an immediate retry would only repeat. Network errors are not among them. */
-export const BACKOFF_ERRORS = ['refused', 'failed', 'oversized'] as const;
+/** The errors that an immediate retry would only repeat. Having no network is not among them. */
+const BACKOFF_ERRORS = ['refused', 'timeout', 'failed', 'oversized'] as const;
+
+export const BackoffSchema = v.object({
+  error: v.picklist(BACKOFF_ERRORS),
+  at: TimestampSchema,
+  failures: v.number(),
+});
 
 /** The latest of the failures in a row, and how many there were. */
-export type Backoff = { error: (typeof BACKOFF_ERRORS)[number]; at: Timestamp; failures: number };
+export type Backoff = v.InferOutput<typeof BackoffSchema>;
 
 export function backoffAfter(error: string, previous: Backoff | null, now: number): Backoff | null {
   const known = BACKOFF_ERRORS.find((each) => each === error);
@@ -17,5 +25,5 @@ export function backoffAfter(error: string, previous: Backoff | null, now: numbe
 
 export function isBackingOff({ at, failures }: Backoff, now: number): boolean {
   const minutes = WAIT_MINUTES[Math.min(failures, WAIT_MINUTES.length) - 1] ?? 0;
-  return isWithin(at, minutes * 60_000, now);
+  return ageOf(at, now) < minutes * 60_000;
 }

@@ -2,7 +2,8 @@ import type { Area } from './areas/areas';
 import type { FuelType } from './fuel';
 
 export const PRICE_UNITS = ['symbol', 'word'] as const;
-const MAX_RECENT_AREAS = 3;
+/** The chosen area, and one for each shortcut. */
+const MAX_RECENT_AREAS = 4;
 
 /** `1,689 ₩/L` or `1,689원/L`. */
 export type PriceUnit = (typeof PRICE_UNITS)[number];

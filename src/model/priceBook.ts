@@ -1,139 +1,66 @@
-import type { FuelType } from './fuel';
-import { isInPriceRange, median, MIN_MEDIAN_ROWS } from './price';
-import type { DetailReply, ListReply, StationQuote } from './station';
-import {
-  isUnreported,
-  withDetail,
-  withListRow,
-  withStation,
-  type StationRecord,
-} from './stationRecord';
+import { memoize } from '@/utils/memoize';
 
-/** Opinet's maximum. With ten, Opinet would break a tie at tenth, and a bad row would leave nine. */
-export const MAX_LIST_ROWS = 20;
-const MAX_LISTS = 100;
+import { isNewer } from './freshness';
+import type { SavedDetail } from './savedDetail';
+import type { ListQuery, ListRow, SavedList } from './savedList';
 
-export type ListQuery = { areaCode: string; fuel: FuelType };
+/** Of lists, and of details. */
+const MAX_REPLIES = 100;
+const SEJONG = { region: '19', onlyDistrict: '1901' };
 
-/** Which stations a reply held. Their prices are in their records. */
-export type SavedList = ListQuery & Omit<ListReply, 'rows'> & { stationIds: readonly string[] };
-
-/** Every price that the app knows. Each screen derives what it shows from this. */
+/** The latest reply to each question, least recent first. Adding one changes no other. */
 export type PriceBook = {
-  stations: ReadonlyMap<string, StationRecord>;
-  /** By list key, least recently fetched first. */
   lists: ReadonlyMap<string, SavedList>;
+  /** By station id. */
+  details: ReadonlyMap<string, SavedDetail>;
 };
 
-export const EMPTY_BOOK: PriceBook = { stations: new Map(), lists: new Map() };
+export const EMPTY_BOOK: PriceBook = { lists: new Map(), details: new Map() };
 
 export function listKey({ areaCode, fuel }: ListQuery): string {
-  return `${areaCode}|${fuel}`;
+  return `${areaCode === SEJONG.onlyDistrict ? SEJONG.region : areaCode}|${fuel}`;
 }
 
-function withList(lists: PriceBook['lists'], list: SavedList): PriceBook['lists'] {
-  const next = new Map(lists);
-  next.delete(listKey(list));
-  return next.set(listKey(list), list);
-}
-
-export function addList(
-  book: PriceBook,
-  { areaCode, fuel }: ListQuery,
-  { rows, cutoffKrw, fetchedAt }: ListReply,
-  now: number,
-): PriceBook {
-  const prices = rows.map(({ priceKrw }) => priceKrw).filter(isInPriceRange);
-  const medianKrw = prices.length >= MIN_MEDIAN_ROWS ? median(prices) : undefined;
-  const stations = new Map(book.stations);
-  const validIds = new Set<string>();
-
-  for (const { station, priceKrw } of rows) {
-    if (validIds.has(station.id)) continue;
-    const existing = withStation(stations.get(station.id), { station, fetchedAt }, now);
-    const row = { fuel, priceKrw, fetchedAt, reportedAt: null, medianKrw };
-    const { record, isValid } = withListRow(existing, row, now);
-    stations.set(station.id, record);
-    if (isValid) validIds.add(station.id);
+function withLatest<Reply>(
+  replies: ReadonlyMap<string, Reply>,
+  [key, reply]: [string, Reply],
+  keyInUse?: string,
+): Map<string, Reply> {
+  const next = new Map(replies);
+  next.delete(key);
+  for (const oldest of next.keys()) {
+    if (next.size >= MAX_REPLIES && oldest !== keyInUse) next.delete(oldest);
   }
-  const list = { areaCode, fuel, stationIds: [...validIds], cutoffKrw, fetchedAt };
-  return { stations, lists: withList(book.lists, list) };
+  return next.set(key, reply);
 }
 
-/** Takes each record that is a later revision than the book's own. */
-export function addRecords(book: PriceBook, records: readonly StationRecord[]): PriceBook {
-  const stations = new Map(book.stations);
-  for (const record of records) {
-    const existing = stations.get(record.station.id);
-    if (!existing || record.revision > existing.revision) stations.set(record.station.id, record);
-  }
-  return { ...book, stations };
+/** A full book drops its oldest list, but not the one in use. */
+export function addList(book: PriceBook, list: SavedList, keyInUse?: string): PriceBook {
+  return { ...book, lists: withLatest(book.lists, [listKey(list), list], keyInUse) };
 }
 
-export function addDetail(book: PriceBook, detail: DetailReply, now: number): PriceBook {
-  const existing = withStation(book.stations.get(detail.station.id), detail, now);
-  return addRecords(book, [withDetail(existing, detail, now)]);
+/** A station's sheet and its favourite can both ask, and be answered out of order. */
+export function addDetail(book: PriceBook, detail: SavedDetail, now: number): PriceBook {
+  const saved = book.details.get(detail.stationId);
+  if (saved && isNewer(saved, detail, now)) return book;
+  return { ...book, details: withLatest(book.details, [detail.stationId, detail]) };
 }
 
-export function markNotFound(book: PriceBook, stationId: string, now: number): PriceBook {
-  const existing = book.stations.get(stationId);
-  if (!existing) return book;
-  const detailFetchedAt = new Date(now).toISOString();
-  const notFoundFields = { notFound: true, detailFetchedAt, isDetailOutdated: false };
-  return addRecords(book, [{ ...withStation(existing, existing, now), ...notFoundFields }]);
-}
+export type Listing = { list: SavedList; row: ListRow };
 
-/**
- * The list's stations at their newest prices, cheapest first. One that is now dearer than the
- * cutoff is left out, because stations beyond the reply may be cheaper.
- */
-export function sortedRows(book: PriceBook, list: SavedList): StationQuote[] {
-  const { stationIds, fuel, cutoffKrw } = list;
-  return stationIds
-    .flatMap((id) => {
-      const record = book.stations.get(id);
-      const priceKrw = record?.quotes[fuel]?.priceKrw;
-      if (!record || !priceKrw || isUnreported(record, fuel)) return [];
-      return priceKrw <= (cutoffKrw ?? Infinity) ? { station: record.station, priceKrw } : [];
-    })
-    .sort((a, b) => a.priceKrw - b.priceKrw || (a.station.id < b.station.id ? -1 : 1));
-}
-
-/** Builds a region's list from its districts' lists. It carries the time of the oldest. */
-export function addMergedList(
-  book: PriceBook,
-  query: ListQuery,
-  parts: readonly SavedList[],
-): PriceBook {
-  const cutoffs = parts.flatMap(({ cutoffKrw }) => cutoffKrw ?? []);
-  const merged: SavedList = {
-    ...query,
-    stationIds: [...new Set(parts.flatMap(({ stationIds }) => stationIds))],
-    cutoffKrw: cutoffs.length > 0 ? Math.min(...cutoffs) : null,
-    fetchedAt: parts.map(({ fetchedAt }) => fetchedAt).reduce((a, b) => (a < b ? a : b)),
-  };
-  const rows = sortedRows(book, merged);
-  const kept = rows.slice(0, MAX_LIST_ROWS);
-  const cutoffKrw = rows.length > kept.length ? (kept.at(-1)?.priceKrw ?? null) : merged.cutoffKrw;
-  const list = { ...merged, stationIds: kept.map(({ station }) => station.id), cutoffKrw };
-  return { ...book, lists: withList(book.lists, list) };
-}
-
-export type InUse = { listKey: string; stationIds: readonly string[] };
-
-/** Drops all but the most recent lists, and each station that no list holds, except those in use. */
-export function pruneBook(book: PriceBook, inUse: InUse): PriceBook {
-  const lists = new Map(book.lists);
-  for (const key of book.lists.keys()) {
-    if (lists.size <= MAX_LISTS) break;
-    if (key !== inUse.listKey) lists.delete(key);
-  }
-  const stations = new Map<string, StationRecord>();
-  for (const { stationIds } of [inUse, ...lists.values()]) {
-    for (const id of stationIds) {
-      const record = book.stations.get(id);
-      if (record) stations.set(id, record);
+const indexByStation = memoize((lists: PriceBook['lists']) => {
+  const index = new Map<string, Listing[]>();
+  lists.forEach((list) => {
+    for (const row of list.rows) {
+      const listings = index.get(row.station.id);
+      if (listings) listings.push({ list, row });
+      else index.set(row.station.id, [{ list, row }]);
     }
-  }
-  return { stations, lists };
+  });
+  return index;
+}, 1);
+
+/** A station's row in each saved list that holds it. */
+export function listingsOf(book: PriceBook, stationId: string): readonly Listing[] {
+  return indexByStation(book.lists).get(stationId) ?? [];
 }

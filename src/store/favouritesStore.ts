@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { MAX_FAVOURITES, type Favourite } from '@/model/favourite';
 
@@ -13,22 +14,17 @@ export type FavouritesState = {
   isUnreadable: boolean;
   /** Some of what was stored could not be read at this start. */
   wasDamaged: boolean;
-  /** Those with a star or an Undo still being saved. The price book must keep their stations. */
-  saving: readonly Favourite[];
   /** What Undo would restore. */
   lastRemoval: Removal | null;
   /** Adds the favourite, or removes it if its station is saved. */
   toggle: (favourite: Favourite) => Promise<EditResult>;
   remove: (stationId: string) => Promise<EditResult>;
   undoRemoval: () => Promise<EditResult>;
-  /** Saves the same favourites again, with their latest prices. */
-  save: () => Promise<boolean>;
+  /** Gives each favourite its latest price, which holds even if it cannot be saved. */
+  update: (change: (favourite: Favourite) => Favourite) => Promise<boolean>;
 };
 
 type SaveFavourites = (favourites: readonly Favourite[]) => Promise<boolean>;
-
-/** `index` is the station's place among the favourites when the edit's turn comes, or -1. */
-type Edit = (index: number) => Promise<EditResult>;
 
 /** Edits run one at a time, and each shows only once it is saved. */
 export function createFavouritesStore(save: SaveFavourites): StoreApi<FavouritesState> {
@@ -57,32 +53,32 @@ export function createFavouritesStore(save: SaveFavourites): StoreApi<Favourites
       return 'removed';
     }
 
-    function queueEdit(favourite: Favourite, edit: Edit): Promise<EditResult> {
-      set({ saving: [...get().saving, favourite] });
-      return queue(async () => {
-        const result = await edit(indexOf(favourite.stationId));
-        set({ saving: get().saving.slice(1) });
-        return result;
-      });
-    }
-
     return {
       favourites: [],
       isUnreadable: false,
       wasDamaged: false,
-      saving: [],
       lastRemoval: null,
       toggle: (favourite) =>
-        queueEdit(favourite, (index) => (index < 0 ? insert(favourite, 0) : removeAt(index))),
+        queue(() => {
+          const index = indexOf(favourite.stationId);
+          return index < 0 ? insert(favourite, 0) : removeAt(index);
+        }),
       remove: (stationId) => queue(() => removeAt(indexOf(stationId))),
       async undoRemoval() {
         const removal = get().lastRemoval;
         if (!removal) return 'unchanged';
-        return queueEdit(removal.favourite, async (index) =>
-          index < 0 ? insert(removal.favourite, removal.index) : 'unchanged',
+        const { favourite, index } = removal;
+        return queue(() =>
+          indexOf(favourite.stationId) < 0 ? insert(favourite, index) : 'unchanged',
         );
       },
-      save: () => queue(() => save(get().favourites)),
+      update: (change) =>
+        queue(() => {
+          const favourites = get().favourites.map(change);
+          if (!shallow(favourites, get().favourites)) set({ favourites });
+          // Also makes up for a write that failed. One with nothing new is skipped.
+          return favourites.length === 0 || save(get().favourites);
+        }),
     };
   });
 }

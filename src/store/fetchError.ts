@@ -1,7 +1,7 @@
 import { SourceError, type SourceErrorKind } from '@/api/fuelSource';
 
-/** Why a request failed. Each has its own message. */
-export type FetchError = SourceErrorKind | 'offline';
+/** Why a request failed. Each has its own message. `partial` concerns only some favourites. */
+export type FetchError = SourceErrorKind | 'offline' | 'partial';
 
 export function toFetchError(error: unknown, isOnline: boolean): FetchError {
   if (!isOnline) return 'offline';

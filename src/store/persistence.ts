@@ -1,50 +1,40 @@
-import { addRecords, listKey, type PriceBook } from '@/model/priceBook';
+import { updateFavourite } from '@/model/favourite';
 
 import type { AppStorage } from './storage/appStorage';
-import { toFavourite } from './storage/favouritesFormat';
 import type { StoredData } from './storage/readStorage';
 import type { Stores } from './stores';
 
-/**
- * Drops each list that has a station with no price for its fuel, since its ranking would be wrong.
- * That happens when an earlier run could not read the list, and saved a newer record of the station.
- */
-function withoutBrokenLists({ stations, lists }: PriceBook): PriceBook {
-  const intact = [...lists].filter(([, { stationIds, fuel }]) =>
-    stationIds.every((id) => stations.get(id)?.quotes[fuel]),
-  );
-  return { stations, lists: new Map(intact) };
-}
-
-export function restoreFavourites({ book, favourites }: Stores, data: StoredData): void {
-  const entries = data.favourites ?? [];
-  const records = entries.map(({ record }) => record);
-  book.setState(withoutBrokenLists(addRecords(book.getState(), records)));
+export function restoreFavourites({ favourites }: Stores, data: StoredData): void {
   favourites.setState({
-    favourites: entries.map(toFavourite),
+    favourites: data.favourites ?? [],
     isUnreadable: data.favourites === null,
     wasDamaged: data.damagedFavourites !== null,
   });
 }
 
-export function restoreAll(stores: Stores, data: StoredData): void {
-  const { prefs, book, requests } = stores;
+/** Fills the stores, then saves prices as they change. Actions save the rest, and report a failure. */
+export async function restoreAndSave(stores: Stores, storage: AppStorage): Promise<void> {
+  const { prefs, book, favourites, requests } = stores;
+  const data = await storage.load();
   if (data.prefs)
     prefs.setState({ ...data.prefs, fuel: data.prefs.defaultFuel ?? data.prefs.fuel });
-  const lists = new Map(data.lists.map(({ list }) => [listKey(list), list]));
-  const records = data.lists.flatMap((entry) => entry.records);
-  book.setState(addRecords({ stations: new Map(), lists }, records));
+  book.setState(data.book);
   requests.setState({ backoff: data.backoff });
-  restoreFavourites(stores, data);
-}
 
-/** Saves prices and the backoff as they change. Actions save the rest, and report a failure. */
-export function saveChanges({ book, favourites, requests }: Stores, storage: AppStorage): void {
+  function updateFavourites(): void {
+    const prices = book.getState();
+    void favourites.getState().update((each) => updateFavourite(prices, each, Date.now()));
+  }
   book.subscribe(() => {
-    void favourites.getState().save();
-    void storage.saveLists(book.getState);
+    updateFavourites();
+    void storage.saveBook(book.getState);
+  });
+  // A favourite that was migrated, or restored by Undo, may have missed a reply.
+  favourites.subscribe((state, before) => {
+    if (state.favourites.length > before.favourites.length) updateFavourites();
   });
   requests.subscribe(({ backoff }, before) => {
     if (backoff !== before.backoff) void storage.saveBackoff(backoff);
   });
+  restoreFavourites(stores, data);
 }

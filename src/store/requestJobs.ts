@@ -1,20 +1,22 @@
-import type { DetailListener, FuelSource } from '@/api/fuelSource';
-import { districtsOf } from '@/model/areas/areas';
+import { requestInBatch } from '@/api/batch';
+import type { FuelSource } from '@/api/fuelSource';
 import { isFresh } from '@/model/freshness';
-import * as priceBook from '@/model/priceBook';
-import { hasFreshList } from '@/model/ranking';
-import type { ListReply, Timestamp } from '@/model/station';
-import { hasFreshDetail } from '@/model/stationRecord';
+import { addDetail, addList, listKey } from '@/model/priceBook';
+import { judgeDetail, notFoundDetail, type SavedDetail } from '@/model/savedDetail';
+import { judgeList, type ListQuery, type SavedList } from '@/model/savedList';
+import { freshList, isDetailContradicted } from '@/model/staleness';
 
-import { FAVOURITES_REQUEST, selectInUse, selectQuery, stationKey } from './selectors';
+import type { FetchError } from './fetchError';
+import { createMergedLoader, isMergedRegion } from './mergedRegions';
+import { FAVOURITES_REQUEST, selectQuery, stationKey } from './selectors';
 import type { Progress, Stores } from './stores';
 
 export type RequestTarget = 'list' | 'station' | 'favourites';
 
 type RunOptions = {
   signal: AbortSignal;
-  /** Whether a part of a batch must be fetched even if it is fresh. */
-  mustRefetch: (key: string) => boolean;
+  /** Refresh asks for every part of a batch. Its retry asks only for those that are missing. */
+  tap: 'refresh' | 'retry' | null;
   onProgress: (progress: Progress) => void;
 };
 
@@ -22,109 +24,112 @@ type RunOptions = {
 export type RequestJob = {
   key: string;
   isFresh: boolean;
-  /** The keys of a batch's parts. */
-  partKeys: readonly string[];
-  run: (options: RunOptions) => Promise<void>;
+  /** Resolves to an error that concerns only some stations, and rejects with any other. */
+  run: (options: RunOptions) => Promise<FetchError | undefined>;
 };
 
-type RequestJobs = Record<RequestTarget, () => RequestJob | null>;
+type RequestJobs = Record<RequestTarget, (isChoice?: boolean) => RequestJob | null>;
+
+const timestamp = (): string => new Date().toISOString();
 
 /** How each target is fetched into the price book. `onReply` is called with each answered key. */
 export function createRequestJobs(
-  stores: Stores,
+  { prefs, session, book, favourites }: Stores,
   source: FuelSource,
   onReply: (key: string) => void,
 ): RequestJobs {
-  const { prefs, session, book, favourites } = stores;
-  const { listKey } = priceBook;
-  /** When a region fell back from one call to merging its districts. A retry skips that call. */
-  const mergeStartedAt = new Map<string, Timestamp>();
+  const loadMerged = createMergedLoader();
+  /** The replies that a tap on Refresh has asked to renew. */
+  const outdated = new WeakSet<SavedList | SavedDetail>();
+  const outdateDetails = (): void => book.getState().details.forEach((each) => outdated.add(each));
 
-  const setBook = (next: priceBook.PriceBook): void =>
-    book.setState(priceBook.pruneBook(next, selectInUse(stores)));
-
-  function commit(key: string, next: priceBook.PriceBook): void {
-    setBook(next);
-    onReply(key);
-  }
-
-  const addList = (query: priceBook.ListQuery, reply: ListReply): void =>
-    commit(listKey(query), priceBook.addList(book.getState(), query, reply, Date.now()));
-
-  const addDetail: DetailListener = (id, detail) =>
-    commit(
-      stationKey(id),
-      detail
-        ? priceBook.addDetail(book.getState(), detail, Date.now())
-        : priceBook.markNotFound(book.getState(), id, Date.now()),
-    );
-
-  const isListFresh = (key: string): boolean => hasFreshList(book.getState(), key, Date.now());
-
-  const isDetailFresh = (id: string): boolean =>
-    hasFreshDetail(book.getState().stations.get(id), Date.now());
-
-  function listJob(query: priceBook.ListQuery): RequestJob {
+  async function loadList(
+    query: ListQuery,
+    { signal, tap, onProgress }: RunOptions,
+  ): Promise<undefined> {
     const { areaCode, fuel } = query;
-    const key = listKey(query);
-    const codes = source.isMergedRegion(areaCode)
-      ? districtsOf(areaCode).map(({ code }) => code)
-      : [];
-    const partKey = (code: string): string => listKey({ areaCode: code, fuel });
 
-    async function run({ signal, mustRefetch, onProgress }: RunOptions): Promise<void> {
-      let missing = codes.filter(
-        (code) => mustRefetch(partKey(code)) || !isListFresh(partKey(code)),
-      );
-      const isMerging = isFresh(mergeStartedAt.get(key), Date.now());
-      if (codes.length === 0 || (missing.length > 1 && !isMerging)) {
-        const reply = await source.topTen(areaCode, fuel, signal);
-        if (signal.aborted) return;
-        if (reply) return addList(query, reply);
-        mergeStartedAt.set(key, new Date().toISOString());
-      }
-      // Repeats, because new parts can push a reused one out of a full book.
-      while (missing.length > 0) {
-        let done = codes.length - missing.length;
-        onProgress({ done, total: codes.length });
-        const onList = (code: string, reply: ListReply): void => {
-          if (signal.aborted) return;
-          addList({ areaCode: code, fuel }, reply);
-          onProgress({ done: ++done, total: codes.length });
-        };
-        await source.topTens(missing, fuel, onList, signal);
-        if (signal.aborted) return;
-        missing = codes.filter((code) => !book.getState().lists.has(partKey(code)));
-      }
-      mergeStartedAt.delete(key);
-      const parts = codes.flatMap((code) => book.getState().lists.get(partKey(code)) ?? []);
-      setBook(priceBook.addMergedList(book.getState(), query, parts));
+    async function fetchLists(codes: string[], onList?: (list: SavedList) => void) {
+      const lists: SavedList[] = [];
+      const [badReply] = await requestInBatch(codes, {
+        request: (code) => source.topTen(code, fuel, signal),
+        controlCall: () => source.controlCall(signal),
+        onReply(code, reply) {
+          const empty = { rows: [], cutoffKrw: null, fetchedAt: timestamp() };
+          const list = judgeList({ areaCode: code, fuel }, reply ?? empty);
+          lists.push(list);
+          onList?.(list);
+        },
+      });
+      if (badReply) throw badReply;
+      return lists;
     }
 
-    return { key, isFresh: isListFresh(key), partKeys: codes.map(partKey), run };
+    function save(list: SavedList): void {
+      if (signal.aborted) return;
+      book.setState(addList(book.getState(), list, listKey(query)));
+      onReply(listKey(list));
+    }
+
+    function savedPart(code: string): SavedList | undefined {
+      const part = freshList(book.getState(), { areaCode: code, fuel }, Date.now());
+      if (part && tap === 'refresh') outdated.add(part);
+      return part && !outdated.has(part) ? part : undefined;
+    }
+
+    if (tap) outdateDetails();
+    if (!isMergedRegion(areaCode)) await fetchLists([areaCode], save);
+    else save(await loadMerged(query, { savedPart, fetchLists, onPart: save, onProgress }));
+  }
+
+  async function loadDetails(ids: string[], signal: AbortSignal): Promise<FetchError[]> {
+    const badReplies = await requestInBatch(ids, {
+      request: (id) => source.detail(id, signal),
+      controlCall: () => source.controlCall(signal),
+      onReply(id, reply) {
+        const detail = reply ? judgeDetail(reply) : notFoundDetail(id, timestamp());
+        book.setState(addDetail(book.getState(), detail, Date.now()));
+        onReply(stationKey(id));
+      },
+    });
+    return badReplies.map(({ kind }) => kind);
+  }
+
+  function freshDetail(id: string): SavedDetail | undefined {
+    const detail = book.getState().details.get(id);
+    return detail && isFresh(detail, Date.now()) && !outdated.has(detail) ? detail : undefined;
   }
 
   return {
     list() {
       const query = selectQuery(prefs.getState());
-      return query && listJob(query);
+      if (!query) return null;
+      const isFresh = freshList(book.getState(), query, Date.now()) !== undefined;
+      return { key: listKey(query), isFresh, run: (options) => loadList(query, options) };
     },
 
-    station() {
+    station(isChoice) {
       const id = session.getState().activeStation?.stationId;
       if (!id) return null;
-      const run: RequestJob['run'] = async ({ signal }) =>
-        addDetail(id, await source.detail(id, signal));
-      return { key: stationKey(id), isFresh: isDetailFresh(id), partKeys: [], run };
+      const detail = freshDetail(id);
+      // Only a tap acts on this, or a list that lags behind the details would be chased for ever.
+      const isContradicted =
+        isChoice && detail && isDetailContradicted(book.getState(), detail, Date.now());
+      const run: RequestJob['run'] = async ({ signal }) => (await loadDetails([id], signal))[0];
+      return { key: stationKey(id), isFresh: detail !== undefined && !isContradicted, run };
     },
 
     favourites() {
       const ids = favourites.getState().favourites.map(({ stationId }) => stationId);
-      const run: RequestJob['run'] = ({ signal, mustRefetch }) => {
-        const missing = ids.filter((id) => mustRefetch(stationKey(id)) || !isDetailFresh(id));
-        return source.details(missing, addDetail, signal);
+      const run: RequestJob['run'] = async ({ signal, tap }) => {
+        if (tap === 'refresh' || ids.every(freshDetail)) outdateDetails();
+        const errors = await loadDetails(
+          ids.filter((id) => !freshDetail(id)),
+          signal,
+        );
+        return errors.length > 0 && errors.length < ids.length ? 'partial' : errors[0];
       };
-      return { key: FAVOURITES_REQUEST, isFresh: false, partKeys: ids.map(stationKey), run };
+      return { key: FAVOURITES_REQUEST, isFresh: false, run };
     },
   };
 }

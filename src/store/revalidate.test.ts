@@ -126,8 +126,8 @@ describe('after a failure', () => {
     expect(await callsOf(resume, opinet.details)).toBe(1);
   });
 
-  test.each(['timeout', 'unreachable'])('of the kind %s there is no wait', async (kind) => {
-    await fail(kind);
+  test('to reach the source there is no wait', async () => {
+    await fail('unreachable');
     opinet.failure = null;
     expect([await callsOf(resume), app.error()]).toEqual([1, null]);
   });
@@ -181,11 +181,11 @@ describe('reconnecting while calls hang', () => {
 
   test('does not ask for a favourite that was deleted', async () => {
     for (const id of ['S00', 'S01']) await app.toggleStar(id);
-    const batches = jest.spyOn(opinet.source, 'details').mockImplementationOnce(hang);
+    opinet.details.mockImplementationOnce(hang).mockImplementationOnce(hang).mockClear();
     app.actions.refreshFavourites();
     await app.actions.removeFavourite('S01');
     reconnect();
     await app.idle();
-    expect(batches.mock.calls.map(([ids]) => ids)).toEqual([['S01', 'S00'], ['S00']]);
+    expect(opinet.details.mock.calls.map(([id]) => id)).toEqual(['S01', 'S00', 'S00']);
   });
 });

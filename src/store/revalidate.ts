@@ -1,5 +1,6 @@
 import type { FuelSource } from '@/api/fuelSource';
 import { backoffAfter, isBackingOff } from '@/model/backoff';
+import { isContradicted } from '@/model/staleness';
 
 import { toFetchError, type FetchError } from './fetchError';
 import { createRequestJobs, type RequestJob, type RequestTarget } from './requestJobs';
@@ -11,20 +12,19 @@ import type { Progress, RequestsState, Stores } from './stores';
  * - `choice`: an area, fuel or station was chosen. Asks unless it is fresh.
  * - `resume`: the app or the map came back. Asks if stale or failed, unless backing off.
  * - `reconnect`: as `resume`, and calls that hung through the outage start again.
+ * - `contradiction`: a reply has made the list stale. As `resume`, but it causes no further call.
  * - `clear`: saved prices were cleared. Stops the list's request, and asks nothing.
  */
-export type RevalidateReason = 'refresh' | 'choice' | 'resume' | 'reconnect' | 'clear';
+export type RevalidateReason =
+  'refresh' | 'choice' | 'resume' | 'reconnect' | 'contradiction' | 'clear';
 
 export type Revalidate = (reason: RevalidateReason, targets?: readonly RequestTarget[]) => void;
 
 export type RequestResult = { target: RequestTarget; error: FetchError | null; isManual: boolean };
 
-type RunningRequest = {
-  target: RequestTarget;
-  job: RequestJob;
-  isManual: boolean;
-  controller: AbortController;
-};
+type Request = { target: RequestTarget; job: RequestJob; isManual: boolean };
+
+type RunningRequest = Request & { controller: AbortController };
 
 /** A copy with the key set, or deleted if there is no value. The same map if nothing changes. */
 function withEntry<Value>(map: ReadonlyMap<string, Value>, key: string, value?: Value): typeof map {
@@ -41,13 +41,12 @@ export function createRevalidate(
   source: FuelSource,
   onResult: (result: RequestResult) => void,
 ): Revalidate {
-  const { session, prefs, requests } = stores;
+  const { session, prefs, book, requests } = stores;
   const running = new Map<string, RunningRequest>();
-  /** The parts of a batch that a manual refresh has yet to fetch. Its retry skips the others. */
-  const unrefreshed = new Set<string>();
+  /** The requests that a refusal or an outage stopped. The next tap carries on from there. */
+  const interrupted = new Set<string>();
 
   const jobs = createRequestJobs(stores, source, (key) => {
-    unrefreshed.delete(key);
     requests.setState(({ errors }) => ({ errors: withEntry(errors, key), backoff: null }));
   });
 
@@ -61,35 +60,41 @@ export function createRevalidate(
     finish(request);
   }
 
-  async function start(target: RequestTarget, job: RequestJob, isManual: boolean): Promise<void> {
-    const request = { target, job, isManual, controller: new AbortController() };
+  function isListContradicted(): boolean {
+    const list = book.getState().lists.get(selectListKey(prefs.getState()));
+    return list !== undefined && isContradicted(book.getState(), list, Date.now());
+  }
+
+  async function start(asked: Request, reason: RevalidateReason): Promise<void> {
+    const request = { ...asked, controller: new AbortController() };
+    const { target, job } = request;
     const { signal } = request.controller;
     const onProgress = (progress: Progress | null): void => {
       if (signal.aborted) return;
       requests.setState(({ pending }) => ({ pending: withEntry(pending, job.key, progress) }));
     };
     const backoffAtStart = requests.getState().backoff;
+    const wasInterrupted = interrupted.delete(job.key);
+    const tap = reason !== 'refresh' ? null : wasInterrupted ? 'retry' : 'refresh';
     running.set(job.key, request);
     onProgress(null);
 
-    const error = await job
-      .run({ signal, mustRefetch: (key) => unrefreshed.has(key), onProgress })
-      .then(
-        () => undefined,
-        (thrown: unknown) => toFetchError(thrown, session.getState().isOnline),
-      );
+    const error = await job.run({ signal, tap, onProgress }).catch((thrown: unknown) => {
+      if (!signal.aborted) interrupted.add(job.key);
+      return toFetchError(thrown, session.getState().isOnline);
+    });
     if (signal.aborted) return;
     const { errors, backoff } = requests.getState();
-    if (!error) job.partKeys.forEach((key) => unrefreshed.delete(key));
     // Concurrent requests that fail lengthen the backoff only once.
-    const isAlreadyCounted = backoff !== null && backoff !== backoffAtStart;
+    const startsWait = interrupted.has(job.key) && (!backoff || backoff === backoffAtStart);
     finish(request, {
       errors: withEntry(errors, job.key, error),
-      backoff: error && !isAlreadyCounted ? backoffAfter(error, backoff, Date.now()) : backoff,
+      backoff: error && startsWait ? backoffAfter(error, backoff, Date.now()) : backoff,
     });
     onResult({ target, error: error ?? null, isManual: request.isManual });
-    // A new list may have outdated the open station's detail.
-    if (target === 'list' && !error) revalidate('resume', ['station']);
+    if (!error && reason !== 'contradiction' && isListContradicted()) {
+      revalidate('contradiction', ['list']);
+    }
   }
 
   function shouldAsk(reason: RevalidateReason, { key, isFresh }: RequestJob): boolean {
@@ -114,20 +119,17 @@ export function createRevalidate(
         cancel(request);
         // The station may have been closed, or a favourite deleted, since the request began.
         const job = jobs[request.target]();
-        if (job?.key === request.job.key) void start(request.target, job, request.isManual);
+        if (job?.key === request.job.key) void start({ ...request, job }, reason);
       }
     }
 
     for (const target of targets) {
-      const job = jobs[target]();
+      const job = jobs[target](reason === 'choice');
       if (!job) continue;
       const isManual = reason === 'refresh';
       const joined = running.get(job.key);
       if (joined) joined.isManual ||= isManual;
-      if (joined || !shouldAsk(reason, job)) continue;
-      const isRetry = requests.getState().errors.has(job.key);
-      if (isManual && !isRetry) job.partKeys.forEach((key) => unrefreshed.add(key));
-      void start(target, job, isManual);
+      else if (shouldAsk(reason, job)) void start({ target, job, isManual }, reason);
     }
   };
   return revalidate;

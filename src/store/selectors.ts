@@ -1,11 +1,11 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import { findArea, type Area } from '@/model/areas/areas';
+import { updateFavourite, type Favourite } from '@/model/favourite';
 import { areaCodeOf, type Prefs } from '@/model/prefs';
-import { listKey, type InUse, type ListQuery, type PriceBook } from '@/model/priceBook';
+import { listKey, type PriceBook } from '@/model/priceBook';
+import { newestQuote, withCaution, type Quote } from '@/model/quote';
 import { rankList, type TopTen } from '@/model/ranking';
-
-import type { Stores } from './stores';
+import type { ListQuery } from '@/model/savedList';
+import { keepIfEqual } from '@/utils/keepIfEqual';
 
 export const FAVOURITES_REQUEST = 'favourites';
 
@@ -26,36 +26,32 @@ export function selectListKey(prefs: Prefs): string {
   return query ? listKey(query) : '';
 }
 
-/** The list and the stations that pruning must not drop from the book. */
-export function selectInUse({ prefs, favourites, session }: Stores): InUse {
-  const { favourites: saved, saving, lastRemoval } = favourites.getState();
-  const references = [
-    ...saved,
-    ...saving,
-    lastRemoval?.favourite,
-    session.getState().activeStation,
-  ];
-  const stationIds = references.flatMap((each) => each?.stationId ?? []);
-  return { listKey: selectListKey(prefs.getState()), stationIds };
-}
-
-/** Keeps the objects that did not change, so that their rows and markers do not re-render. */
-function reuseUnchanged(next: TopTen, previous: TopTen): TopTen {
-  const items = next.items.map((item, index) => {
-    const old = previous.items[index];
-    return old && shallow(old, item) ? old : item;
-  });
-  const isSame = shallow(items, previous.items) && shallow(next.tie, previous.tie);
-  return isSame ? previous : { ...next, items };
-}
-
 let lastRanking: { book: PriceBook; key: string; topTen: TopTen | undefined } | undefined;
 
-/** Memoised: ranks again only when the book or the key changes. */
+/** Ranks again only when the book or the key changes, and keeps the same object if the ten do not. */
 export function selectTopTen(book: PriceBook, key: string): TopTen | undefined {
   if (lastRanking?.book === book && lastRanking.key === key) return lastRanking.topTen;
-  const next = rankList(book, key, Date.now());
+  const list = book.lists.get(key);
   const previous = lastRanking?.key === key ? lastRanking.topTen : undefined;
-  lastRanking = { book, key, topTen: next && previous ? reuseUnchanged(next, previous) : next };
+  lastRanking = {
+    book,
+    key,
+    topTen: list && keepIfEqual(previous, rankList(book, list, Date.now())),
+  };
   return lastRanking.topTen;
+}
+
+/** A price on the station sheet. It keeps the mark that it was tapped with, and its favourite's. */
+export function selectSheetQuote(
+  book: PriceBook,
+  favourites: readonly Favourite[],
+  tapped: Quote,
+  now: number,
+): Quote {
+  const favourite = favourites.find(
+    ({ stationId, fuel }) => stationId === tapped.station.id && fuel === tapped.fuel,
+  );
+  const quote = favourite ? updateFavourite(book, favourite, now) : newestQuote(book, tapped, now);
+  const keepsMark = tapped.isUnusual && tapped.priceKrw === quote.priceKrw;
+  return keepsMark ? withCaution(book, { ...quote, isUnusual: true }, now) : quote;
 }

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { FuelType } from '@/model/fuel';
 import type { LatLng } from '@/model/geo';
+import type { Quote } from '@/model/quote';
 import type { Timestamp } from '@/model/station';
 import { TOUCH_SIZE } from '@/theme/metrics';
 
@@ -9,9 +9,15 @@ export type UserPosition = {
   position: LatLng;
   /** Good enough to pick a district, but not to show distances. */
   isApproximate: boolean;
-  /** The districts around it, its own first. */
-  nearbyCodes: readonly string[];
   readAt: Timestamp;
+};
+
+/** The station whose sheet is open. */
+export type ActiveStation = {
+  stationId: string;
+  /** The price that was tapped. The station may since have left every list. */
+  tapped: Quote;
+  isFromFavourites: boolean;
 };
 
 export type Toast = {
@@ -31,17 +37,12 @@ export type SessionState = {
   isMapInFront: boolean;
   isPickerOpen: boolean;
   isListExpanded: boolean;
-  /** The station whose sheet is open. */
-  activeStation: {
-    stationId: string;
-    fuel: FuelType;
-    /** Its price when it was tapped, so that the sheet can say what changed. */
-    initialPriceKrw: number | null;
-    isFromFavourites: boolean;
-  } | null;
+  activeStation: ActiveStation | null;
   stationSheetHeight: number;
   listHeaderHeight: number;
   userPosition: UserPosition | null;
+  /** The districts around the last position, its own first. They outlast it, so no shortcut moves. */
+  nearbyCodes: readonly string[];
   isLocating: boolean;
   /** The serial grows with each choice, even of the same area. */
   areaChoice: { serial: number; includesUser: boolean };
@@ -60,6 +61,7 @@ export function createSessionStore(): StoreApi<SessionState> {
     stationSheetHeight: 0,
     listHeaderHeight: TOUCH_SIZE,
     userPosition: null,
+    nearbyCodes: [],
     isLocating: false,
     areaChoice: { serial: 0, includesUser: false },
     toast: null,

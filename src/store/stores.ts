@@ -29,16 +29,15 @@ export type Stores = {
 };
 
 export function createStores(storage: AppStorage): Stores {
-  const book = createStore<PriceBook>(() => EMPTY_BOOK);
   return {
     session: createSessionStore(),
     prefs: createStore<Prefs>(() => FIRST_RUN_PREFS),
-    book,
+    book: createStore<PriceBook>(() => EMPTY_BOOK),
     requests: createStore<RequestsState>(() => ({
       pending: new Map(),
       errors: new Map(),
       backoff: null,
     })),
-    favourites: createFavouritesStore((next) => storage.saveFavourites(next, book.getState())),
+    favourites: createFavouritesStore(storage.saveFavourites),
   };
 }

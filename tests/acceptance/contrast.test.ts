@@ -95,6 +95,8 @@ async function tour() {
   await visit('picker-close', 'rank-marker-1', 'rank-marker-3', 'station-star', 'station-star');
   await visit('station-close', 'tab-settings', 'tab-favourites', 'refresh-favourites');
   await visit('favourite-gone', 'station-close');
+  await wait(HOUR);
+  look();
   fake.failure = 'timeout';
   await leaveFor(HOUR);
   await visit('rank-row-2', 'station-close', 'fuel-DIESEL');

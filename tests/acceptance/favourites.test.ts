@@ -40,7 +40,7 @@ describe('with three favourites from an hour ago', () => {
   });
 
   test('pulling down fetches their prices', async () => {
-    expect(source.details).not.toHaveBeenCalled();
+    expect(source.detail).not.toHaveBeenCalled();
     changeStation(second, { prices: { GASOLINE: 1649 } });
     fake.delayMs = SECOND;
     await pullToRefresh();
@@ -99,7 +99,12 @@ describe('with three favourites from an hour ago', () => {
 
   test.each([
     ['is no longer reported', { prices: {} }, /1,675.*Updated 14:05.*No longer reported/],
-    ['is typed as 799', { prices: { GASOLINE: 799 } }, /1,675.*Updated 14:05.*Guro-gu$/],
+    [
+      'is typed as 799',
+      { prices: { GASOLINE: 799, DIESEL: 1699 } },
+      /1,675.*Updated 14:05.*Guro-gu$/,
+    ],
+    ['falls by a quarter', { prices: { GASOLINE: 1175 } }, /1,175.*Unusually low/],
     ['was reported in 2018', { reportedAt: '2018-03-01T00:00:00.000Z' }, /1,675.*Old report/],
   ])('a price that %s', async (_, change, shown) => {
     changeStation(second, change);

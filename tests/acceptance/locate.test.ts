@@ -123,7 +123,7 @@ test('rows and the sheet show straight-line distances, for this run only', async
   expect(rows()[0]).toHaveTextContent(/Nearest.*SK Energy · 예시동 · 330 m/);
   expect(rows()[1]).toHaveTextContent(/GS Caltex · 예시동 · 1\.4 km/);
   await tap('rank-row-1');
-  expect(stationSheet()).toHaveTextContent(/Rank 1 · 330 m/);
+  expect(stationSheet()).toHaveTextContent(/330 m in a straight line/);
 
   await restart();
   expect(rows()[0]).not.toHaveTextContent(/\d k?m/);
@@ -136,7 +136,7 @@ test('the sheet of a station cheaper than the nearest says what a tank saves', a
   await tap('locate');
   await tap('rank-row-1');
   expect(screen.getByTestId('station-saving')).toHaveTextContent(
-    'Saves 1,500 won on 50 L against the nearest, 다온 (0 m)',
+    'Saves 1,500 won on 50 L against 다온 · 0 m away',
   );
   await tap('rank-marker-4');
   expect(screen.queryByTestId('station-saving')).toBeNull();
@@ -190,7 +190,7 @@ test('the position reaches neither storage, nor the source, nor a navigation app
   for (const step of ['tab-favourites', 'refresh-favourites']) await tap(step);
 
   // Rank 1 stands at IN_HAEUNDAE, so its coordinates show that the search would find the driver's.
-  const exits = [storage.setItem, Linking.openURL, source.topTen, source.detail, source.details];
+  const exits = [storage.setItem, Linking.openURL, source.topTen, source.detail];
   const sent = JSON.stringify(exits.map(({ mock }) => mock.calls));
   expect(exits.every(({ mock }) => mock.calls.length > 0)).toBe(true);
   expect(sent).toContain(String(IN_HAEUNDAE.lat));

@@ -63,7 +63,7 @@ test('a first place whose detail is dearer is ranked again', async () => {
 
 test.each([
   ['3 more at 1,819', [...Array(9).fill(1800), ...Array(4).fill(1819), 1820]],
-  ['10 or more at 1,819', [...Array(9).fill(1800), ...Array(11).fill(1819)]],
+  ['At least 10 more at 1,819', [...Array(9).fill(1800), ...Array(11).fill(1819)]],
 ])('a tie beyond tenth reads "%s"', async (text, prices) => {
   servePrices(prices);
   await launchIn();

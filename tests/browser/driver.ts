@@ -51,12 +51,12 @@ class Driver {
   /** Replaces the one saved favourite by copies with the ids F0, F1 and so on, and restarts. */
   async seedFavourites(count: number) {
     await this.page.evaluate((length) => {
-      const [saved] = JSON.parse(localStorage['live/favourites/2']);
+      const [saved] = JSON.parse(localStorage['live/favourites/3']);
       const copies = Array.from({ length }, (_, n) => ({
         ...saved,
-        record: { ...saved.record, station: { ...saved.record.station, id: `F${n}` } },
+        station: { ...saved.station, id: `F${n}` },
       }));
-      localStorage['live/favourites/2'] = JSON.stringify(copies);
+      localStorage['live/favourites/3'] = JSON.stringify(copies);
     }, count);
     await this.page.reload();
   }

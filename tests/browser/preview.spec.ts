@@ -17,8 +17,9 @@ test.describe('with no key', () => {
     await expect(page.getByText('Sample data — not real stations or prices')).toBeInViewport();
     expect(app.opinet.calls).toEqual([]);
     expect(await page.evaluate(() => Object.keys(localStorage).sort())).toEqual([
-      'sample/favourites/2',
-      `sample/list/2/${GURO}|GASOLINE`,
+      expect.stringMatching('^sample/detail/3/'),
+      'sample/favourites/3',
+      `sample/list/3/${GURO}|GASOLINE`,
       'sample/prefs/2',
     ]);
   });

@@ -30,6 +30,18 @@ export const detailReply = (id, prices, fetchedAt = minute(0), reportedAt = null
   fetchedAt,
 });
 
+export const favourite = (id, overrides = {}) => ({
+  station: station(id),
+  fuel: 'GASOLINE',
+  priceKrw: 1689,
+  fetchedAt: minute(0),
+  isUnusual: false,
+  caution: null,
+  createdAt: minute(-60),
+  stationId: id,
+  ...overrides,
+});
+
 /** The prices under the ids S00, S01 and so on. */
 export const byId = (prices) =>
   Object.fromEntries(numbered(prices.length).map((id, index) => [id, prices[index]]));

@@ -32,10 +32,13 @@ export function deferredOpinet() {
   /** The requests that have had their one empty reply. */
   const blanked = new Set();
 
-  function quote(station, fuel) {
+  /** By station: the price that the lists still give, while they lag behind the details. */
+  let listed = null;
+
+  function quote(station, fuel, won = station.priceKrw) {
     const typo = typos.get(station.area);
     const isValid = typo?.station !== station || typo.fuel !== fuel;
-    const priceKrw = isValid ? station.priceKrw + FUEL_TYPES.indexOf(fuel) : typo.priceKrw;
+    const priceKrw = isValid ? won + FUEL_TYPES.indexOf(fuel) : typo.priceKrw;
     return priceKrw === null ? [] : { station, fuel, priceKrw, isValid };
   }
 
@@ -43,7 +46,8 @@ export function deferredOpinet() {
     if (id) return FUEL_TYPES.flatMap((fuel) => quote(opinet.station(id), fuel));
     const fuel = FUEL_TYPES.find((each) => PRODUCT_CODES[each] === prodcd);
     return stations
-      .flatMap((station) => (station.area.startsWith(area) ? quote(station, fuel) : []))
+      .filter((station) => station.area.startsWith(area))
+      .flatMap((station) => quote(station, fuel, listed?.get(station)))
       .sort((a, b) => a.priceKrw - b.priceKrw)
       .slice(0, cnt);
   }
@@ -67,6 +71,10 @@ export function deferredOpinet() {
     /** A cancelled call stays here, as when its reply was already on the way. */
     open: [],
     isQuotaSpent: false,
+
+    setListsLagging(isLagging) {
+      listed = isLagging ? new Map(stations.map((each) => [each, each.priceKrw])) : null;
+    },
 
     /** Null leaves the fuel out. */
     typo: (station, fuel, priceKrw) => typos.set(station.area, { station, fuel, priceKrw }),
@@ -93,12 +101,12 @@ export function deferredOpinet() {
     },
 
     /**
-     * The app rightly believes two empty replies to a request with a good control call between
-     * them. So the quota changes only at moments that cannot produce that sequence.
+     * The app rightly believes two empty replies that a good control call follows. So the quota
+     * comes back only while no call is open.
      */
     setQuotaSpent(isSpent) {
       if (opinet.open.length === 0) blanked.clear();
-      if (isSpent ? blanked.size === 0 : opinet.open.length === 0) opinet.isQuotaSpent = isSpent;
+      if (isSpent || opinet.open.length === 0) opinet.isQuotaSpent = isSpent;
     },
   };
   return opinet;

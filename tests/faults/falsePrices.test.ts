@@ -1,8 +1,6 @@
 // Ways in which a driver could be sent to a price that is not there, over loopback HTTP.
 import { districtsOf } from '@/model/areas/areas';
-import { isOldReport } from '@/model/freshness';
-import { cautionOf, lowestTrustedPrice } from '@/model/ranking';
-import { isUnreported } from '@/model/stationRecord';
+import { lowestTrustedPrice } from '@/model/ranking';
 import { FAVOURITES_REQUEST } from '@/store/selectors';
 
 import { advanceMinutes, freezeDate, minute } from './clock';
@@ -15,7 +13,6 @@ const { within, served, cheapestIn } = opinet;
 const FIRST = 'T0116000';
 let app;
 
-const prices = () => app.topTen().items.map(({ priceKrw }) => priceKrw);
 const raiseAll = (id, won) =>
   Object.keys(served(id).prices).forEach((product) => (served(id).prices[product] += won));
 
@@ -49,23 +46,26 @@ describe('a false number one', () => {
     served(FIRST).prices.D047 = 199;
     expect(await callsOf('chooseFuel', 'DIESEL')).toEqual([GURO]);
     expect(app.rankedIds()).toEqual(cheapestIn(GURO, 'D047'));
-    expect(prices()).not.toContain(199);
+    expect(app.prices()).not.toContain(199);
   });
 
   test('1,410 before 1,939 and 1,955 keeps its rank as unusual, and is not advertised', async () => {
     within(GURO).forEach((each, index) => (each.prices.D047 = [1410, 1939][index] ?? 1953 + index));
     await app.run('chooseFuel', 'DIESEL');
-    expect(app.topTen().items.map(cautionOf)).toEqual(['unusual', ...Array(9).fill(null)]);
-    expect([prices()[0], lowestTrustedPrice(app.topTen())]).toEqual([1410, 1939]);
+    expect(app.cautions()).toEqual(['unusual', ...Array(9).fill(null)]);
+    expect([app.prices()[0], lowestTrustedPrice(app.book(), app.list(), Date.now())]).toEqual([
+      1410, 1939,
+    ]);
   });
 
-  test('a rise that its detail shows ranks every saved list again', async () => {
+  test('a rise that its detail shows reloads each list that held the old price', async () => {
     served(FIRST).prices.B027 = 1599;
     await app.choose('01');
     expect(app.rankedIds()[0]).toBe(FIRST);
     served(FIRST).prices.B027 = 2019;
-    expect(await callsOf('openStation', FIRST)).toEqual([FIRST]);
-    expect([app.session().activeStation.initialPriceKrw, app.quote(FIRST).priceKrw]).toEqual([
+    advanceMinutes(1);
+    expect(await callsOf('openStation', FIRST)).toEqual([FIRST, '01']);
+    expect([app.session().activeStation.tapped.priceKrw, app.quote(FIRST).priceKrw]).toEqual([
       1599, 2019,
     ]);
     app.actions.closeStation();
@@ -73,7 +73,7 @@ describe('a false number one', () => {
 
     app = await app.restart();
     await app.choose(GURO);
-    expect([app.rankedIds(), opinet.takeCalls()]).toEqual([cheapestIn(GURO), []]);
+    expect([app.rankedIds(), opinet.takeCalls()]).toEqual([cheapestIn(GURO), [GURO]]);
     expect(app.topTen().items[0]).toMatchObject({ priceKrw: 1820, isLowest: true });
   });
 });
@@ -81,7 +81,7 @@ describe('a false number one', () => {
 describe('one empty reply', () => {
   test('leaves the ten', async () => {
     opinet.server.blank = GURO;
-    expect(await callsOf('refreshList')).toEqual([GURO, 'control', GURO]);
+    expect(await callsOf('refreshList')).toEqual([GURO, GURO]);
     expect([(await app.restart()).rankedIds(), app.error()]).toEqual([cheapestIn(GURO), null]);
   });
 
@@ -90,13 +90,13 @@ describe('one empty reply', () => {
     served('T0730000').prices.B027 = 1679;
     opinet.server.blank = '2026';
     await app.choose('07');
-    expect([prices()[0], opinet.takeCalls().slice(22)]).toEqual([1679, ['control', '2026']]);
+    expect([app.prices()[0], opinet.takeCalls().slice(22)]).toEqual([1679, ['2026']]);
   });
 
   test('does not make a station "Not found"', async () => {
     opinet.server.blank = FIRST;
-    expect(await callsOf('openStation', FIRST)).toEqual([FIRST, 'control', FIRST]);
-    expect(app.record(FIRST).notFound).toBe(false);
+    expect(await callsOf('openStation', FIRST)).toEqual([FIRST, FIRST]);
+    expect(app.quote(FIRST).caution).toBeNull();
   });
 });
 
@@ -107,12 +107,13 @@ describe('"Not found"', () => {
   test('ends when a list holds the station, which is then looked up again', async () => {
     refuseDetails();
     await app.run('openStation', FIRST);
-    expect(cautionOf(app.topTen().items[0])).toBe('notFound');
+    expect(app.cautions()[0]).toBe('notFound');
     app.actions.closeStation();
 
     opinet.server.fault = null;
+    advanceMinutes(1);
     await app.run('refreshList');
-    expect(cautionOf(app.topTen().items[0])).toBeNull();
+    expect(app.cautions()[0]).toBeNull();
     expect(await callsOf('openStation', FIRST)).toEqual([FIRST]);
   });
 
@@ -120,7 +121,7 @@ describe('"Not found"', () => {
     refuseDetails();
     await app.run('openStation', FIRST);
     opinet.server.fault = null;
-    expect([await callsOf('refreshStation'), app.record(FIRST).notFound]).toEqual([[FIRST], false]);
+    expect([await callsOf('refreshStation'), app.quote(FIRST).caution]).toEqual([[FIRST], null]);
   });
 
   test('is still known offline after a restart', async () => {
@@ -132,8 +133,8 @@ describe('"Not found"', () => {
     advanceMinutes(600);
     opinet.takeCalls();
     await app.openFavourite(FIRST);
-    expect([app.record(FIRST).notFound, app.quote(FIRST).priceKrw, opinet.takeCalls()]).toEqual([
-      true,
+    expect([app.quote(FIRST).caution, app.quote(FIRST).priceKrw, opinet.takeCalls()]).toEqual([
+      'notFound',
       1819,
       [],
     ]);
@@ -141,10 +142,8 @@ describe('"Not found"', () => {
 });
 
 describe('an open station', () => {
-  const renewed = (at) => ({
-    GASOLINE: { priceKrw: 1822, fetchedAt: at, reportedAt: '2027-01-04T22:57:19.000Z' },
-    DIESEL: { priceKrw: 1722, fetchedAt: at, reportedAt: '2027-01-04T22:57:19.000Z' },
-  });
+  const tiles = () => [app.quote(FIRST), app.quote(FIRST, 'DIESEL')];
+  const renewed = (fetchedAt) => [1822, 1722].map((priceKrw) => ({ priceKrw, fetchedAt }));
 
   beforeEach(async () => {
     await app.run('openStation', FIRST);
@@ -156,18 +155,21 @@ describe('an open station', () => {
     app.actions.closeStation();
     expect(await callsOf('refreshList')).toEqual([GURO]);
     expect(await callsOf('openStation', FIRST)).toEqual([FIRST]);
-    expect(app.record(FIRST).quotes).toEqual(renewed(minute(5)));
+    expect(tiles()).toMatchObject(renewed(minute(5)));
   });
 
-  test('has them renewed at once if a list disagrees while it is open', async () => {
-    expect(await callsOf('refreshList')).toEqual([GURO, FIRST]);
-    expect(app.record(FIRST).quotes).toEqual(renewed(minute(5)));
+  test("shows a refreshed list's price at once, and makes no call for it", async () => {
+    expect(await callsOf('refreshList')).toEqual([GURO]);
+    expect(tiles()).toMatchObject([
+      renewed(minute(5))[0],
+      { priceKrw: 1719, fetchedAt: minute(0) },
+    ]);
   });
 
   test('has them renewed on a return hours later', async () => {
     advanceMinutes(180);
     expect((await callsOf('returnToForeground')).sort()).toEqual([GURO, FIRST]);
-    expect(app.record(FIRST).quotes).toEqual(renewed(minute(185)));
+    expect(tiles()).toMatchObject(renewed(minute(185)));
   });
 });
 
@@ -176,15 +178,16 @@ describe('a favourite', () => {
     await app.toggleStar(FIRST);
     served(FIRST).prices.B027 = 1899;
     advanceMinutes(5);
+    app.actions.setMapInFront(false);
     expect(await callsOf('refreshFavourites')).toEqual([FIRST]);
     opinet.server.fault = 'refuse';
     advanceMinutes(60);
     app = await app.restart();
     await app.openFavourite(FIRST);
-    expect([app.session().activeStation.initialPriceKrw, app.quote(FIRST).priceKrw]).toEqual([
+    expect([app.session().activeStation.tapped.priceKrw, app.quote(FIRST).priceKrw]).toEqual([
       1899, 1899,
     ]);
-    expect(prices()).not.toContain(1819);
+    expect(app.topTen().items[0]).toMatchObject({ caution: 'changed', newPriceKrw: 1899 });
   });
 
   test.each([undefined, 0, 181, 799, 17_980])(
@@ -195,7 +198,7 @@ describe('a favourite', () => {
       expect(await callsOf('refreshFavourites')).toEqual([FIRST]);
       app = await app.restart();
       expect(app.quote(FIRST)).toMatchObject({ priceKrw: 1819, fetchedAt: minute(0) });
-      expect(isUnreported(app.record(FIRST), 'GASOLINE')).toBe(!won);
+      expect(app.favourite(FIRST).caution).toBe(won ? null : 'withdrawn');
     },
   );
 
@@ -211,7 +214,10 @@ describe('a favourite', () => {
     await app.run('toggleStar');
 
     expect([app.listKey(), opinet.takeCalls()]).toEqual(['0116|GASOLINE', [far]]);
-    expect(app.session().activeStation).toMatchObject({ stationId: far, fuel: 'DIESEL' });
+    expect(app.session().activeStation).toMatchObject({
+      stationId: far,
+      tapped: { fuel: 'DIESEL' },
+    });
     expect(app.quote(far, 'DIESEL').priceKrw).toBe(served(far).prices.D047);
     expect((await app.restart()).favourites().favourites).toMatchObject([{ fuel: 'DIESEL' }]);
   });
@@ -224,22 +230,28 @@ describe('a favourite', () => {
     advanceMinutes(60);
     app = await app.restart();
     expect(app.quote(FIRST).fetchedAt).toBe(minute(60));
-    expect(isOldReport(app.quote(FIRST).reportedAt, Date.now())).toBe(true);
-    expect(cautionOf(app.topTen().items[0])).toBe('oldReport');
+    expect(app.favourite(FIRST).caution).toBe('oldReport');
+    expect(app.cautions()[0]).toBe('oldReport');
   });
 });
 
 describe('scarce calls', () => {
-  test.each([GURO, '07'])('20 returns to %s while refused make no call', async (code) => {
+  test.each([
+    [GURO, 'refuse', 'refused'],
+    ['07', 'refuse', 'refused'],
+    [GURO, 'hang', 'timeout'],
+    ['07', 'hang', 'timeout'],
+  ])('20 returns to %s while calls %s make no call', async (code, fault, error) => {
     await app.choose(code);
     advanceMinutes(31);
-    opinet.server.fault = 'refuse';
+    opinet.server.fault = fault;
     expect((await callsOf('returnToForeground')).length).toBeLessThanOrEqual(6);
+    const connect = jest.spyOn(opinet, 'connect').mockClear();
     for (let visit = 0; visit < 20; visit++) {
       await app.run('returnToForeground');
       await app.revisitMap();
     }
-    expect([opinet.takeCalls(), app.error()]).toEqual([[], 'refused']);
+    expect([connect.mock.calls, app.error()]).toEqual([[], error]);
   });
 
   test("South Jeolla's districts cost nothing after the region", async () => {

@@ -1,8 +1,7 @@
-import { addList, EMPTY_BOOK } from '@/model/priceBook';
-import { encodeFavourites, FAVOURITES_KEY } from '@/store/storage/favouritesFormat';
+import { FAVOURITES_KEY } from '@/store/storage/keys';
 
-import { listReply } from './builders';
-import { minute, NOON, settle } from './clock';
+import { favourite } from './builders';
+import { minute, settle } from './clock';
 
 /** Storage in memory. Its fields may be changed at any time. */
 export function memoryDisk(contents = {}) {
@@ -51,8 +50,6 @@ export function memoryDisk(contents = {}) {
 
 /** A disk with these favourites, each last seen at 1,689 won an hour before noon. */
 export function diskWithFavourites(ids, fuel = 'GASOLINE') {
-  const reply = listReply(Object.fromEntries(ids.map((id) => [id, 1689])), minute(-60));
-  const book = addList(EMPTY_BOOK, { areaCode: '', fuel }, reply, NOON);
-  const favourites = ids.map((stationId) => ({ stationId, fuel, createdAt: minute(-60) }));
-  return memoryDisk({ [FAVOURITES_KEY]: encodeFavourites(favourites, book) });
+  const favourites = ids.map((id) => favourite(id, { fuel, fetchedAt: minute(-60) }));
+  return memoryDisk({ [FAVOURITES_KEY]: JSON.stringify(favourites) });
 }

@@ -1,6 +1,6 @@
 import { FAVOURITES_REQUEST, stationKey } from '@/store/selectors';
 
-import { advanceMinutes, freezeDate, minute } from './clock';
+import { advanceMinutes, freezeDate, minute, settle } from './clock';
 import { FAULT_KINDS, loopbackOpinet, nextCallHangs } from './loopback';
 import { diskWithFavourites } from './memoryDisk';
 import { GURO, launched } from './testApp';
@@ -26,7 +26,7 @@ async function refreshFavourites() {
   return {
     error: app.error(FAVOURITES_REQUEST),
     renewed: ids.filter((id) => app.quote(id).fetchedAt === minute(0)).length,
-    notFound: ids.filter((id) => app.record(id).notFound),
+    notFound: ids.filter((id) => app.favourite(id).caution === 'notFound'),
   };
 }
 
@@ -58,7 +58,7 @@ describe.each(FAULTS)('%s is told as %s', (_, kind, breakDown) => {
     ['entire South Jeolla', '07', 10],
   ])('on a refresh of %s, which keeps the list and its time', async (_name, code, goodCalls) => {
     await app.choose(code);
-    const stored = () => app.disk.texts[`list/2/${code}|GASOLINE`];
+    const stored = () => app.disk.texts[`list/3/${code}|GASOLINE`];
     const before = [app.topTen(), stored()];
     advanceMinutes(5);
     breakDown(goodCalls);
@@ -79,14 +79,14 @@ describe.each(FAULTS)('%s is told as %s', (_, kind, breakDown) => {
 
   test("on a station's detail, which leaves its favourite alone and works on retry", async () => {
     app = await launched(opinet.source, diskWithFavourites([STARRED]));
-    const before = app.record(STARRED);
+    const before = app.favourite(STARRED);
     breakDown();
     await app.openFavourite(STARRED);
-    expect([app.error(stationKey(STARRED)), app.record(STARRED)]).toEqual([kind, before]);
+    expect([app.error(stationKey(STARRED)), app.favourite(STARRED)]).toEqual([kind, before]);
 
     repair();
     await app.run('refreshStation');
-    expect([app.error(stationKey(STARRED)), app.record(STARRED).phone]).toEqual([
+    expect([app.error(stationKey(STARRED)), app.detail(STARRED).phone]).toEqual([
       null,
       '02-123-4567',
     ]);
@@ -94,10 +94,10 @@ describe.each(FAULTS)('%s is told as %s', (_, kind, breakDown) => {
 
   test('on a refresh of 50 favourites, which stops early and loses nothing', async () => {
     await startWithFifty();
-    const before = app.disk.texts['favourites/2'];
+    const before = app.disk.texts['favourites/3'];
     breakDown();
     expect(await refreshFavourites()).toEqual({ error: kind, renewed: 0, notFound: [] });
-    expect(app.disk.texts['favourites/2']).toBe(before);
+    expect(app.disk.texts['favourites/3']).toBe(before);
     expect(opinet.takeCalls().length).toBeLessThanOrEqual(6);
     expect(opinet.maxOpen).toBe(3);
   });
@@ -121,12 +121,12 @@ describe('refreshing 50 favourites', () => {
     expect(opinet.takeCalls().length).toBeLessThan(35);
   });
 
-  test('marks a station that is truly gone, after one control call and a repeat', async () => {
+  test('marks a station that is truly gone, after a repeat and one control call', async () => {
     const [gone] = await startWithFifty();
     opinet.server.stations.shift();
     expect(await refreshFavourites()).toEqual({ error: null, renewed: 49, notFound: [gone] });
     expect([opinet.takeCalls().slice(50), app.favouriteIds().length]).toEqual([
-      ['control', gone],
+      [gone, 'control'],
       50,
     ]);
   });
@@ -134,7 +134,7 @@ describe('refreshing 50 favourites', () => {
   test("goes on past one station's bad reply", async () => {
     await startWithFifty();
     opinet.server.stations[40].detail = { GIS_X_COOR: null };
-    expect(await refreshFavourites()).toEqual({ error: 'failed', renewed: 49, notFound: [] });
+    expect(await refreshFavourites()).toEqual({ error: 'partial', renewed: 49, notFound: [] });
   });
 });
 
@@ -144,11 +144,15 @@ test.each([
 ])(
   'switching the %s cancels the call for the old one, and tells of no failure',
   async (_, change, key) => {
+    const topTen = jest.spyOn(opinet.source, 'topTen');
     const arrival = nextCallHangs(opinet.server);
     const choosing = app.choose(GURO);
     await arrival;
     repair();
     await Promise.all([choosing, change()]);
+    // The server never answers the old call, so only cancelling can end it.
+    const ended = topTen.mock.results[0].value.catch(() => 'cancelled');
+    expect(await Promise.race([ended, settle()])).toBe('cancelled');
     expect([app.error('0116|GASOLINE'), app.toast(), app.topTen().key]).toEqual([null, null, key]);
     expect([...app.book().lists.keys()]).toEqual([key]);
   },
@@ -165,7 +169,12 @@ test("the driver's position reaches neither storage nor a request", async () => 
   await app.toggleStar(app.rankedIds()[0]);
   await refreshFavourites();
 
-  expect(Object.keys(app.disk.texts)).toEqual(['prefs/2', 'list/2/1009|GASOLINE', 'favourites/2']);
+  expect(Object.keys(app.disk.texts).map((key) => key.split('/')[0])).toEqual([
+    'prefs',
+    'list',
+    'detail',
+    'favourites',
+  ]);
   expect(JSON.stringify([app.disk.texts, opinet.server.calls])).not.toMatch(/35\.16319|129\.16357/);
   const names = opinet.server.calls.flatMap(({ searchParams }) => [...searchParams.keys()]);
   expect([...new Set(names)].join()).toBe('out,code,certkey,prodcd,area,cnt,_,id');

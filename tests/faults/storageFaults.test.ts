@@ -1,20 +1,23 @@
 import { readListRows } from '@/api/opinet/replies';
 import { DISTRICTS } from '@/model/areas/areas';
 import { FIRST_RUN_PREFS } from '@/model/prefs';
-import { addDetail, addList, pruneBook } from '@/model/priceBook';
+import { addDetail, addList } from '@/model/priceBook';
+import { judgeDetail } from '@/model/savedDetail';
+import { judgeList } from '@/model/savedList';
 import { readStorage } from '@/store/storage/readStorage';
 
 // What each format stores. Never edit these: add a sample of each new format beside them.
 import FORMAT_1 from '../fixtures/stored-format-1.json';
 import FORMAT_2 from '../fixtures/stored-format-2.json';
+import FORMAT_3 from '../fixtures/stored-format-3.json';
 import { detailReply, listReply, numbered } from './builders';
 import { freezeDate, minute, NOON, settle } from './clock';
 import { memoryDisk } from './memoryDisk';
 import { fakeOpinet, GURO, launch, launched } from './testApp';
 
-const [PREFS, FAVOURITES, LIST] = ['prefs/2', 'favourites/2', 'list/2/07|DIESEL'];
+const [PREFS, FAVOURITES, LIST] = ['prefs/2', 'favourites/3', 'list/3/07|DIESEL'];
 const IDS = ['T0000001', 'T0000002', 'T0000003'];
-const CUT_SHORT = FORMAT_2[FAVOURITES].slice(0, -40);
+const CUT_SHORT = FORMAT_3[FAVOURITES].slice(0, -40);
 
 const openDisk = (disk) => launched(fakeOpinet().source, disk);
 const open = (texts) => openDisk(memoryDisk(texts));
@@ -40,46 +43,47 @@ function readCuts(key, whole) {
 
 beforeEach(() => freezeDate());
 
-test('format 2 opens whole, and opening it writes nothing', async () => {
-  const app = await open(FORMAT_2);
-  expect(app.prefs()).toEqual(JSON.parse(FORMAT_2[PREFS]));
-  expect(app.stores.requests.getState().backoff).toEqual(JSON.parse(FORMAT_2['backoff/2']));
-  const entries = app
-    .favourites()
-    .favourites.map(({ stationId, ...entry }) => ({ ...entry, record: app.record(stationId) }));
-  expect(entries).toEqual(JSON.parse(FORMAT_2[FAVOURITES]));
+test('format 3 opens whole, and opening it writes nothing', async () => {
+  const app = await open(FORMAT_3);
+  const { lists, details } = app.book();
+  expect({
+    [PREFS]: app.prefs(),
+    [FAVOURITES]: app.favourites().favourites,
+    'backoff/2': app.stores.requests.getState().backoff,
+    ...Object.fromEntries([...lists].map(([key, list]) => [`list/3/${key}`, list])),
+    ...Object.fromEntries([...details].map(([id, detail]) => [`detail/3/${id}`, detail])),
+  }).toEqual(
+    Object.fromEntries(Object.entries(FORMAT_3).map(([key, text]) => [key, JSON.parse(text)])),
+  );
   expect(listKeysOf(app)).toEqual(['07|DIESEL', '0116|PREMIUM', '0116|DIESEL']);
-  expect(app.topTen().items.map(({ priceKrw }) => priceKrw)).toEqual([1589, 1599]);
-  expect(app.disk.texts).toEqual(FORMAT_2);
-  expect(app.disk.written).toEqual([]);
+  expect([app.prices(), app.disk.texts, app.disk.written]).toEqual([[1589, 1599], FORMAT_3, []]);
 });
 
 describe.each([
   [1, FORMAT_1, 'prices/1'],
-  [2, FORMAT_2, LIST],
+  [2, FORMAT_2, 'list/2/07|DIESEL'],
+  [3, FORMAT_3, LIST],
 ])('format %d', (format, stored, pricesKey) => {
-  const [prefsKey, favouritesKey] = [`prefs/${format}`, `favourites/${format}`];
+  const [prefsKey, favouritesKey] = [format === 1 ? 'prefs/1' : PREFS, `favourites/${format}`];
 
   test('cut short at any byte, favourites keep every entry that is whole', async () => {
     const lines = JSON.parse(stored[favouritesKey]).map((entry) => JSON.stringify(entry));
     const { favourites: all } = await readStorage(
       memoryDisk({ [favouritesKey]: stored[favouritesKey] }),
     );
-    const brief = (entries) =>
-      JSON.stringify(entries, (key, value) => (key === 'revision' ? 0 : value));
     for (const { text, favourites, damagedFavourites } of await readCuts(
       favouritesKey,
       stored[favouritesKey],
     )) {
       const whole = all.filter((_, index) => text.includes(lines[index]));
-      expect([brief(favourites), damagedFavourites]).toEqual([brief(whole), text]);
+      expect([favourites, damagedFavourites]).toEqual([whole, text]);
     }
   });
 
   test('cut short at any byte, the cache is dropped, and prefs are those of a first run', async () => {
-    expect((await readCuts(pricesKey, stored[pricesKey])).flatMap(({ lists }) => lists)).toEqual(
-      [],
-    );
+    expect(
+      (await readCuts(pricesKey, stored[pricesKey])).flatMap(({ book }) => [...book.lists]),
+    ).toEqual([]);
     for (const { prefs } of await readCuts(prefsKey, stored[prefsKey]))
       expect(prefs).toEqual(FIRST_RUN_PREFS);
   });
@@ -115,7 +119,7 @@ describe.each([
     const app = await open(
       edited({ [favouritesKey]: stored[favouritesKey] }, favouritesKey, from, to),
     );
-    expect([app.favouriteIds(), app.record(IDS[0]).quotes]).toEqual([IDS, {}]);
+    expect([app.favouriteIds(), app.favourite(IDS[0]).priceKrw]).toEqual([IDS, null]);
   });
 
   test('unknown fields and brands lose no favourite', async () => {
@@ -165,7 +169,7 @@ describe.each([
       expect([app.toast(), app.rankedIds().length]).toEqual(['settings.notSaved', 10]);
       await app.toggleStar('S00');
       expect([app.toast(), app.favourites().isUnreadable]).toEqual(['favourites.notSaved', true]);
-      expect([...new Set(disk.written)]).toEqual(['list/2/01|GASOLINE']);
+      expect([...new Set(disk.written)]).toEqual(['list/3/01|GASOLINE', 'detail/3/S00']);
       await app.run('reloadFavourites');
       expect(app.toast()).toBe('favourites.unreadable');
 
@@ -195,56 +199,59 @@ describe.each([
   });
 });
 
-test('a list with any field of a record damaged is dropped alone', async () => {
-  const key = 'list/2/0116|DIESEL';
+test('a list with any field damaged is dropped alone', async () => {
+  const key = 'list/3/0116|DIESEL';
   const pathsIn = (value, path) =>
     Object.entries(value ?? {}).flatMap(([name, inner]) => [
       [...path, name],
       ...(typeof inner === 'object' ? pathsIn(inner, [...path, name]) : []),
     ]);
-  const paths = pathsIn(JSON.parse(FORMAT_2[key]), []);
-  expect(paths.length).toBeGreaterThan(50);
+  const paths = pathsIn(JSON.parse(FORMAT_3[key]), []);
+  expect(paths.length).toBeGreaterThan(25);
   for (const path of paths) {
-    const list = JSON.parse(FORMAT_2[key]);
+    const list = JSON.parse(FORMAT_3[key]);
     path.slice(0, -1).reduce((parent, name) => parent[name], list)[path.at(-1)] = [[]];
-    const { lists } = await readStorage(memoryDisk({ ...FORMAT_2, [key]: JSON.stringify(list) }));
-    expect([path, lists.length]).toEqual([path, 2]);
+    const { book } = await readStorage(memoryDisk({ ...FORMAT_3, [key]: JSON.stringify(list) }));
+    expect([path, book.lists.size]).toEqual([path, 2]);
   }
 });
 
-test.each([
-  ['an impossible price', '1549', '0'],
-  ['the key of another fuel', '"fuel":"DIESEL"', '"fuel":"GASOLINE"'],
-])('a list with %s is dropped alone', async (_, from, to) => {
-  expect(listKeysOf(await open(edited(FORMAT_2, LIST, from, to)))).toEqual([
-    '0116|PREMIUM',
-    '0116|DIESEL',
-  ]);
+test('a list with an impossible price is dropped alone', async () => {
+  const app = await open(edited(FORMAT_3, LIST, '1549', '0'));
+  expect(listKeysOf(app)).toEqual(['0116|PREMIUM', '0116|DIESEL']);
 });
+
+test.each([
+  ['the listing of the keys', (key) => key === undefined],
+  ['every text', (key) => key !== undefined],
+  ...Object.keys(FORMAT_3).map((unreadable) => [unreadable, (key) => key === unreadable]),
+])(
+  'nothing is removed or overwritten if the read of %s fails at start',
+  async (_, isUnreadable) => {
+    const app = launch(fakeOpinet().source, Object.assign(memoryDisk(FORMAT_3), { isUnreadable }));
+    app.actions.setOnline(false);
+    await app.started;
+    app.stores.book.setState(
+      addList(app.book(), judgeList({ areaCode: '11', fuel: 'DIESEL' }, listReply({}))),
+    );
+    await settle();
+    expect(app.disk.texts).toMatchObject(FORMAT_3);
+  },
+);
 
 test.each([
   ['cut short', CUT_SHORT],
   ['erased', undefined],
 ])('favourites %s while the app runs are written again', async (_, text) => {
-  const app = await open(FORMAT_2);
+  const app = await open(FORMAT_3);
   app.disk.texts[FAVOURITES] = text;
   await starOne(app);
   expect((await app.restart()).favouriteIds()).toEqual(['S00', ...IDS]);
 });
 
-test('a list is dropped if a run that could not read it saved its station without that fuel', async () => {
-  const opinet = fakeOpinet();
-  opinet.stations[0].id = IDS[2];
-  const disk = Object.assign(memoryDisk(FORMAT_2), { isUnreadable: () => true });
-  const app = await launched(opinet.source, disk);
-  await app.choose('01');
-  disk.isUnreadable = () => false;
-  expect(listKeysOf(await app.restart())).toEqual(['0116|PREMIUM', '0116|DIESEL', '01|GASOLINE']);
-});
-
 test('later formats are left as they are', async () => {
-  const later = { 'favourites/3': '{"lists":[]}', 'prefs/3': '{}', 'list/3/01': '{}' };
-  const app = await open({ ...FORMAT_2, ...later });
+  const later = { 'favourites/4': '{"lists":[]}', 'prefs/3': '{}', 'list/4/01': '{}' };
+  const app = await open({ ...FORMAT_3, ...later });
   await starOne(app);
   await app.run('clearCache');
   expect(app.disk.texts).toMatchObject(later);
@@ -274,12 +281,12 @@ describe('a full book', () => {
   /** Changes the book as a reply would. Resolves to the keys that were written. */
   async function change(update) {
     app.disk.written.length = 0;
-    app.stores.book.setState(pruneBook(update(app.book()), { listKey: '', stationIds: [] }));
+    app.stores.book.setState(update(app.book()));
     await settle();
     return app.disk.written;
   }
   const add = (areaCode, reply) =>
-    change((book) => addList(book, { areaCode, fuel: 'GASOLINE' }, reply, NOON));
+    change((book) => addList(book, judgeList({ areaCode, fuel: 'GASOLINE' }, reply)));
 
   // One station is in every list.
   beforeEach(async () => {
@@ -300,18 +307,14 @@ describe('a full book', () => {
 
   test('writes one key for a new price, from a list or a detail', async () => {
     expect(await add(codes[7], listReply({ SHARED: 1750 }))).toEqual([
-      `list/2/${codes[7]}|GASOLINE`,
+      `list/3/${codes[7]}|GASOLINE`,
     ]);
     expect(
-      await change((book) => addDetail(book, detailReply('SHARED', { GASOLINE: 1760 }), NOON)),
+      await change((book) =>
+        addDetail(book, judgeDetail(detailReply('SHARED', { GASOLINE: 1760 })), NOON),
+      ),
     ).toHaveLength(1);
     expect((await app.restart()).quote('SHARED').priceKrw).toBe(1760);
-  });
-
-  test('keeps a new price when its station leaves the list that brought it', async () => {
-    await add(codes[7], listReply({ SHARED: 1750 }));
-    expect(await add(codes[7], listReply({}))).toHaveLength(2);
-    expect((await app.restart()).quote('SHARED').priceKrw).toBe(1750);
   });
 
   test('stores a list of the longest texts in under 100 KB', async () => {
@@ -322,7 +325,7 @@ describe('a full book', () => {
       numbered(20).map((id) => ({ UNI_ID: id + long, ...fields, ...point })),
     );
     const [key] = await add(codes[0], { ...listReply({}), rows });
-    expect(JSON.parse(app.disk.texts[key]).records).toHaveLength(20);
+    expect(JSON.parse(app.disk.texts[key]).rows).toHaveLength(20);
     expect(Buffer.byteLength(app.disk.texts[key])).toBeLessThan(100_000);
   });
 });

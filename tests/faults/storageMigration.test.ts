@@ -1,180 +1,178 @@
-import { rankList } from '@/model/ranking';
-import { isUnreported } from '@/model/stationRecord';
-
-// What the first release stores. Never edit it: add a sample of each new format beside it.
+// What each release stores. Never edit these: add a sample of each new format beside them.
 import FORMAT_1 from '../fixtures/stored-format-1.json';
-import { advanceMinutes, freezeDate, minute, NOON } from './clock';
+import FORMAT_2 from '../fixtures/stored-format-2.json';
+import { advanceMinutes, freezeDate, minute } from './clock';
 import { memoryDisk } from './memoryDisk';
 import { fakeOpinet, GURO, launched } from './testApp';
 
-const [PREFS, FAVOURITES, PRICES] = ['prefs/1', 'favourites/1', 'prices/1'];
 const IDS = ['T0000001', 'T0000002', 'T0000003'];
-const CUT_SHORT = { [FAVOURITES]: FORMAT_1[FAVOURITES].slice(0, -40) };
-/** The first favourite has a newer diesel price than Guro's saved list. */
-const NEWER_FAVOURITE = {
-  [FAVOURITES]: FORMAT_1[FAVOURITES].replace(
-    '"GASOLINE","lastPriceKrw":1689',
-    '"DIESEL","lastPriceKrw":1619',
-  ).replace('T02:50', 'T02:55'),
-};
 
-const diskOf = (changes = {}) => memoryDisk({ ...FORMAT_1, ...changes });
-const open = (disk = diskOf()) => launched(fakeOpinet().source, disk);
-const edited = (key, from, to) => diskOf({ [key]: FORMAT_1[key].replace(from, to) });
+const open = (disk) => launched(fakeOpinet().source, disk);
+const edited = (texts, key, from, to) => ({ ...texts, [key]: texts[key].replace(from, to) });
+const openFormat1 = (...edit) => open(memoryDisk(edited(FORMAT_1, ...edit)));
 const contentsOf = (app) => [app.prefs(), app.favourites().favourites, app.book()];
+const oldKeysOf = ({ disk }) =>
+  Object.keys(disk.texts).filter((key) => !/^(prefs|backoff)\/2|\/3/.test(key));
 
 beforeEach(() => freezeDate());
 
-test('format 1 opens whole, and only format 2 is left', async () => {
-  const first = await open();
+test('format 1 opens whole, and none of it is left', async () => {
+  const first = await open(memoryDisk(FORMAT_1));
   for (const app of [first, await first.restart()]) {
-    expect(app.prefs()).toMatchObject(JSON.parse(FORMAT_1[PREFS]));
-    const favourites = app.favourites().favourites.map((favourite) => {
-      const { station, notFound } = app.record(favourite.stationId);
-      const quote = app.quote(station.id, favourite.fuel);
-      const lastCheckedAt = quote?.fetchedAt;
-      return {
-        ...favourite,
-        station,
-        notFound,
-        lastPriceKrw: quote?.priceKrw ?? null,
-        lastCheckedAt,
-      };
-    });
-    // The second has no price, so it has no time for one either.
-    const stored = JSON.parse(FORMAT_1[FAVOURITES]);
-    expect(favourites).toEqual(
-      stored.map((each) => (each.lastPriceKrw ? each : { ...each, lastCheckedAt: undefined })),
-    );
-    expect(isUnreported(app.record(IDS[1]), 'PREMIUM')).toBe(true);
-
-    const lists = [...app.book().lists].map(([key, { fetchedAt }]) => ({
-      ...rankList(app.book(), key, NOON),
-      fetchedAt,
+    expect(app.prefs()).toMatchObject(JSON.parse(FORMAT_1['prefs/1']));
+    const favourites = app.favourites().favourites.map((favourite) => ({
+      ...favourite,
+      lastPriceKrw: favourite.priceKrw,
+      lastCheckedAt: favourite.fetchedAt,
+      notFound: favourite.caution === 'notFound',
     }));
-    expect(lists).toMatchObject(JSON.parse(FORMAT_1[PRICES]));
-    expect([app.listKey(), app.toast()]).toEqual(['0116|DIESEL', null]);
+    expect(favourites).toMatchObject(JSON.parse(FORMAT_1['favourites/1']));
+    expect(app.favourite(IDS[1]).caution).toBe('withdrawn');
+
+    const lists = [...app.book().lists].map(([key, list]) => {
+      return { ...list, key, items: list.rows.map((row, index) => ({ ...row, rank: index + 1 })) };
+    });
+    expect(lists).toMatchObject(JSON.parse(FORMAT_1['prices/1']));
+    expect([app.listKey(), app.toast(), oldKeysOf(app)]).toEqual(['0116|DIESEL', null, []]);
   }
-  expect(Object.keys(first.disk.texts)).toEqual(first.disk.written);
-  expect(first.disk.written.filter((key) => !key.includes('/2'))).toEqual([]);
 });
 
-test.each([
-  ['GASOLINE', null],
-  ['DIESEL', 'DIESEL'],
-  ['PREMIUM', 'PREMIUM'],
-])('a default fuel of %s becomes %s', async (fuel, defaultFuel) => {
-  const app = await open(edited(PREFS, 'DIESEL', fuel));
-  expect(app.prefs()).toMatchObject({ fuel, defaultFuel, recentAreas: [GURO] });
-});
-
-test('a station that had two prices keeps the newer, in its list too', async () => {
-  const { items } = (await open(diskOf(NEWER_FAVOURITE))).topTen();
-  expect(items.map(({ station, priceKrw }) => [station.id, priceKrw])).toEqual([
-    [IDS[1], 1589],
-    [IDS[0], 1619],
-  ]);
-});
-
-test('a slip that format 1 stored is dropped, and its favourite stays', async () => {
-  const app = await open(edited(FAVOURITES, '1689', '169'));
-  expect([app.favouriteIds(), app.quote(IDS[0]), app.toast()]).toEqual([IDS, undefined, null]);
-});
-
-describe('a favourite that had no price', () => {
-  test('does not hide its station from a newer saved list', async () => {
-    expect((await open(edited(FAVOURITES, 'PREMIUM', 'DIESEL'))).rankedIds()).toEqual(
-      IDS.slice(0, 2),
+test('format 2 opens whole, and none of its lists or favourites is left', async () => {
+  const first = await open(memoryDisk(FORMAT_2));
+  for (const app of [first, await first.restart()]) {
+    expect(app.prefs()).toEqual(JSON.parse(FORMAT_2['prefs/2']));
+    expect(app.stores.requests.getState().backoff).toEqual(JSON.parse(FORMAT_2['backoff/2']));
+    const entries = JSON.parse(FORMAT_2['favourites/2']);
+    expect(app.favourites().favourites).toMatchObject(
+      entries.map(({ fuel, createdAt, record }) => ({ fuel, createdAt, station: record.station })),
     );
+    expect(app.favourites().favourites).toMatchObject([
+      { priceKrw: 1689, fetchedAt: minute(-5), caution: null },
+      { priceKrw: null, caution: 'withdrawn' },
+      { priceKrw: 1549, fetchedAt: '2026-12-20T01:00:00.000Z', caution: 'notFound' },
+    ]);
+    expect([...app.book().lists.keys()]).toEqual(['07|DIESEL', '0116|PREMIUM', '0116|DIESEL']);
+    expect([app.prices(), app.list().fetchedAt]).toEqual([[1589, 1599], minute(-10)]);
+    expect(app.detail(IDS[0])).toMatchObject({
+      phone: '02-000-0000',
+      facilities: ['carWash', 'shop'],
+      prices: { DIESEL: { priceKrw: 1599, reportedAt: minute(-8) }, PREMIUM: null },
+    });
+    expect([app.toast(), oldKeysOf(app)]).toEqual([null, []]);
+  }
+});
+
+describe('in format 1', () => {
+  test.each([
+    ['GASOLINE', null],
+    ['DIESEL', 'DIESEL'],
+    ['PREMIUM', 'PREMIUM'],
+  ])('a default fuel of %s becomes %s', async (fuel, defaultFuel) => {
+    const app = await openFormat1('prefs/1', 'DIESEL', fuel);
+    expect(app.prefs()).toMatchObject({ fuel, defaultFuel, recentAreas: [GURO] });
   });
 
-  test('is ranked by the next list that holds it', async () => {
-    const opinet = fakeOpinet();
-    Object.assign(opinet.stations[0], { id: IDS[1], prices: { PREMIUM: 1999 } });
-    const app = await launched(opinet.source, diskOf());
-    await app.run('chooseFuel', 'PREMIUM');
-    expect(app.rankedIds()).toEqual([IDS[1]]);
+  test('a slip is dropped, and its favourite stays', async () => {
+    const app = await openFormat1('favourites/1', '1689', '169');
+    expect([app.favouriteIds(), app.favourite(IDS[0]).priceKrw, app.toast()]).toEqual([
+      IDS,
+      null,
+      null,
+    ]);
+  });
+
+  test('a favourite that had no price takes that of a newer saved list', async () => {
+    const app = await openFormat1('favourites/1', 'PREMIUM', 'DIESEL');
+    expect(app.favourite(IDS[1])).toMatchObject({ priceKrw: 1589, caution: null });
+  });
+
+  test.each([
+    ['an impossible price', '1549', '0'],
+    ['a point outside Korea', '34.8118', '3.8118'],
+  ])('a list with %s is dropped alone', async (_, from, to) => {
+    const app = await openFormat1('prices/1', from, to);
+    expect([...app.book().lists.keys()]).toEqual(['0116|PREMIUM', '0116|DIESEL']);
   });
 });
 
 describe.each([
-  ['intact', {}],
-  ['with a newer favourite', NEWER_FAVOURITE],
-  ['with damaged favourites', CUT_SHORT],
-])('a migration of storage %s', (_, changes) => {
-  /** A disk that takes that many writes and removals, and then none. */
-  function failingAfter(count) {
-    let left = count;
-    return Object.assign(diskOf(changes), { isFull: () => left-- <= 0 });
-  }
+  [1, FORMAT_1],
+  [2, FORMAT_2],
+])('a migration from format %d', (format, intact) => {
+  const favouritesKey = `favourites/${format}`;
+  const damaged = { ...intact, [favouritesKey]: intact[favouritesKey].slice(0, -40) };
 
-  test('loses nothing, at whichever write or removal it stops', async () => {
-    const whole = await open(diskOf(changes));
-    const stepCount = new Set(whole.disk.written).size + Object.keys(FORMAT_1).length;
-    for (let count = 0; count < stepCount; count++) {
-      const disk = failingAfter(count);
-      expect(contentsOf(await open(disk))).toEqual(contentsOf(whole));
-      expect(disk.texts).not.toEqual(whole.disk.texts);
-      disk.isFull = () => false;
-      expect(contentsOf(await open(disk))).toEqual(contentsOf(whole));
-      expect(disk.texts).toEqual(whole.disk.texts);
+  describe.each([
+    ['intact', intact],
+    ['with damaged favourites', damaged],
+  ])('%s', (_, texts) => {
+    /** A disk that takes that many writes and removals, and then none. */
+    function failingAfter(count) {
+      let left = count;
+      return Object.assign(memoryDisk(texts), { isFull: () => left-- <= 0 });
     }
+
+    test('loses nothing, at whichever write or removal it stops', async () => {
+      const whole = await open(memoryDisk(texts));
+      const removed = Object.keys(texts).filter((key) => !(key in whole.disk.texts));
+      for (let count = 0; count < whole.disk.written.length + removed.length; count++) {
+        const disk = failingAfter(count);
+        expect(contentsOf(await open(disk))).toEqual(contentsOf(whole));
+        expect(disk.texts).not.toEqual(whole.disk.texts);
+        disk.isFull = () => false;
+        expect(contentsOf(await open(disk))).toEqual(contentsOf(whole));
+        expect(disk.texts).toEqual(whole.disk.texts);
+      }
+    });
+
+    test('that is repeated undoes nothing that was done since', async () => {
+      const opinet = fakeOpinet();
+      Object.assign(opinet.stations[0], { id: IDS[0], prices: { DIESEL: 1650 } });
+      const app = await launched(opinet.source, failingAfter(0));
+      // The old keys cannot be removed, so the next start finds them again.
+      app.disk.isFull = (key) => key in texts && key !== 'prefs/2';
+      await app.run('choosePriceUnit', 'symbol');
+      await app.run('removeFavourite', IDS[1]);
+      await app.choose('01');
+      advanceMinutes(1);
+      const next = await app.restart();
+      expect([next.prefs(), next.favouriteIds()]).toEqual([app.prefs(), app.favouriteIds()]);
+      expect(next.quote(IDS[0], 'DIESEL')).toMatchObject({ priceKrw: 1650, fetchedAt: minute(0) });
+    });
   });
 
-  test('that is repeated undoes nothing that was done since', async () => {
-    const opinet = fakeOpinet();
-    Object.assign(opinet.stations[0], { id: IDS[0], prices: { DIESEL: 1650 } });
-    const app = await launched(opinet.source, failingAfter(0));
+  test.each(Object.keys(intact))(
+    'keeps %s while it cannot be read, and then opens it',
+    async (unreadable) => {
+      const disk = Object.assign(memoryDisk(intact), { isUnreadable: (key) => key === unreadable });
+      const app = await launched(
+        { ...fakeOpinet().source, topTen: () => Promise.reject(new Error()) },
+        disk,
+      );
+      if (unreadable !== 'backoff/2') expect(disk.texts[unreadable]).toBe(intact[unreadable]);
+      disk.isUnreadable = () => false;
+      expect(contentsOf(await app.restart())).toEqual(contentsOf(await open(memoryDisk(intact))));
+    },
+  );
+
+  test('keeps copies that were set aside, and sets new damage aside and tells it once', async () => {
+    const earlier = { [`${favouritesKey}/damaged/1`]: 'junk', [`${favouritesKey}/damaged/2`]: '' };
+    const app = await open(memoryDisk({ ...damaged, ...earlier }));
+    expect([app.favouriteIds(), app.toast()]).toEqual([IDS.slice(0, 2), 'favourites.damaged']);
+    await app.run('clearCache');
+    expect((await app.restart()).toast()).toBeNull();
+    expect(app.disk.texts).toMatchObject({
+      ...earlier,
+      'favourites/3/damaged/1': damaged[favouritesKey],
+    });
+  });
+
+  test('leaves no price behind after Clear cache', async () => {
+    const app = await open(Object.assign(memoryDisk(intact), { isFull: () => true }));
     app.disk.isFull = () => false;
-    await app.run('choosePriceUnit', 'symbol');
-    await app.run('removeFavourite', IDS[1]);
-    await app.choose('01');
-    advanceMinutes(1);
-    const next = await app.restart();
-    expect([next.prefs(), next.favouriteIds()]).toEqual([app.prefs(), app.favouriteIds()]);
-    expect(next.quote(IDS[0], 'DIESEL')).toMatchObject({ priceKrw: 1650, fetchedAt: minute(0) });
+    app.actions.setMapInFront(false);
+    await app.run('clearCache');
+    advanceMinutes(60);
+    expect([...(await app.restart()).book().lists.keys()]).toEqual([app.listKey()]);
   });
-});
-
-test.each([PREFS, FAVOURITES])(
-  '%s is kept while it cannot be read, and migrated once it can',
-  async (unreadable) => {
-    const disk = Object.assign(diskOf(), { isUnreadable: (key) => key === unreadable });
-    const app = await launched(
-      { ...fakeOpinet().source, topTen: () => Promise.reject(new Error()) },
-      disk,
-    );
-    expect(disk.texts[unreadable]).toBe(FORMAT_1[unreadable]);
-    disk.isUnreadable = () => false;
-    const [next, whole] = [await app.restart(), await open()];
-    expect(contentsOf(next)).toEqual(contentsOf(whole));
-  },
-);
-
-test('copies that were set aside stay, and new damage is set aside and told once', async () => {
-  const earlier = { 'favourites/1/damaged/1': 'junk', 'favourites/1/damaged/2': '' };
-  const app = await open(diskOf({ ...earlier, ...CUT_SHORT }));
-  expect([app.favouriteIds(), app.toast()]).toEqual([IDS.slice(0, 2), 'favourites.damaged']);
-  await app.run('clearCache');
-  expect((await app.restart()).toast()).toBeNull();
-  expect(app.disk.texts).toMatchObject({
-    ...earlier,
-    'favourites/2/damaged/1': CUT_SHORT[FAVOURITES],
-  });
-});
-
-test('Clear cache also removes prices that were not migrated yet', async () => {
-  const app = await open(Object.assign(diskOf(), { isFull: () => true }));
-  app.disk.isFull = () => false;
-  app.actions.setMapInFront(false);
-  await app.run('clearCache');
-  expect([...(await app.restart()).book().lists.keys()]).toEqual([app.listKey()]);
-});
-
-test.each([
-  ['an impossible price', '1549', '0'],
-  ['a point outside Korea', '34.8118', '3.8118'],
-])('a list with %s is dropped alone', async (_, from, to) => {
-  const app = await open(edited(PRICES, from, to));
-  expect([...app.book().lists.keys()]).toEqual(['0116|PREMIUM', '0116|DIESEL']);
 });

@@ -1,7 +1,8 @@
 import { createFakeSource } from '@/api/fakeSource';
 import { findArea } from '@/model/areas/areas';
+import { unknownQuote } from '@/model/quote';
 import { createActions } from '@/store/actions';
-import { selectListKey, selectTopTen } from '@/store/selectors';
+import { selectListKey, selectSheetQuote, selectTopTen } from '@/store/selectors';
 import { createAppStorage } from '@/store/storage/appStorage';
 import { createStores } from '@/store/stores';
 
@@ -60,8 +61,18 @@ export function launch(source, disk = memoryDisk()) {
     list: () => app.book().lists.get(listKey()),
     topTen: () => selectTopTen(app.book(), listKey()),
     rankedIds: () => app.topTen()?.items.map((item) => item.station.id),
-    record: (id) => app.book().stations.get(id),
-    quote: (id, fuel = 'GASOLINE') => app.record(id).quotes[fuel],
+    prices: () => app.topTen()?.items.map(({ priceKrw }) => priceKrw),
+    cautions: () => app.topTen()?.items.map(({ caution }) => caution),
+    detail: (id) => app.book().details.get(id),
+    /** What the station's sheet would show for that fuel. */
+    quote: (id, fuel = 'GASOLINE') =>
+      selectSheetQuote(
+        app.book(),
+        app.favourites().favourites,
+        unknownQuote(station(id), fuel),
+        Date.now(),
+      ),
+    favourite: (id) => app.favourites().favourites.find(({ stationId }) => stationId === id),
     favourites: () => stores.favourites.getState(),
     favouriteIds: () => app.favourites().favourites.map(({ stationId }) => stationId),
 
@@ -86,8 +97,7 @@ export function launch(source, disk = memoryDisk()) {
       await app.run('toggleStar');
       actions.closeStation();
     },
-    openFavourite: (id) =>
-      app.run('openFavourite', app.favourites().favourites[app.favouriteIds().indexOf(id)]),
+    openFavourite: (id) => app.run('openFavourite', app.favourite(id)),
     async revisitMap() {
       actions.setMapInFront(false);
       await app.run('setMapInFront', true);

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { addDetail, EMPTY_BOOK } from '@/model/priceBook';
+import { judgeDetail } from '@/model/savedDetail';
 
-import { minute, NOON } from '../../../tests/faults/clock';
+import { minute } from '../../../tests/faults/clock';
 import { rankReply } from '../../../tests/faults/ranked';
 import { SourceError } from '../fuelSource';
 import { readDetail, readEnvelope, readListRows } from './replies';
@@ -211,10 +211,10 @@ describe('fuzzing', () => {
     const holds = (place, OIL_PRICE) => {
       const read = attempt(() => detail({ OIL_PRICE, ...place }));
       if (!read) return;
-      const { station, quotes } = addDetail(EMPTY_BOOK, read, NOON).stations.get('T1');
+      const { station, prices } = judgeDetail(read);
       expectSound(
         station,
-        Object.values(quotes).map(({ priceKrw }) => priceKrw),
+        Object.values(prices).flatMap((price) => (price?.isValid ? price.priceKrw : [])),
       );
     };
     fc.assert(fc.property(damaged(PLACE), fc.array(fc.oneof(damaged(PRICE), junk)), holds), RUNS);

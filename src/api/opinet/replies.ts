@@ -7,7 +7,7 @@ import {
   FACILITIES,
   type Facility,
   type Timestamp,
-  type StationQuote,
+  type PricedStation,
   type Station,
   type DetailReply,
 } from '@/model/station';
@@ -141,7 +141,7 @@ export function readEnvelope(body: string): unknown[] {
 }
 
 /** Skips unreadable rows. If none is left, the format has changed or the reply is damaged. */
-export function readListRows(rows: readonly unknown[]): StationQuote[] {
+export function readListRows(rows: readonly unknown[]): PricedStation[] {
   const priced = parseEach(ListRow, rows)
     .map((row) => ({ station: toStation(row, row.POLL_DIV_CD), priceKrw: row.PRICE }))
     .filter(({ station }) => isInKoreaBox(station));

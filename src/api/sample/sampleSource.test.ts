@@ -25,8 +25,5 @@ test('a later run has the same stations, so sample favourites are found again', 
   const [{ station, priceKrw }] = await ten(createSampleSource(), '01');
   const detail = { station, prices: { GASOLINE: { priceKrw } } };
   expect(await createSampleSource().detail(station.id)).toMatchObject(detail);
-
-  const answers = {};
-  await createSampleSource().details([station.id, 'A1'], (id, found) => (answers[id] = found));
-  expect(answers).toMatchObject({ [station.id]: detail, A1: null });
+  expect(await createSampleSource().detail('A1')).toBeNull();
 });

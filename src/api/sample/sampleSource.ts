@@ -63,7 +63,6 @@ export function createSampleSource(): FuelSource {
       invented.add(each);
     }
   }
-  const inventAround = (stationId: string): void => invent(stationId.split('-')[1]);
 
   return {
     ...fake,
@@ -72,12 +71,8 @@ export function createSampleSource(): FuelSource {
       return fake.topTen(areaCode, fuel);
     },
     detail(stationId) {
-      inventAround(stationId);
+      invent(stationId.split('-')[1]);
       return fake.detail(stationId);
-    },
-    details(stationIds, onDetail, signal) {
-      stationIds.forEach(inventAround);
-      return fake.details(stationIds, onDetail, signal);
     },
   };
 }

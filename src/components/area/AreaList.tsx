@@ -7,8 +7,8 @@ import { useAppActions } from '@/hooks/useAppActions';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLowestPrices } from '@/hooks/useLowestPrices';
+import { useNow } from '@/hooks/useNow';
 import { useChosenArea, useChosenFuel, useRecentAreas } from '@/hooks/useSelection';
-import { useTimeText } from '@/hooks/useTimeText';
 import { findArea, type Area, type Region } from '@/model/areas/areas';
 import type { AreaMatch } from '@/model/areas/searchRank';
 
@@ -72,7 +72,7 @@ export const AreaList = memo(function AreaList(props: AreaListProps): ReactEleme
 
   const context: PickerContext = {
     format: useFormatters(),
-    timeText: useTimeText(),
+    now: useNow(),
     lowestPriceOf: useLowestPrices(),
     fuel: useChosenFuel(),
     current: useChosenArea(),

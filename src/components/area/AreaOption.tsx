@@ -46,7 +46,6 @@ export type AreaOptionProps = {
   price?: string;
   /** A price that is not from today is dated, or it would pass for the cheapest. */
   priceStyle?: 'bold' | 'dated';
-  isPriceBold?: boolean;
   spokenLabel: string;
   isCurrent: boolean;
   isHalf?: boolean;
@@ -55,7 +54,7 @@ export type AreaOptionProps = {
 
 export const AreaOption = memo(function AreaOption(props: AreaOptionProps): ReactElement {
   const { testID, code, name, note, price, spokenLabel, isCurrent, isHalf, onPress } = props;
-  const { priceStyle = props.isPriceBold ? 'bold' : 'plain' } = props;
+  const { priceStyle = 'plain' } = props;
   const { card } = useColours();
   return (
     <AppPressable

@@ -1,10 +1,9 @@
 import type { Formatters } from '@/hooks/useFormatters';
 import type { LowestPrice } from '@/hooks/useLowestPrices';
-import { formatAmount } from '@/i18n/formats';
+import { formatAmount, formatDeviceTime, isToday } from '@/i18n/formats';
 import { districtsOf, REGIONS, type Area, type Region } from '@/model/areas/areas';
 import type { AreaMatch } from '@/model/areas/searchRank';
 import type { FuelType } from '@/model/fuel';
-import type { Timestamp } from '@/model/station';
 
 import type { AreaOptionProps } from './AreaOption';
 
@@ -13,7 +12,7 @@ export type PickerSection = { caption: string; options: readonly AreaOptionProps
 /** The data that the cells need. The list reads it once, so that a cell needs no hooks. */
 export type PickerContext = {
   format: Formatters;
-  timeText: (instant: Timestamp) => string;
+  now: number;
   lowestPriceOf: (areaCode: string) => LowestPrice | null;
   fuel: FuelType;
   current: Area | null;
@@ -35,7 +34,8 @@ function toOption(
   const saved = context.lowestPriceOf(code);
   // An old price is shown only with its time.
   const lowest = saved && (saved.isFresh || showsTime) ? saved : null;
-  const time = lowest && showsTime ? context.timeText(lowest.fetchedAt) : undefined;
+  const fetchedAt = showsTime ? lowest?.fetchedAt : undefined;
+  const time = fetchedAt && formatDeviceTime(t, fetchedAt, context.now);
   const spoken = [
     name,
     fields.note,
@@ -48,7 +48,7 @@ function toOption(
     code,
     note: time,
     price: lowest ? t('area.lowest', { amount: formatAmount(lowest.priceKrw) }) : undefined,
-    isPriceBold: showsTime,
+    priceStyle: !fetchedAt ? undefined : isToday(fetchedAt, context.now) ? 'bold' : 'dated',
     spokenLabel: isCurrent ? t('area.current', { area: spoken }) : spoken,
     isCurrent,
     onPress: context.onChoose,

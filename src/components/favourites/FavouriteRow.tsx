@@ -1,21 +1,21 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppActions } from '@/hooks/useAppActions';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useBookValue } from '@/hooks/useBookValue';
 import type { Formatters } from '@/hooks/useFormatters';
-import { formatDeviceTime, joinFacts } from '@/i18n/formats';
+import { formatDeviceTime, isToday, joinFacts } from '@/i18n/formats';
 import { districtOf } from '@/model/areas/address';
 import { findArea } from '@/model/areas/areas';
-import type { Favourite } from '@/model/favourite';
-import { cautionInBook } from '@/model/ranking';
+import { updateFavourite, type Favourite } from '@/model/favourite';
 import { stationName } from '@/model/shortName';
-import { isUnreported } from '@/model/stationRecord';
 import { FILL_ROW, GUTTER, RADIUS, ROW_GAP } from '@/theme/metrics';
 import { useColours } from '@/theme/useColours';
 
 import { SwipeToDelete } from './SwipeToDelete';
+import { AppIcon } from '../ui/AppIcon';
 import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
@@ -28,32 +28,26 @@ type FavouriteRowProps = {
   isStacked: boolean;
 };
 
-export const FavouriteRow = memo(function FavouriteRow(
-  props: FavouriteRowProps,
-): ReactElement | null {
-  const { favourite, formatters, now, isStacked } = props;
-  const { stationId, fuel } = favourite;
-  const { t, price, spokenPrice, brandName, areaName } = formatters;
+export const FavouriteRow = memo(function FavouriteRow(props: FavouriteRowProps): ReactElement {
+  const { formatters, now, isStacked } = props;
+  const favourite = useBookValue((book) => updateFavourite(book, props.favourite, now));
+  const { stationId, station, fuel, priceKrw, fetchedAt } = favourite;
+  const { t, price, spokenPrice, cautionText, brandName, areaName } = formatters;
   const colours = useColours();
   const { openFavourite, removeFavourite } = useAppActions();
-  const record = useAppStore('book', ({ stations }) => stations.get(stationId));
-  const bookCaution = useAppStore('book', (book) => cautionInBook(book, favourite, now));
   const remove = useCallback(() => removeFavourite(stationId), [removeFavourite, stationId]);
-  if (!record) return null;
 
-  const { station, notFound } = record;
-  const quote = record.quotes[fuel];
   const name = stationName(station.name);
   const area = findArea(districtOf(station)?.code ?? null);
   const facts = [brandName(station.brand), area && areaName(area)];
   const fuelName = t(`fuel.${fuel}`);
-  const isWithdrawn = isUnreported(record, fuel);
-  const noPrice = quote ? '' : t(isWithdrawn ? 'station.notReported' : 'station.unknown');
-  const time = formatDeviceTime(t, quote?.fetchedAt ?? record.fetchedAt, now);
-  const updated = t('time.updated', { time });
-  const cautionKey = quote && isWithdrawn && !notFound ? 'withdrawn' : bookCaution;
-  const caution = cautionKey && t(`caution.${cautionKey}`);
-  const spokenAmount = quote ? spokenPrice(quote.priceKrw) : noPrice;
+  const isWithdrawn = favourite.caution === 'withdrawn';
+  const noPrice = t(isWithdrawn ? 'station.notReported' : 'station.unknown');
+  const updated = priceKrw && t('time.updated', { time: formatDeviceTime(t, fetchedAt, now) });
+  // An older day's price would otherwise pass for the cheapest.
+  const isDated = priceKrw !== null && !isToday(fetchedAt, now);
+  const caution = isWithdrawn && !priceKrw ? null : cautionText(favourite);
+  const spokenAmount = priceKrw ? spokenPrice(priceKrw) : noPrice;
   const spoken = [name, caution, ...facts, fuelName, spokenAmount, updated];
 
   const line = !isStacked && styles.line;
@@ -70,9 +64,17 @@ export const FavouriteRow = memo(function FavouriteRow(
           <AppText bold style={fill}>
             {name}
           </AppText>
-          <AppText size={quote ? 'heading' : 'small'} tone={caution ? 'muted' : 'ink'} bold tabular>
-            {quote ? price(quote.priceKrw) : noPrice}
-          </AppText>
+          <View style={styles.price}>
+            {isDated && <AppIcon icon={ClockAlert} size={14} colour="muted" />}
+            <AppText
+              size={priceKrw ? 'heading' : 'small'}
+              tone={caution || isDated ? 'muted' : 'ink'}
+              bold={!isDated}
+              tabular
+            >
+              {priceKrw ? price(priceKrw) : noPrice}
+            </AppText>
+          </View>
         </View>
         <View style={line}>
           <AppText size="small" tone="muted" style={fill}>
@@ -86,7 +88,7 @@ export const FavouriteRow = memo(function FavouriteRow(
           {joinFacts(facts)}
         </AppText>
         {caution && (
-          <AppText size="small" tone={notFound ? 'danger' : 'warning'} bold>
+          <AppText size="small" tone={favourite.caution === 'notFound' ? 'danger' : 'warning'} bold>
             {caution}
           </AppText>
         )}
@@ -114,5 +116,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.card },
   content: { flex: 1, paddingVertical: 8, paddingLeft: 12 },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: 8 },
+  price: { flexDirection: 'row', alignItems: 'center', columnGap: 4 },
   fill: FILL_ROW,
 });

@@ -56,7 +56,7 @@ const AreaShortcut = memo(function AreaShortcut(props: AreaShortcutProps): React
   );
 });
 
-/** Nearby or recent areas, each with its lowest price if a fresh list is saved. */
+/** The previous, nearby and recent areas, each with its lowest price if a fresh list is saved. */
 export function AreaShortcuts(): ReactElement[] {
   const lowestIn = useLowestPrices();
   return useShortcutAreas().map((area, slot) => {

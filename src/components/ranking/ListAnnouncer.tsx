@@ -6,16 +6,15 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useChosenArea } from '@/hooks/useSelection';
 import { useTopTen } from '@/hooks/useTopTen';
 import { formatAmount } from '@/i18n/formats';
-import { cautionOf } from '@/model/ranking';
 
 /** Tells a screen reader when the ten change. */
 export function ListAnnouncer(): null {
-  const { t, areaName } = useFormatters();
+  const { t, areaName, cautionText } = useFormatters();
   const area = useChosenArea();
   const topTen = useTopTen();
   const isMapInFront = useAppStore('session', (session) => session.isMapInFront);
   const first = topTen?.items[0];
-  const caution = first && cautionOf(first);
+  const caution = first && cautionText(first);
   const summary =
     area &&
     first &&
@@ -25,7 +24,7 @@ export function ListAnnouncer(): null {
       n: topTen.items.length,
       amount: formatAmount(first.priceKrw),
     });
-  const text = summary && caution ? `${summary} ${t(`caution.${caution}`)}` : summary;
+  const text = summary && caution ? `${summary} ${caution}` : summary;
   useEffect(() => {
     if (text && isMapInFront) announce(text);
   }, [text, isMapInFront]);

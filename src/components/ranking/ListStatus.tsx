@@ -5,7 +5,6 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFrame } from '@/device/frame';
 import { useTextScale } from '@/device/textScale';
 import { useAlertAnnouncement } from '@/hooks/useAlertAnnouncement';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -19,10 +18,6 @@ import { useColours } from '@/theme/useColours';
 
 import { AppIcon } from '../ui/AppIcon';
 import { AppText } from '../ui/AppText';
-
-/** From this width, the title and today's time fit on one line. */
-const ONE_LINE_WIDTH = 375;
-const CLOCK_LENGTH = 'HH:mm'.length;
 
 type StaleBannerProps = { isOffline: boolean; time: string };
 
@@ -50,13 +45,12 @@ export const ListStatus = memo(function ListStatus(): ReactElement {
   const fetchedAt = useListFetchedAt();
   const error = useFetchError(key);
   const progress = useAppStore('requests', ({ pending }) => pending.get(key) ?? null);
-  const isWide = useFrame().width >= ONE_LINE_WIDTH * useTextScale();
 
   const time = fetchedAt && formatDeviceTime(t, fetchedAt, now);
-  const isOld = time !== undefined && !isFresh(fetchedAt, now);
+  const isOld = fetchedAt !== undefined && !isFresh({ fetchedAt }, now);
   const hasBanner = time !== undefined && error !== null;
-  // The banner has the same time, so the time is left out where the line is short of room.
-  const showsTime = time !== undefined && (!hasBanner || (isWide && time.length === CLOCK_LENGTH));
+  // The banner has the same time.
+  const showsTime = time !== undefined && !hasBanner;
   const loading = progress
     ? t('ranking.progress', progress)
     : !time && !error && t('ranking.loading');
@@ -76,7 +70,7 @@ export const ListStatus = memo(function ListStatus(): ReactElement {
         )}
         {loading && (
           <AppText size="small" tone="muted" tabular accessibilityLiveRegion="polite">
-            {loading}
+            {showsTime ? `· ${loading}` : loading}
           </AppText>
         )}
       </View>

@@ -15,7 +15,7 @@ import { useTextScale } from '@/device/textScale';
 import { useAppActions } from '@/hooks/useAppActions';
 import { useFetchError, useIsPending } from '@/hooks/useRequest';
 import { useListKey, useTopTen } from '@/hooks/useTopTen';
-import { RANKING_LENGTH } from '@/model/ranking';
+import { RANKING_LENGTH } from '@/model/savedList';
 
 import { RankedListEmpty } from './RankedListEmpty';
 import { RankRow, SkeletonRow } from './RankRow';

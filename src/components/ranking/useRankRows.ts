@@ -1,14 +1,15 @@
 import { useMemo } from 'react';
 
 import { useAppStore } from '@/hooks/useAppStore';
+import { useBaseline } from '@/hooks/useBaseline';
 import { useFormatters } from '@/hooks/useFormatters';
-import { usePrecisePosition } from '@/hooks/useSelection';
+import { useChosenFuel, usePrecisePosition } from '@/hooks/useSelection';
 import { formatAmount, formatMetres, joinFacts } from '@/i18n/formats';
 import { districtOf, townOf } from '@/model/areas/address';
 import { findArea } from '@/model/areas/areas';
 import { metresBetween } from '@/model/geo';
-import { cautionOf, nearestOf, type TopTen } from '@/model/ranking';
-import { stationName } from '@/model/shortName';
+import type { TopTen } from '@/model/ranking';
+import { stationNames } from '@/model/shortName';
 
 /** All that a row draws and speaks, as primitives, so that an unchanged row is not drawn again. */
 export type RankRowText = {
@@ -29,43 +30,47 @@ export type RankRowText = {
 export function useRankRows(topTen: TopTen | undefined): readonly RankRowText[] | undefined {
   const formatters = useFormatters();
   const position = usePrecisePosition();
+  const nearestId = useBaseline(useChosenFuel())?.station.id;
   const favourites = useAppStore('favourites', (state) => state.favourites);
 
   return useMemo(() => {
     if (!topTen) return undefined;
-    const { t, price, priceUnit, spokenRow, brandName, placeName } = formatters;
+    const { t, price, priceUnit, spokenRow, cautionText, brandName, placeName } = formatters;
     const { items, areaCode } = topTen;
     const isRegion = findArea(areaCode)?.district === null;
-    const nearest = position && items.length > 1 ? nearestOf(items, position) : undefined;
+    const names = stationNames(items.map(({ station }) => station.name));
+    // An unusual price may be a slip, so the others are not measured from it.
+    const reference = items.find(({ isUnusual }) => !isUnusual);
 
-    return items.map((item): RankRowText => {
+    return items.map((item, index): RankRowText => {
       const { rank, station, priceKrw, isLowest } = item;
       const district = isRegion ? districtOf(station) : null;
       const place = district ? placeName(district) : townOf(station);
       const distance = position && formatMetres(metresBetween(position, station));
       const isStarred = favourites.some(({ stationId }) => stationId === station.id);
-      const nearestTag = item === nearest ? t('ranking.nearest') : null;
+      const nearestTag = station.id === nearestId ? t('ranking.nearest') : null;
 
-      const caution = cautionOf(item);
-      const amount = formatAmount(priceKrw - (items[0]?.priceKrw ?? 0));
-      const comparison = isLowest ? t('ranking.lowest') : t('ranking.dearer', { amount });
-      const drawnComparison = isLowest
-        ? comparison
-        : `+${amount}${priceUnit === 'word' ? '원' : ''}`;
-      const hints = [!caution && comparison, place, distance, nearestTag];
+      const name = names[index] ?? '';
+      const caution = cautionText(item);
+      const extraKrw = priceKrw - (reference?.priceKrw ?? priceKrw);
+      const amount = formatAmount(extraKrw);
+      const lowest = isLowest ? t('ranking.lowest') : '';
+      const dearer = extraKrw > 0 && t('ranking.dearer', { amount, rank: reference?.rank });
+      const drawnDearer = dearer && `+${amount}${priceUnit === 'word' ? '원' : ''}`;
+      const hints = [!caution && (dearer || lowest), place, distance, nearestTag];
       return {
         rank,
         stationId: station.id,
-        name: stationName(station.name),
+        name,
         facts: joinFacts([brandName(station.brand), place, distance]),
         price: price(priceKrw),
-        note: caution ? t(`caution.${caution}`) : drawnComparison,
+        note: caution ?? (drawnDearer || lowest),
         noteKind: caution ? 'caution' : isLowest ? 'lowest' : 'dearer',
         isStarred,
         nearestTag,
-        spoken: spokenRow(item),
+        spoken: spokenRow(item, name),
         hint: [...hints, isStarred && t('ranking.starred')].filter(Boolean).join(', '),
       };
     });
-  }, [topTen, formatters, position, favourites]);
+  }, [topTen, formatters, position, nearestId, favourites]);
 }

@@ -16,7 +16,7 @@ export function BusyButton({ isBusy, icon, ...rest }: BusyButtonProps): ReactEle
       isSpinning={isBusy && !reduceMotion}
       aria-busy={isBusy}
       colour="accent"
-      // It may lie under a closing sheet's Close button, and a press costs a call.
+      // A press costs a call.
       guardDoubleTap
       {...rest}
     />

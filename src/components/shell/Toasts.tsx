@@ -20,10 +20,6 @@ function ToastStack(): ReactElement {
   const { dismissToast, dismissUndo, undoRemoval, openPicker } = useAppActions();
   const toast = useAppStore('session', (session) => session.toast);
   const removal = useAppStore('favourites', ({ lastRemoval }) => lastRemoval);
-  const removedName = useAppStore(
-    'book',
-    ({ stations }) => stations.get(removal?.favourite.stationId ?? '')?.station.name ?? '',
-  );
   const { top, aboveTabs } = useScreenEdges();
   const { toastBottom } = useMapLayout();
   const isOverMap = useAppStore('session', (now) => now.isMapInFront && !now.isPickerOpen);
@@ -46,7 +42,7 @@ function ToastStack(): ReactElement {
       {removal && (
         <ToastCard
           subject={removal}
-          text={t('favourites.removed', { name: stationName(removedName) })}
+          text={t('favourites.removed', { name: stationName(removal.favourite.station.name) })}
           action={{ label: t('action.undo'), testID: 'toast-undo', onPress: undoRemoval }}
           onExpire={dismissUndo}
         />

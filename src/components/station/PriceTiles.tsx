@@ -4,30 +4,26 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { formatDeviceTime } from '@/i18n/formats';
-import { isFresh } from '@/model/freshness';
-import { FUEL_TYPES, type FuelType } from '@/model/fuel';
-import { isUnreported, type StationRecord } from '@/model/stationRecord';
+import type { Quote } from '@/model/quote';
 import { RADIUS } from '@/theme/metrics';
 import { useColours } from '@/theme/useColours';
 
+import { hasOwnTime, shownPrice } from './tileTimes';
 import { AppText } from '../ui/AppText';
 
-type PriceTileProps = {
-  fuel: FuelType;
-  isLead: boolean;
-  priceKrw: number | undefined;
-  isUnreported: boolean;
-  /** Set if this price is stale and was fetched at another time than the first tile's. */
-  time: string | undefined;
-};
+type PriceTileProps = { quote: Quote; isLead?: boolean; time?: string };
 
 const PriceTile = memo(function PriceTile(props: PriceTileProps): ReactElement {
-  const { fuel, isLead, priceKrw, time } = props;
-  const { t, price, spokenPrice } = useFormatters();
+  const { quote, isLead = false, time } = props;
+  const { fuel } = quote;
+  const { t, price, spokenPrice, cautionText } = useFormatters();
   const colours = useColours();
   const name = t(`fuel.${fuel}`);
-  const missing = t(props.isUnreported ? 'station.notReported' : 'station.unknown');
-  const spoken = [name, priceKrw ? spokenPrice(priceKrw) : missing, time].filter(Boolean);
+  const priceKrw = shownPrice(quote, isLead);
+  const isUnreported = quote.caution === 'withdrawn';
+  const missing = t(isUnreported ? 'station.notReported' : 'station.unknown');
+  const caution = priceKrw ? cautionText(quote) : null;
+  const spoken = [name, priceKrw ? spokenPrice(priceKrw) : missing, caution, time].filter(Boolean);
   const paint = isLead ? { borderColor: colours.accent } : { backgroundColor: colours.card };
   return (
     <View
@@ -46,7 +42,13 @@ const PriceTile = memo(function PriceTile(props: PriceTileProps): ReactElement {
         </AppText>
       ) : (
         <AppText size="small" tone="muted">
-          {props.isUnreported ? missing : '–'}
+          {isUnreported ? missing : '–'}
+        </AppText>
+      )}
+      {/* The first tile's caution is spelled out under the tiles. */}
+      {caution && !isLead && (
+        <AppText size="tiny" tone="warning" bold style={styles.centred}>
+          {caution}
         </AppText>
       )}
       {time !== undefined && (
@@ -58,30 +60,19 @@ const PriceTile = memo(function PriceTile(props: PriceTileProps): ReactElement {
   );
 });
 
-type PriceTilesProps = { record: StationRecord; leadFuel: FuelType };
+type PriceTilesProps = { quote: Quote; others: readonly Quote[] };
 
-/** The fuel that was tapped comes first and largest. It keeps its last price if it is withdrawn. */
-export function PriceTiles({ record, leadFuel }: PriceTilesProps): ReactElement {
+/** The fuel that was tapped comes first and largest. */
+export function PriceTiles({ quote, others }: PriceTilesProps): ReactElement {
   const { t } = useFormatters();
   const now = useNow();
-  const leadFetchedAt = record.quotes[leadFuel]?.fetchedAt;
   return (
     <View style={styles.tiles}>
-      {[...new Set([leadFuel, ...FUEL_TYPES])].map((fuel, index) => {
-        const isWithdrawn = isUnreported(record, fuel);
-        const quote = fuel === leadFuel || !isWithdrawn ? record.quotes[fuel] : undefined;
-        const isDated =
-          quote && quote.fetchedAt !== leadFetchedAt && !isFresh(quote.fetchedAt, now);
-        return (
-          <PriceTile
-            key={index}
-            fuel={fuel}
-            isLead={fuel === leadFuel}
-            priceKrw={quote?.priceKrw}
-            isUnreported={isWithdrawn}
-            time={isDated ? formatDeviceTime(t, quote.fetchedAt, now) : undefined}
-          />
-        );
+      <PriceTile quote={quote} isLead />
+      {others.map((other, slot) => {
+        const isDated = shownPrice(other, false) && hasOwnTime(other, quote, now);
+        const time = isDated ? formatDeviceTime(t, other.fetchedAt, now) : undefined;
+        return <PriceTile key={slot} quote={other} time={time} />;
       })}
     </View>
   );
@@ -97,5 +88,6 @@ const styles = StyleSheet.create({
     padding: 3,
     borderRadius: RADIUS.card,
   },
+  centred: { textAlign: 'center' },
   lead: { minWidth: '40%', borderWidth: 2 },
 });

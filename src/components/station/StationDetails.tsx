@@ -1,11 +1,13 @@
 import { memo, type ReactElement, type Ref } from 'react';
 import type { View } from 'react-native';
 
+import { useRank } from '@/hooks/useActiveStation';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useBookValue } from '@/hooks/useBookValue';
 import { usePrecisePosition } from '@/hooks/useSelection';
-import { useTopTen } from '@/hooks/useTopTen';
-import type { FuelType } from '@/model/fuel';
-import { isUnusualInBook } from '@/model/ranking';
+import { FUEL_TYPES } from '@/model/fuel';
+import { unknownQuote, type Quote } from '@/model/quote';
+import { selectSheetQuote } from '@/store/selectors';
 
 import { NavigateButtons } from './NavigateButtons';
 import { PriceTiles } from './PriceTiles';
@@ -14,42 +16,30 @@ import { StationInfo } from './StationInfo';
 import { StationWarnings } from './StationWarnings';
 import { TankSaving } from './TankSaving';
 
-type StationDetailsProps = {
-  stationId: string;
-  fuel: FuelType;
-  initialPriceKrw: number | null;
-  heading: Ref<View>;
-};
+type StationDetailsProps = { tapped: Quote; heading: Ref<View> };
 
 export const StationDetails = memo(function StationDetails(
   props: StationDetailsProps,
-): ReactElement | null {
-  const { stationId, fuel, initialPriceKrw, heading } = props;
-  const record = useAppStore('book', ({ stations }) => stations.get(stationId));
-  const topTen = useTopTen();
-  const position = usePrecisePosition();
-  // The map's ranks do not apply to a favourite that is open on another fuel.
-  const items = topTen?.fuel === fuel ? topTen.items : [];
-  const item = items.find(({ station }) => station.id === stationId);
-  const isUnusual = useAppStore(
-    'book',
-    (book) => item?.isUnusual ?? isUnusualInBook(book, { stationId, fuel }, Date.now()),
+): ReactElement {
+  const { tapped, heading } = props;
+  const favourites = useAppStore('favourites', (state) => state.favourites);
+  const detail = useAppStore('book', ({ details }) => details.get(tapped.station.id));
+  const quote = useBookValue((book, now) => selectSheetQuote(book, favourites, tapped, now));
+  const others = useBookValue((book, now) =>
+    FUEL_TYPES.filter((fuel) => fuel !== tapped.fuel).map((fuel) =>
+      selectSheetQuote(book, favourites, unknownQuote(tapped.station, fuel), now),
+    ),
   );
-  if (!record) return null;
+  const position = usePrecisePosition();
 
   return (
     <>
-      <StationHeader station={record.station} rank={item?.rank} heading={heading} />
-      <PriceTiles record={record} leadFuel={fuel} />
-      <StationWarnings
-        record={record}
-        fuel={fuel}
-        initialPriceKrw={initialPriceKrw}
-        isUnusual={isUnusual}
-      />
-      {item && position && <TankSaving item={item} items={items} position={position} />}
-      <StationInfo record={record} fuel={fuel} />
-      {!record.notFound && <NavigateButtons station={record.station} />}
+      <StationHeader station={quote.station} rank={useRank(tapped)} heading={heading} />
+      <PriceTiles quote={quote} others={others} />
+      <StationWarnings quote={quote} detail={detail} tappedKrw={tapped.priceKrw} />
+      {position && <TankSaving quote={quote} position={position} />}
+      <StationInfo quote={quote} others={others} detail={detail} position={position} />
+      {quote.caution !== 'notFound' && <NavigateButtons station={quote.station} />}
     </>
   );
 });

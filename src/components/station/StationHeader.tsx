@@ -6,9 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppActions } from '@/hooks/useAppActions';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
-import { usePrecisePosition } from '@/hooks/useSelection';
-import { formatMetres, joinFacts } from '@/i18n/formats';
-import { metresBetween } from '@/model/geo';
+import { joinFacts } from '@/i18n/formats';
 import { stationName } from '@/model/shortName';
 import type { Station } from '@/model/station';
 
@@ -17,21 +15,16 @@ import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { SheetHeading } from '../ui/SheetHeading';
 
-type StationHeaderProps = { station: Station; rank: number | undefined; heading: Ref<View> };
+type StationHeaderProps = { station: Station; rank: number | null; heading: Ref<View> };
 
 export const StationHeader = memo(function StationHeader(props: StationHeaderProps): ReactElement {
   const { station, rank, heading } = props;
   const { t, brandName } = useFormatters();
   const { closeStation, toggleStar } = useAppActions();
-  const position = usePrecisePosition();
   const isStarred = useAppStore('favourites', ({ favourites }) =>
     favourites.some(({ stationId }) => stationId === station.id),
   );
-  const facts = [
-    brandName(station.brand),
-    rank !== undefined && t('ranking.rank', { rank }),
-    position && formatMetres(metresBetween(position, station)),
-  ];
+  const facts = [brandName(station.brand), rank !== null && t('ranking.rank', { rank })];
 
   return (
     <View style={styles.header}>
@@ -55,7 +48,6 @@ export const StationHeader = memo(function StationHeader(props: StationHeaderPro
       />
       <IconButton
         testID="station-close"
-        guardDoubleTap
         icon={X}
         label={t('action.close')}
         onPress={closeStation}

@@ -7,23 +7,31 @@ import { StyleSheet, View } from 'react-native';
 import { useAppActions } from '@/hooks/useAppActions';
 import { useNow } from '@/hooks/useNow';
 import { useIsPending } from '@/hooks/useRequest';
-import { formatDeviceTime, formatKoreanTime, joinFacts } from '@/i18n/formats';
-import type { FuelType } from '@/model/fuel';
+import { formatDeviceTime, formatKoreanTime, formatMetres, joinFacts } from '@/i18n/formats';
+import { metresBetween, type LatLng } from '@/model/geo';
 import { phoneLink } from '@/model/navigationLinks';
-import { stationName } from '@/model/shortName';
+import type { Quote } from '@/model/quote';
+import type { SavedDetail } from '@/model/savedDetail';
+import { hasUsefulRegisteredName } from '@/model/shortName';
 import { addressOf } from '@/model/station';
-import type { StationRecord } from '@/model/stationRecord';
 import { stationKey } from '@/store/selectors';
 import { FILL_ROW, TOUCH_SIZE, TYPE_SCALE } from '@/theme/metrics';
 
+import { sharedTime } from './tileTimes';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
-type StationInfoProps = { record: StationRecord; fuel: FuelType };
+type StationInfoProps = {
+  quote: Quote;
+  others: readonly Quote[];
+  detail: SavedDetail | undefined;
+  position: LatLng | null;
+};
 
-/** The address, the registered name and facilities, and the price's age. */
-export function StationInfo({ record, fuel }: StationInfoProps): ReactElement {
-  const { station, phone, facilities = [] } = record;
+/** The address, the prices' age, the distance and the facilities. */
+export function StationInfo({ quote, others, detail, position }: StationInfoProps): ReactElement {
+  const { station } = quote;
+  const { phone, facilities = [] } = detail ?? {};
   const { t } = useTranslation();
   const { copyAddress, openInApp } = useAppActions();
   const now = useNow();
@@ -31,17 +39,18 @@ export function StationInfo({ record, fuel }: StationInfoProps): ReactElement {
   const address = addressOf(station);
   const callLink = phone ? phoneLink(phone) : null;
 
-  const { reportedAt, fetchedAt = record.fetchedAt } = record.quotes[fuel] ?? {};
+  const reported = detail?.prices[quote.fuel];
+  const reportedAt = reported?.priceKrw === quote.priceKrw && reported.reportedAt;
+  const fetchedAt = sharedTime(quote, others, now) ?? detail?.fetchedAt;
   const times = joinFacts([
     reportedAt && t('station.reported', { time: formatKoreanTime(t, reportedAt, now) }),
-    t('time.checked', { time: formatDeviceTime(t, fetchedAt, now) }),
+    fetchedAt && t('time.checked', { time: formatDeviceTime(t, fetchedAt, now) }),
     isLoading && t('station.loading'),
   ]);
-  // The phone number is first, so that it does not break at a hyphen.
   const extras = joinFacts([
-    phone,
+    position && t('station.distance', { distance: formatMetres(metresBetween(position, station)) }),
     ...facilities.map((facility) => t(`facility.${facility}`)),
-    station.name !== stationName(station.name) && station.name,
+    hasUsefulRegisteredName(station.name) && station.name,
   ]);
 
   return (
@@ -62,7 +71,6 @@ export function StationInfo({ record, fuel }: StationInfoProps): ReactElement {
         {address !== null && (
           <IconButton
             testID="station-copy"
-            guardDoubleTap
             icon={Copy}
             colour="muted"
             label={t('station.copy')}

@@ -30,7 +30,6 @@ export function StationSheet(): ReactElement | null {
   const [shown, setShown] = useState(activeStation);
   if (activeStation && activeStation !== shown) setShown(activeStation);
   const stationId = shown?.stationId ?? '';
-  const name = useAppStore('book', ({ stations }) => stations.get(stationId)?.station.name ?? '');
   const { heading, enter } = useSheetFocus(activeStation !== null, stationId);
 
   const scrollView = useRef<BottomSheetScrollViewMethods>(null);
@@ -51,18 +50,13 @@ export function StationSheet(): ReactElement | null {
         <View
           testID="station-sheet"
           role="dialog"
-          aria-label={stationName(name)}
+          aria-label={stationName(shown.tapped.station.name)}
           style={[styles.content, { minHeight, paddingBottom: bottom + 12 }]}
           onLayout={({ nativeEvent: { layout } }) =>
             setStationSheetHeight(Math.min(layout.height + SHEET_HANDLE_HEIGHT, maxHeight))
           }
         >
-          <StationDetails
-            stationId={stationId}
-            fuel={shown.fuel}
-            initialPriceKrw={shown.initialPriceKrw}
-            heading={heading}
-          />
+          <StationDetails tapped={shown.tapped} heading={heading} />
         </View>
       </SheetScrollView>
     </ModalSheet>

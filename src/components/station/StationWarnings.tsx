@@ -8,9 +8,9 @@ import { useAppActions } from '@/hooks/useAppActions';
 import { useNow } from '@/hooks/useNow';
 import { useFetchError, useIsPending } from '@/hooks/useRequest';
 import { formatAmount } from '@/i18n/formats';
-import { isFresh, isOldReport } from '@/model/freshness';
-import type { FuelType } from '@/model/fuel';
-import { hasFreshDetail, isUnreported, type StationRecord } from '@/model/stationRecord';
+import { isFresh } from '@/model/freshness';
+import type { Quote } from '@/model/quote';
+import type { SavedDetail } from '@/model/savedDetail';
 import { stationKey } from '@/store/selectors';
 import { RADIUS } from '@/theme/metrics';
 import { useColours } from '@/theme/useColours';
@@ -20,36 +20,34 @@ import { AppIcon } from '../ui/AppIcon';
 import { AppText } from '../ui/AppText';
 
 type StationWarningsProps = {
-  record: StationRecord;
-  fuel: FuelType;
-  initialPriceKrw: number | null;
-  isUnusual: boolean;
+  quote: Quote;
+  detail: SavedDetail | undefined;
+  tappedKrw: number | null;
 };
 
 /** Every reason to doubt the price, with Retry where asking again could help. */
 export function StationWarnings(props: StationWarningsProps): ReactElement | null {
-  const { record, fuel, initialPriceKrw, isUnusual } = props;
+  const { quote, detail, tappedKrw } = props;
+  const { station, priceKrw, caution } = quote;
   const { t } = useTranslation();
   const colours = useColours();
   const now = useNow();
   const { refreshStation } = useAppActions();
-  const key = stationKey(record.station.id);
+  const key = stationKey(station.id);
   const fetchError = useFetchError(key);
   const isPending = useIsPending(key);
 
-  const quote = record.quotes[fuel];
-  const isSettled = !isPending && !hasFreshDetail(record, now);
+  const isSettled = !isPending && !(detail && isFresh(detail, now));
   const error = isSettled ? fetchError : null;
-  const isStale = isSettled && !error && !isFresh(quote?.fetchedAt, now);
-  const change = quote && initialPriceKrw ? quote.priceKrw - initialPriceKrw : 0;
+  const isStale = isSettled && !error && !isFresh(quote, now);
+  const change = priceKrw && tappedKrw ? priceKrw - tappedKrw : 0;
   const text = [
-    record.notFound && t('station.gone'),
-    quote && isUnreported(record, fuel) && t('station.withdrawn'),
-    !quote && initialPriceKrw !== null && t('station.slip'),
+    caution === 'notFound' && t('station.gone'),
+    caution === 'withdrawn' && priceKrw && t('station.withdrawn'),
     change !== 0 &&
       t(change > 0 ? 'station.rose' : 'station.fell', { amount: formatAmount(Math.abs(change)) }),
-    isUnusual && t('station.unusual'),
-    isOldReport(quote?.reportedAt, now) && t('station.oldReport'),
+    quote.isUnusual && t('station.unusual'),
+    caution === 'oldReport' && t('station.oldReport'),
     error && t(`fetchError.${error}`),
     isStale && `${t('ranking.old')}.`,
   ]
@@ -58,7 +56,7 @@ export function StationWarnings(props: StationWarningsProps): ReactElement | nul
   useAlertAnnouncement(text);
   if (!text) return null;
 
-  const canRetry = !isPending && (error !== null || isStale || record.notFound);
+  const canRetry = !isPending && (error !== null || isStale || caution === 'notFound');
   return (
     <View style={[styles.warning, { backgroundColor: colours.caution }]}>
       <AppIcon icon={TriangleAlert} size={16} />

@@ -1,25 +1,28 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useBaseline } from '@/hooks/useBaseline';
+import { useNow } from '@/hooks/useNow';
 import { formatAmount, formatMetres } from '@/i18n/formats';
 import { metresBetween, type LatLng } from '@/model/geo';
-import { nearestOf, TANK_LITRES, tankSaving, type RankedStation } from '@/model/ranking';
+import type { Quote } from '@/model/quote';
+import { TANK_LITRES, tankSaving } from '@/model/saving';
 import { shortName } from '@/model/shortName';
 
 import { AppText } from '../ui/AppText';
 
-type TankSavingProps = { item: RankedStation; items: readonly RankedStation[]; position: LatLng };
+type TankSavingProps = { quote: Quote; position: LatLng };
 
-/** What a tank here saves against the nearest of the ten. */
-export const TankSaving = memo(function TankSaving(props: TankSavingProps): ReactElement | null {
-  const { item, items, position } = props;
+/** What a tank here saves against the driver's nearest station, if it is worth the drive. */
+export function TankSaving({ quote, position }: TankSavingProps): ReactElement | null {
   const { t } = useTranslation();
-  const nearest = nearestOf(items, position);
-  const savingKrw = nearest && tankSaving(item, nearest);
-  if (!nearest || !savingKrw) return null;
+  const now = useNow();
+  const baseline = useBaseline(quote.fuel);
+  const savingKrw = baseline && tankSaving(quote, { baseline, position }, now);
+  if (!baseline || !savingKrw) return null;
 
-  const name = shortName(nearest.station.name);
-  const distance = formatMetres(metresBetween(position, nearest.station));
+  const name = shortName(baseline.station.name);
+  const distance = formatMetres(metresBetween(position, baseline.station));
   return (
     <AppText testID="station-saving" size="small" tone="muted">
       <AppText size="small" tone="cheapest" bold>
@@ -28,4 +31,4 @@ export const TankSaving = memo(function TankSaving(props: TankSavingProps): Reac
       {` ${t('station.savingAgainst', { name, distance })}`}
     </AppText>
   );
-});
+}

@@ -7,7 +7,7 @@ import {
   TYPE_SCALE,
 } from '@/theme/metrics';
 
-import { RANKING_LENGTH } from '../ranking';
+import { RANKING_LENGTH } from '../savedList';
 import { clamp, type MapSpace, type Rect, type Size } from './geometry';
 
 export const CONTROL_GAP = 8;

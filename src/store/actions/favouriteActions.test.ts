@@ -27,7 +27,7 @@ describe('the star', () => {
     advanceMinutes(5);
     await Promise.all([1, 2, 3].map(() => app.actions.toggleStar()));
     app = await app.restart();
-    expect(app.favourites().favourites).toEqual([
+    expect(app.favourites().favourites).toMatchObject([
       { stationId: 'S00', fuel: 'GASOLINE', createdAt: minute(5) },
     ]);
     expect(app.quote('S00')).toMatchObject({ priceKrw: 1600, fetchedAt: minute(0) });
@@ -109,9 +109,11 @@ describe('Undo', () => {
     await app.run('refreshList');
     await resume();
     app = await app.restart();
-    expect([app.favouriteIds()[0], app.record('A')?.quotes.GASOLINE.priceKrw, app.toast()]).toEqual(
-      ['A', 1689, null],
-    );
+    expect([app.favouriteIds()[0], app.favourite('A').priceKrw, app.toast()]).toEqual([
+      'A',
+      1689,
+      null,
+    ]);
   });
 
   test('is refused if it would make 51', async () => {
@@ -170,5 +172,5 @@ test("a list renews only its own fuel's price", async () => {
 
 test('a reply that concerns no favourite does not write them', async () => {
   await startWith(['A']);
-  expect(app.disk.written).toEqual(['prefs/2', 'list/2/0116|GASOLINE']);
+  expect(app.disk.written).toEqual(['prefs/2', 'list/3/0116|GASOLINE']);
 });

@@ -1,4 +1,5 @@
 import type { EditResult } from '../favouritesStore';
+import { selectSheetQuote } from '../selectors';
 import type { ActionContext } from './context';
 
 export type FavouriteActions = {
@@ -11,7 +12,7 @@ export type FavouriteActions = {
 };
 
 export function createFavouriteActions(context: ActionContext): FavouriteActions {
-  const { session, favourites, revalidate, showToast, hideToast, triggerHaptic, t } = context;
+  const { session, book, favourites, revalidate, showToast, hideToast, triggerHaptic, t } = context;
   const { toggle, remove, undoRemoval } = favourites.getState();
 
   function report(result: EditResult): void {
@@ -29,8 +30,9 @@ export function createFavouriteActions(context: ActionContext): FavouriteActions
       const { activeStation } = session.getState();
       if (!activeStation) return;
       triggerHaptic('impact');
-      const { stationId, fuel } = activeStation;
-      report(await toggle({ stationId, fuel, createdAt: new Date().toISOString() }));
+      const { stationId, tapped } = activeStation;
+      const quote = selectSheetQuote(book.getState(), [], tapped, Date.now());
+      report(await toggle({ ...quote, createdAt: new Date().toISOString(), stationId }));
     },
     removeFavourite: (stationId) => remove(stationId).then(report),
     undoRemoval: () => undoRemoval().then(report),

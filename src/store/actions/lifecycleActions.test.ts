@@ -11,10 +11,12 @@ beforeEach(async () => {
 });
 
 test('Clear cache removes the saved prices alone, and the map then asks again', async () => {
-  const { 'list/2/0116|GASOLINE': _, ...others } = app.disk.texts;
+  const { 'list/3/0116|GASOLINE': _list, 'detail/3/S00': _detail, ...others } = app.disk.texts;
   await app.run('clearCache');
   expect([app.toast(), app.disk.texts]).toEqual(['settings.cleared', others]);
-  expect([app.book().lists.size, [...app.book().stations.keys()]]).toEqual([0, ['S00']]);
+  expect([app.book().lists.size, app.book().details.size, app.favourite('S00').priceKrw]).toEqual([
+    0, 0, 1600,
+  ]);
   await app.run('setMapInFront', true);
   expect([opinet.lists.mock.calls.length, app.rankedIds().length]).toEqual([2, 10]);
 });
@@ -28,7 +30,7 @@ test('on a full disk it says that it failed, and the lists are still counted', a
 test('a list that was on its way is dropped too', async () => {
   app.actions.refreshList();
   await app.run('clearCache');
-  expect(Object.keys(app.disk.texts).sort()).toEqual(['favourites/2', 'prefs/2']);
+  expect(Object.keys(app.disk.texts).sort()).toEqual(['favourites/3', 'prefs/2']);
 });
 
 test('a driver who is back on the map before it ends gets her prices again', async () => {

@@ -1,8 +1,8 @@
 import { areaCodeOf } from '@/model/prefs';
-import { pruneBook } from '@/model/priceBook';
+import { EMPTY_BOOK } from '@/model/priceBook';
 
-import { restoreAll, restoreFavourites, saveChanges } from '../persistence';
-import { selectArea, selectInUse } from '../selectors';
+import { restoreAndSave, restoreFavourites } from '../persistence';
+import { selectArea } from '../selectors';
 import type { ActionContext } from './context';
 
 export type LifecycleActions = {
@@ -19,16 +19,12 @@ export function createLifecycleActions(context: ActionContext): LifecycleActions
   const { storage, revalidate, showToast, hideToast, t } = context;
 
   function reportDamage(): void {
-    if (!favourites.getState().wasDamaged) return;
-    showToast({ text: t('favourites.damaged') });
-    // Replaces the damaged text, so that the driver is told only once.
-    void favourites.getState().save();
+    if (favourites.getState().wasDamaged) showToast({ text: t('favourites.damaged') });
   }
 
   return {
     async start() {
-      restoreAll(context, await storage.load());
-      saveChanges(context, storage);
+      await restoreAndSave(context, storage);
       reportDamage();
       const isAreaGone = areaCodeOf(prefs.getState()) !== null && !selectArea(prefs.getState());
       session.setState({ isReady: true, isPickerOpen: isAreaGone });
@@ -45,10 +41,9 @@ export function createLifecycleActions(context: ActionContext): LifecycleActions
 
     async clearCache() {
       revalidate('clear');
-      const isCleared = await storage.clearLists();
+      const isCleared = await storage.clearBook();
       if (isCleared) {
-        const emptied = { ...book.getState(), lists: new Map() };
-        book.setState(pruneBook(emptied, selectInUse(context)));
+        book.setState(EMPTY_BOOK);
         requests.setState({ errors: new Map() });
       }
       showToast({ text: t(isCleared ? 'settings.cleared' : 'settings.notCleared') });

@@ -20,7 +20,7 @@ test('a fix chooses its district with one call, however often it is tapped', asy
   await locate(IN_HAEUNDAE, () => app.actions.locate());
   expect([app.list().areaCode, app.toast()]).toEqual([HAEUNDAE, null]);
   expect(app.session()).toMatchObject({ isLocating: false, areaChoice: { includesUser: true } });
-  expect(app.session().userPosition.nearbyCodes[0]).toBe(HAEUNDAE);
+  expect(app.session().nearbyCodes[0]).toBe(HAEUNDAE);
   expect([app.device.readPosition.mock.calls.length, opinet.lists.mock.calls.length]).toEqual([
     1, 2,
   ]);

@@ -1,7 +1,7 @@
 import type { PositionFix, PositionProblem } from '@/device/positionReading';
 import { findArea, type Area } from '@/model/areas/areas';
 import { districtAt, districtsNear } from '@/model/areas/locate';
-import { isWithin } from '@/model/freshness';
+import { ageOf } from '@/model/freshness';
 
 import type { UserPosition } from '../sessionStore';
 import type { ActionContext } from './context';
@@ -13,12 +13,10 @@ const NEARBY_M = 3000;
 
 export type LocateActions = { locate: () => Promise<void>; expirePosition: () => void };
 
-function toUserPosition({ position, accuracyM }: PositionFix, districtCode: string): UserPosition {
-  const nearby = districtsNear(position, NEARBY_M).map(({ code }) => code);
+function toUserPosition({ position, accuracyM }: PositionFix): UserPosition {
   return {
     position,
     isApproximate: accuracyM !== null && accuracyM > MAX_PRECISE_ACCURACY_M,
-    nearbyCodes: [...new Set([districtCode, ...nearby])],
     readAt: new Date().toISOString(),
   };
 }
@@ -35,8 +33,9 @@ export function createLocateActions(
     const readAt = session.getState().userPosition?.readAt;
     if (!readAt) return;
     const forget = (): void => session.setState({ userPosition: null });
-    if (!isWithin(readAt, POSITION_LIFETIME_MS, Date.now())) return forget();
-    expiry = setTimeout(forget, Date.parse(readAt) + POSITION_LIFETIME_MS - Date.now());
+    const leftMs = POSITION_LIFETIME_MS - ageOf(readAt, Date.now());
+    if (leftMs > 0) expiry = setTimeout(forget, leftMs);
+    else forget();
   }
 
   const showProblem = (problem: PositionProblem | 'outsideKorea' | 'approximate'): void =>
@@ -56,8 +55,9 @@ export function createLocateActions(
       if ('problem' in reading) return isChoosing ? undefined : showProblem(reading.problem);
 
       const area = findArea(districtAt(reading.position)?.code ?? null);
-      const userPosition = area && toUserPosition(reading, area.code);
-      session.setState({ userPosition });
+      const userPosition = area && toUserPosition(reading);
+      const nearby = area ? [area, ...districtsNear(reading.position, NEARBY_M)] : [];
+      session.setState({ userPosition, nearbyCodes: nearby.map(({ code }) => code) });
       expirePosition();
 
       if (isChoosing) return;

@@ -26,10 +26,19 @@ test('a default fuel starts the map, until it is "Last used" again', async () =>
   expect((await app.restart()).prefs().fuel).toBe('DIESEL');
 });
 
-test('the three most recent areas are kept, each once, and a saved one costs no call', async () => {
-  for (const code of ['01', HAEUNDAE, '11', HAEUNDAE]) await app.choose(code);
-  expect((await app.restart()).prefs().recentAreas).toEqual([HAEUNDAE, '11', '01']);
-  expect(opinet.lists).toHaveBeenCalledTimes(4);
+test('the four most recent areas are kept, each once, and a saved one costs no call', async () => {
+  for (const code of ['02', '01', HAEUNDAE, '11', HAEUNDAE]) await app.choose(code);
+  expect((await app.restart()).prefs().recentAreas).toEqual([HAEUNDAE, '11', '01', '02']);
+  expect(opinet.lists).toHaveBeenCalledTimes(5);
+});
+
+test('a shortcut leaves the list open, and the picker closes it', async () => {
+  app.actions.setListExpanded(true);
+  await app.choose(HAEUNDAE);
+  expect(app.session().isListExpanded).toBe(true);
+  app.actions.openPicker();
+  await app.choose('01');
+  expect(app.session().isListExpanded).toBe(false);
 });
 
 test('choosing a region from another tab shows the map, with one call', async () => {

@@ -39,15 +39,16 @@ export function createSelectionActions(context: ActionContext): SelectionActions
     closePicker: () => session.setState({ isPickerOpen: false }),
 
     chooseArea(area) {
-      const { areaChoice, userPosition, isMapInFront } = session.getState();
-      const includesUser = userPosition?.nearbyCodes.includes(area.code) ?? false;
+      const { areaChoice, userPosition, nearbyCodes, isMapInFront } = session.getState();
+      const includesUser = userPosition !== null && nearbyCodes.includes(area.code);
       hideToast('locate', 'list', 'station');
-      session.setState({
+      session.setState(({ isPickerOpen, isListExpanded }) => ({
         isPickerOpen: false,
-        isListExpanded: false,
+        // A shortcut leaves the list open, so that two lists can be compared.
+        isListExpanded: isListExpanded && !isPickerOpen,
         activeStation: null,
         areaChoice: { serial: areaChoice.serial + 1, includesUser },
-      });
+      }));
       changePrefs(withArea(prefs.getState(), area));
       revalidate('choice');
       if (!isMapInFront) context.showMapTab();

@@ -1,7 +1,8 @@
 import type { Favourite } from '@/model/favourite';
-import type { FuelType } from '@/model/fuel';
 import type { KoreanNavigator } from '@/model/navigationLinks';
+import { rowQuote, type Quote } from '@/model/quote';
 
+import { selectListKey } from '../selectors';
 import type { ActionContext } from './context';
 
 export type StationActions = {
@@ -19,10 +20,9 @@ export type StationActions = {
 export function createStationActions(context: ActionContext): StationActions {
   const { session, prefs, book, revalidate, showToast, hideToast, t } = context;
 
-  function open(stationId: string, fuel: FuelType, isFromFavourites: boolean): void {
-    const initialPriceKrw = book.getState().stations.get(stationId)?.quotes[fuel]?.priceKrw ?? null;
+  function open(tapped: Quote, isFromFavourites: boolean): void {
     hideToast('station');
-    session.setState({ activeStation: { stationId, fuel, initialPriceKrw, isFromFavourites } });
+    session.setState({ activeStation: { stationId: tapped.station.id, tapped, isFromFavourites } });
     revalidate('choice', ['station']);
     context.triggerHaptic('impact');
   }
@@ -30,13 +30,16 @@ export function createStationActions(context: ActionContext): StationActions {
   return {
     openStation(stationId) {
       // A tap on the open station's own marker must not change its fuel.
-      if (session.getState().activeStation?.stationId === stationId)
-        revalidate('choice', ['station']);
-      else open(stationId, prefs.getState().fuel, false);
+      if (session.getState().activeStation?.stationId === stationId) {
+        return revalidate('choice', ['station']);
+      }
+      const list = book.getState().lists.get(selectListKey(prefs.getState()));
+      const row = list?.rows.find(({ station }) => station.id === stationId);
+      if (list && row) open(rowQuote(book.getState(), { list, row }, Date.now()), false);
     },
 
-    openFavourite({ stationId, fuel }) {
-      open(stationId, fuel, true);
+    openFavourite(favourite) {
+      open(favourite, true);
       context.showMapTab();
     },
 

@@ -21,8 +21,9 @@ test('samples are stored apart from real prices and favourites', async () => {
   await live.run('clearCache');
   expect((await AsyncStorage.getAllKeys()).sort()).toEqual([
     'live/prefs/2',
-    'sample/favourites/2',
-    'sample/list/2/0116|GASOLINE',
+    expect.stringMatching('^sample/detail/3/'),
+    'sample/favourites/3',
+    'sample/list/3/0116|GASOLINE',
     'sample/prefs/2',
   ]);
   expect((await sample.restart()).book()).toEqual(sample.book());

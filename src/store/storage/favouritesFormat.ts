@@ -1,60 +1,50 @@
 import * as v from 'valibot';
 
 import type { Favourite } from '@/model/favourite';
-import type { PriceBook } from '@/model/priceBook';
-import type { StationRecord } from '@/model/stationRecord';
+import { FUEL_TYPES } from '@/model/fuel';
+import { unknownQuote } from '@/model/quote';
+import { StationSchema, TimestampSchema } from '@/model/station';
 import { parseEach } from '@/utils/parseEach';
+import { parseJson } from '@/utils/parseJson';
 
-import { isStationRecord } from './recordGuards';
-import { Json, StoredFuel, StoredStation, StoredTimestamp } from './schemas';
+const { brand, roadAddress, lotAddress } = StationSchema.entries;
 
-export const FAVOURITES_KEY = 'favourites/2';
+/** A station can do without its brand and addresses. */
+const SalvagedStation = v.pipe(
+  v.object({
+    ...StationSchema.entries,
+    brand: v.fallback(brand, 'UNKNOWN'),
+    roadAddress: v.fallback(roadAddress, ''),
+    lotAddress: v.fallback(lotAddress, null),
+  }),
+  StationSchema,
+);
 
-export type FavouriteEntry = Omit<Favourite, 'stationId'> & { record: StationRecord };
-
-const IntactEntry = v.object({
-  fuel: StoredFuel,
-  createdAt: StoredTimestamp,
-  record: v.custom<StationRecord>(isStationRecord),
-});
-
-/** A damaged entry needs only its station. It loses its prices, which a refresh brings back. */
-const SalvagedEntry = v.pipe(
+/** A damaged entry needs only its station. It loses its price, which a refresh brings back. */
+const SalvagedFavourite = v.pipe(
   v.looseObject({ record: v.fallback(v.looseObject({}), {}) }),
-  // Format 1 holds the station in the entry itself.
+  // Format 2 holds the station in a record.
   v.transform((entry): unknown => ({ station: entry.record.station, ...entry })),
   v.object({
-    fuel: v.fallback(StoredFuel, 'GASOLINE'),
-    createdAt: v.fallback(StoredTimestamp, new Date(0).toISOString()),
-    station: StoredStation,
+    fuel: v.fallback(v.picklist(FUEL_TYPES), 'GASOLINE'),
+    createdAt: v.fallback(TimestampSchema, new Date(0).toISOString()),
+    station: SalvagedStation,
   }),
-  v.transform(({ station, fuel, createdAt }): FavouriteEntry => {
-    return { fuel, createdAt, record: { station, quotes: {}, fetchedAt: createdAt, revision: 0 } };
+  v.transform(({ station, fuel, createdAt }): Favourite => {
+    return { ...unknownQuote(station, fuel), createdAt, stationId: station.id };
   }),
 );
 
-/** Reads a JSON array with one entry a line, so that a damaged line leaves the others readable. */
+/** Where the whole is not JSON, each line is tried as an entry. */
 export function decodeFavourites(
   text: string,
-  intactSchema: v.GenericSchema<unknown, FavouriteEntry> = IntactEntry,
-): { entries: FavouriteEntry[]; isDamaged: boolean } {
-  const json = v.parse(Json, text);
-  const isArray = Array.isArray(json);
-  const lines = isArray ? json : text.split(/,?\n|,$/).map((line) => v.parse(Json, line));
-  const intact = parseEach(intactSchema, lines);
-  const isIntact = isArray && intact.length === lines.length;
-  const all = isIntact ? intact : parseEach(v.union([intactSchema, SalvagedEntry]), lines);
-  const entries = [...new Map(all.map((entry) => [entry.record.station.id, entry])).values()];
-  return { entries, isDamaged: !isIntact || entries.length < all.length };
-}
-
-export function toFavourite({ record, fuel, createdAt }: FavouriteEntry): Favourite {
-  return { stationId: record.station.id, fuel, createdAt };
-}
-
-export function encodeFavourites(favourites: readonly Favourite[], book: PriceBook): string {
-  const lines = favourites.map(({ stationId, fuel, createdAt }) =>
-    JSON.stringify({ fuel, createdAt, record: book.stations.get(stationId) }),
-  );
-  return `[\n${lines.join(',\n')}\n]`;
+  schema: v.GenericSchema<unknown, Favourite>,
+): { favourites: Favourite[]; isDamaged: boolean } {
+  const json = parseJson(text);
+  const lines = Array.isArray(json) ? json : text.split(/,?\n|,$/).map(parseJson);
+  const intact = parseEach(schema, lines);
+  const isIntact = Array.isArray(json) && intact.length === lines.length;
+  const all = isIntact ? intact : parseEach(v.union([schema, SalvagedFavourite]), lines);
+  const favourites = [...new Map(all.map((each) => [each.stationId, each])).values()];
+  return { favourites, isDamaged: !isIntact || favourites.length < all.length };
 }

@@ -1,11 +1,10 @@
 import * as v from 'valibot';
 
+import { FUEL_TYPES } from '@/model/fuel';
 import { FIRST_RUN_PREFS, PRICE_UNITS, type Prefs } from '@/model/prefs';
+import { parseJson } from '@/utils/parseJson';
 
-import { Json, StoredFuel } from './schemas';
-
-export const PREFS_KEY = 'prefs/2';
-
+const Fuel = v.picklist(FUEL_TYPES);
 const Code = v.fallback(v.nullable(v.string()), null);
 
 const StoredPrefs = v.fallback(
@@ -13,8 +12,8 @@ const StoredPrefs = v.fallback(
     regionCode: Code,
     districtCode: Code,
     recentAreas: v.fallback(v.array(v.string()), []),
-    fuel: v.fallback(StoredFuel, FIRST_RUN_PREFS.fuel),
-    defaultFuel: v.fallback(v.nullable(StoredFuel), null),
+    fuel: v.fallback(Fuel, FIRST_RUN_PREFS.fuel),
+    defaultFuel: v.fallback(v.nullable(Fuel), null),
     onboardingDone: v.fallback(v.boolean(), false),
     priceUnit: v.fallback(v.nullable(v.picklist(PRICE_UNITS)), null),
   }),
@@ -23,5 +22,5 @@ const StoredPrefs = v.fallback(
 
 /** Each unreadable field falls back alone. */
 export function decodePrefs(text: string | null | undefined): Prefs {
-  return v.parse(StoredPrefs, v.parse(Json, text));
+  return v.parse(StoredPrefs, parseJson(text));
 }

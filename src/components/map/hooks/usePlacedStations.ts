@@ -2,16 +2,17 @@ import { useMemo } from 'react';
 
 import { useActiveStation } from '@/hooks/useActiveStation';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useBookValue } from '@/hooks/useBookValue';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useChosenFuel } from '@/hooks/useSelection';
 import { useTopTen } from '@/hooks/useTopTen';
 import { formatAmount } from '@/i18n/formats';
 import type { LatLng } from '@/model/geo';
-import { labelName } from '@/model/map/labelName';
+import { labelName, labelNames } from '@/model/map/labelName';
 import type { LabelText } from '@/model/map/labelSize';
 import { placeLabels, type LabelScene, type PlacedLabel } from '@/model/map/placeLabels';
-import { cautionInBook, cautionOf } from '@/model/ranking';
-import { stationName } from '@/model/shortName';
+import { stationName, stationNames } from '@/model/shortName';
+import { selectSheetQuote } from '@/store/selectors';
 
 type MapStation = {
   stationId: string;
@@ -30,42 +31,35 @@ const labelPrice = (priceKrw: number): string => `₩${formatAmount(priceKrw)}`;
 function useRankedStations(): MapStation[] {
   const items = useTopTen()?.items;
   const { spokenRow } = useFormatters();
-  return useMemo(
-    () =>
-      (items ?? []).map((item) => ({
-        stationId: item.station.id,
-        position: item.station,
-        text: {
-          name: labelName(item.station.name),
-          price: labelPrice(item.priceKrw),
-          rank: item.rank,
-        },
-        isLowest: item.isLowest,
-        hasCaution: cautionOf(item) !== null,
-        accessibilityLabel: spokenRow(item),
-      })),
-    [items, spokenRow],
-  );
+  return useMemo(() => {
+    const registered = items?.map(({ station }) => station.name) ?? [];
+    const [drawn, spoken] = [labelNames(registered), stationNames(registered)];
+    return (items ?? []).map((item, index) => ({
+      stationId: item.station.id,
+      position: item.station,
+      text: { name: drawn[index] ?? '', price: labelPrice(item.priceKrw), rank: item.rank },
+      isLowest: item.isLowest,
+      hasCaution: item.caution !== null,
+      accessibilityLabel: spokenRow(item, spoken[index] ?? ''),
+    }));
+  }, [items, spokenRow]);
 }
 
 /** The open station if it is outside the ten. Its price names its fuel if the map shows another. */
 function useUnrankedStation(): MapStation | null {
   const active = useActiveStation();
-  const { station, fuel, priceKrw } = (active?.rank === null ? active : null) ?? {};
-  const caution = useAppStore('book', (book) =>
-    station && fuel ? cautionInBook(book, { stationId: station.id, fuel }, Date.now()) : null,
+  const favourites = useAppStore('favourites', (state) => state.favourites);
+  const quote = useBookValue((book, now) =>
+    active?.rank === null ? selectSheetQuote(book, favourites, active.tapped, now) : null,
   );
   const mapFuel = useChosenFuel();
-  const { t, spokenPrice } = useFormatters();
+  const { t, spokenPrice, cautionText } = useFormatters();
   return useMemo(() => {
-    if (!station || !fuel) return null;
+    if (!quote) return null;
+    const { station, fuel, priceKrw, caution } = quote;
     const name = stationName(station.name);
     const prefix = fuel === mapFuel ? '' : `${t(`fuel.${fuel}`)} `;
-    const spoken = [
-      priceKrw && prefix + spokenPrice(priceKrw),
-      name,
-      caution && t(`caution.${caution}`),
-    ];
+    const spoken = [priceKrw && prefix + spokenPrice(priceKrw), name, cautionText(quote)];
     return {
       stationId: station.id,
       position: station,
@@ -78,7 +72,7 @@ function useUnrankedStation(): MapStation | null {
       hasCaution: caution !== null,
       accessibilityLabel: spoken.filter(Boolean).join('. '),
     };
-  }, [station, fuel, priceKrw, caution, mapFuel, t, spokenPrice]);
+  }, [quote, mapFuel, t, spokenPrice, cautionText]);
 }
 
 /** The result keeps the order of `stations`, since Android mishandles lines that change order. */
@@ -92,10 +86,11 @@ function place(stations: MapStation[], scene: LabelScene, first?: MapStation): P
 export function usePlacedStations(scene: LabelScene, activeStationId?: string): PlacedStation[] {
   const ranked = useRankedStations();
   const unranked = useUnrankedStation();
-  const placed = useMemo(
-    () => place(unranked ? [unranked, ...ranked] : ranked, scene),
-    [ranked, unranked, scene],
-  );
+  const placed = useMemo(() => {
+    // A favourite that is open on another fuel takes the place of its own ranked marker.
+    const rest = ranked.filter(({ stationId }) => stationId !== unranked?.stationId);
+    return place(unranked ? [unranked, ...rest] : ranked, scene);
+  }, [ranked, unranked, scene]);
 
   // Opening a station moves no label, unless its own needs the room.
   return useMemo(() => {

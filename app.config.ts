@@ -142,7 +142,6 @@ export default function appConfig(): ExpoConfig {
           },
         },
       ],
-      // After expo-build-properties: Firebase anchors on an AppDelegate line that scenes remove.
       './config/withCrashlytics.ts',
     ],
   };

@@ -33,7 +33,8 @@ export function ToastCard({ subject, text, action, onExpire }: ToastCardProps): 
       className="min-h-touch w-full flex-row flex-wrap content-center items-center justify-end rounded-card border border-accent bg-screen"
       style={FLOATING_SHADOW}
     >
-      <AppText role="alert" size="small" className="shrink grow px-4 py-2">
+      {/* Without a basis, Yoga would squeeze the text to any width before it wrapped the row. */}
+      <AppText role="alert" size="small" className="grow basis-3/5 px-4 py-2">
         {text}
       </AppText>
       {action && (

@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     paddingLeft: 10,
     borderRadius: RADIUS.card,
   },
-  text: { flexGrow: 1, flexBasis: '50%', paddingVertical: 4, paddingRight: 4 },
+  text: { flexGrow: 1, flexBasis: '60%', paddingVertical: 4, paddingRight: 4 },
 });

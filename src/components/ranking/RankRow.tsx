@@ -1,9 +1,17 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useFocusReturnRef } from '@/hooks/useSheetFocus';
-import { FILL_ROW, GUTTER, isLargeText, RADIUS, ROW_GAP, rowPitch } from '@/theme/metrics';
+import {
+  FILL_ROW,
+  GUTTER,
+  isLargeText,
+  RADIUS,
+  ROW_GAP,
+  rowPitch,
+  TYPE_SCALE,
+} from '@/theme/metrics';
 import { useColours } from '@/theme/useColours';
 
 import type { RankRowText } from './useRankRows';
@@ -12,6 +20,12 @@ import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
 
 const BADGE_SIZE = 28;
+const PADDING = 4;
+
+/** The middle of a stacked row may lie below the resting sheet. */
+function besidePrice(textScale: number): ViewStyle {
+  return { top: PADDING + (TYPE_SCALE.heading[1] * textScale - BADGE_SIZE) / 2 };
+}
 
 function renderNote({ note, noteKind }: RankRowText): ReactElement | null {
   if (note === '') return null;
@@ -79,7 +93,13 @@ export const RankRow = memo(function RankRow(props: RankRowProps): ReactElement 
         { minHeight: rowPitch(textScale) - ROW_GAP, backgroundColor: colours.card },
       ]}
     >
-      <View style={[styles.badge, rank === 1 && { backgroundColor: colours.accent }]}>
+      <View
+        style={[
+          styles.badge,
+          isLarge && besidePrice(textScale),
+          rank === 1 && { backgroundColor: colours.accent },
+        ]}
+      >
         <AppText tone={rank === 1 ? 'onAccent' : 'ink'} bold limitScale tabular>
           {rank}
         </AppText>
@@ -124,7 +144,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginHorizontal: GUTTER,
     marginBottom: ROW_GAP,
-    paddingVertical: 4,
+    paddingVertical: PADDING,
     paddingLeft: BADGE_SIZE + 16,
     paddingRight: 12,
     borderRadius: RADIUS.card,

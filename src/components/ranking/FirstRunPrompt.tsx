@@ -23,7 +23,12 @@ export function FirstRunPrompt(): ReactElement {
             {t('firstRun.body')}
           </AppText>
         </View>
-        <ActionButton icon={LocateFixed} text={t('action.findNearMe')} onPress={locate} />
+        <ActionButton
+          testID="find-near-me"
+          icon={LocateFixed}
+          text={t('action.findNearMe')}
+          onPress={locate}
+        />
         <ActionButton kind="tinted" text={t('action.chooseRegion')} onPress={openPicker} />
       </View>
     </SheetScrollView>

@@ -64,8 +64,8 @@ export class App {
   }
 
   /** Only the device, with its storage, survives. */
-  restart(): Promise<App> {
-    return new App(this.bundle, this.device, this.launchTime + this.clock.now).launch();
+  restart(afterMs = 0): Promise<App> {
+    return new App(this.bundle, this.device, this.launchTime + this.clock.now + afterMs).launch();
   }
 
   wait(ms = SETTLE_MS): Promise<void> {
@@ -190,6 +190,7 @@ export class App {
     const field = this.get(testID);
     await this.touch(field);
     const eventCount = Number(field.props.mostRecentEventCount ?? 0) + 1;
+    this.views.animate([[field, { text }]]);
     this.views.fire(field, 'topFocus');
     this.views.fire(field, 'topChange', { text, eventCount });
     await this.wait();

@@ -50,8 +50,9 @@ function widthsOf(text: string, style: TextStyle): number[] {
   const tnum = Boolean(style.fontVariant?.includes('tabular-nums'));
   return remembered(widths, `${style.fontFamily} ${tnum} ${text}`, () => {
     const font = fontOf(style);
-    // Without ligatures, each character is one glyph.
-    const { glyphs, positions } = font.layout(text, { tnum, liga: false, calt: false });
+    // A phone draws a no-break space as a space. Without ligatures, each character is one glyph.
+    const spaced = text.replaceAll('\u00a0', ' ');
+    const { glyphs, positions } = font.layout(spaced, { tnum, liga: false, calt: false });
     return positions.map(({ xAdvance }, at) => (glyphs[at]?.id ? xAdvance / font.unitsPerEm : 1));
   });
 }

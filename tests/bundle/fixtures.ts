@@ -6,7 +6,7 @@ import { Device } from './runner/device';
 
 export { expect };
 
-/** Each test gets a first launch on a new device, and fails on any JavaScript error. */
+/** Each test gets a first launch on a new device, and fails on any error or warning. */
 export const test = base.extend({
   platform: ['android', { option: true }],
   settings: [{}, { option: true }],

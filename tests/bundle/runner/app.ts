@@ -16,6 +16,9 @@ import type { NativeSide } from './standIns';
 import { isScrollView, isShown, lineage, textOf, type View } from './view';
 import { ROOT_TAG, Views } from './views';
 
+// Node has one time zone for all realms.
+process.env.TZ = 'Asia/Seoul';
+
 const FIRST_LAUNCH = Date.parse('2027-01-05T14:05:00+09:00');
 /** Longer than a reply and a sheet's slide together. */
 const SETTLE_MS = 900;

@@ -8,9 +8,10 @@ import {
   inTemporaryFolder,
   ROOT,
   runExpo,
+  type Settings,
 } from '../../../scripts/builds/sandbox';
 
-/** A release bundle as JavaScript, and the app config that its native build would embed. */
+/** A bundle as JavaScript, and the app config that its native build would embed. */
 export type Bundle = { code: string; appConfig: object };
 
 const APP_CONFIG = 'app-config.json';
@@ -19,18 +20,25 @@ export const bundleFolder = (name: string): string => join(ROOT, 'build/bundles'
 
 export const isBuilt = (folder: string): boolean => existsSync(join(folder, APP_CONFIG));
 
+export const appConfigFor = (settings: Settings, project = ROOT): object =>
+  JSON.parse(runExpo(['config', '--type', 'public', '--json'], project, settings));
+
 type BuildOptions = { platforms: readonly Platform[]; project?: string; exportOptions?: string[] };
 
-/** Exports a project through its own Metro config, with placeholder keys and with Firebase. */
+/**
+ * Exports a project through its own Metro config, with placeholder keys and with Firebase. Run one
+ * at a time: as Metro starts, NativeWind empties the files that hold every platform's styles.
+ */
 export function buildBundles(
   folder: string,
   { platforms, project = ROOT, exportOptions = [] }: BuildOptions,
 ): Promise<void> {
   return inTemporaryFolder((temporary) => {
-    const expo = (...args: string[]): string => runExpo(args, project, completeSettings(temporary));
+    const settings = completeSettings(temporary);
     const platformOptions = platforms.flatMap((platform) => ['--platform', platform]);
-    expo('export', ...platformOptions, '--no-bytecode', ...exportOptions, '--output-dir', folder);
-    writeFileSync(join(folder, APP_CONFIG), expo('config', '--type', 'public', '--json'));
+    const options = [...platformOptions, '--no-bytecode', ...exportOptions, '--output-dir', folder];
+    runExpo(['export', ...options], project, settings);
+    writeFileSync(join(folder, APP_CONFIG), JSON.stringify(appConfigFor(settings, project)));
   });
 }
 

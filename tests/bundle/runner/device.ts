@@ -46,7 +46,7 @@ export class Device {
   readonly requests: Request[] = [];
   readonly links: string[] = [];
   readonly crashReports: CrashReport[] = [];
-  /** What React Native's own handler or the error log received. */
+  /** What React Native's own handler received, logged errors and warnings, and stale markers. */
   readonly errors: string[] = [];
   /** Whether Android's Back fell through to the system. */
   hasLeftApp = false;

@@ -3,7 +3,7 @@ import { uiManager } from './fabric';
 import { reactNativeModules } from './reactNativeModules';
 import { lazyObject, type NativeSide } from './standIns';
 
-const ERROR_LOG_LEVEL = 3;
+const WARNING_LOG_LEVEL = 2;
 
 /** On iOS, the map's lines are still views of the old architecture. */
 const legacyViewConfig = (name: string): object | undefined =>
@@ -22,7 +22,7 @@ export function nativeGlobals(native: NativeSide, appConfig: object): object {
       getRuntimeProperties: () => ({}),
     },
     nativeLoggingHook(text: string, level: number) {
-      if (level >= ERROR_LOG_LEVEL) device.errors.push(text);
+      if (level >= WARNING_LOG_LEVEL) device.errors.push(text);
     },
     nativeFabricUIManager: uiManager(native),
     nativeModuleProxy: reactNativeModules(native),

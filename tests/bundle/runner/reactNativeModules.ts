@@ -60,7 +60,14 @@ function platform(native: NativeSide): Record<string, object> {
       isConnected: () => true,
     },
     DeviceInfo: constants({ Dimensions: { window: screen, screen }, isEdgeToEdge: true }),
-    SourceCode: constants({ scriptURL: 'file:///main.jsbundle' }),
+    SourceCode: constants({
+      // A development bundle refuses to start unless it seems to come from Metro.
+      get scriptURL() {
+        return realm.globals.__DEV__
+          ? 'http://localhost:8081/main.bundle'
+          : 'file:///main.jsbundle';
+      },
+    }),
     AppState: constants({ initialAppState: 'active' }),
     Appearance: { getColorScheme: () => device.colourScheme },
     ExceptionsManager: {
@@ -76,6 +83,7 @@ function platform(native: NativeSide): Record<string, object> {
       getCurrentVoiceOverState: answerNo,
     },
     LinkingManager: linking,
+    SettingsManager: constants({ settings: {} }),
   };
 }
 

@@ -1,3 +1,5 @@
+import { version } from 'react-native-worklets/package.json';
+
 import { FRAME_MS } from './clock';
 import { Realm } from './realm';
 import { serializers, unpack } from './serializables';
@@ -36,6 +38,7 @@ export class UiThread {
     return {
       installTurboModule: () => {
         realm.globals.__workletsModuleProxy = this.proxyFor(realm);
+        realm.globals._WORKLETS_VERSION_CPP = version;
         this.realm.globals.__DEV__ = realm.globals.__DEV__;
         return true;
       },

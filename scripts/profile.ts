@@ -1,18 +1,17 @@
 // Profiles one action in the Android release bundle. See docs/performance.md.
 import { readFileSync, writeFileSync } from 'node:fs';
 import type { Profiler } from 'node:inspector';
-import { Session } from 'node:inspector/promises';
 import { SourceMap } from 'node:module';
 import { join } from 'node:path';
 
 import { ACTIONS, playActions, warmedDevices } from '../tests/bundle/actions';
 import { buildBundles, bundleFolder, readBundle } from '../tests/bundle/runner/bundles';
 import { BUNDLE_FILE } from '../tests/bundle/runner/realm';
-import { printProfiles } from './bench/profileTables';
+import { appStacks, profileOf } from './bench/appProfiler';
+import { printProfile } from './bench/profileTables';
 import { exportedFile } from './builds/exportBundles';
 
 const ROUNDS = 3;
-const SAMPLE_MICROSECONDS = 200;
 
 /** Points each function of the bundle at its own source file. */
 function nameSources({ nodes }: Profiler.Profile, sources: SourceMap): void {
@@ -39,23 +38,19 @@ async function main(): Promise<void> {
   const bundle = readBundle(folder, 'android');
   const newDevice = await warmedDevices(bundle);
 
-  const session = new Session();
-  session.connect();
-  await session.post('Profiler.enable');
-  await session.post('Profiler.setSamplingInterval', { interval: SAMPLE_MICROSECONDS });
   const profiles: Profiler.Profile[] = [];
   for (let round = 0; round < ROUNDS; round++) {
     await playActions(bundle, newDevice(), async (action, work) => {
-      if (action === wanted) await session.post('Profiler.start');
-      await work();
-      if (action === wanted) profiles.push((await session.post('Profiler.stop')).profile);
+      if (action === wanted) profiles.push(await profileOf(work));
+      else await work();
     });
   }
 
+  const stacks = profiles.flatMap(appStacks);
   const map = readFileSync(exportedFile(folder, 'android', '.map'), 'utf8');
   const sources = new SourceMap(JSON.parse(map));
   for (const profile of profiles) nameSources(profile, sources);
-  printProfiles(profiles);
+  printProfile(stacks);
   const file = join(folder, `${wanted}.cpuprofile`);
   writeFileSync(file, JSON.stringify(profiles.at(-1)));
   console.log(`\nThe last of ${profiles.length} runs, for Chrome's DevTools: ${file}`);

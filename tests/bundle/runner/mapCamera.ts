@@ -14,7 +14,7 @@ const project = ({ latitude, longitude }: Coordinate): Point => ({
   y: -Math.asinh(Math.tan(latitude * RADIANS)) / (2 * Math.PI),
 });
 
-const latitudeAt = (y: number): number => Math.atan(Math.sinh(-y * 2 * Math.PI)) / RADIANS;
+export const latitudeAt = (y: number): number => Math.atan(Math.sinh(-y * 2 * Math.PI)) / RADIANS;
 
 export function pointOf(coordinate: Coordinate, { centre, worldWidth }: Camera, area: Box): Point {
   const { x, y } = project(coordinate);

@@ -6,6 +6,7 @@ import {
   cornersOf,
   draggedBy,
   fitting,
+  latitudeAt,
   partWay,
   pointOf,
   regionOf,
@@ -41,7 +42,11 @@ export class NativeMap {
 
   /** The part of the world within the map's padding. */
   get region(): Region {
-    return regionOf(this.camera, this.paddedArea);
+    const region = regionOf(this.camera, this.paddedArea);
+    // Apple gives the latitude in the middle of the view, and Google the mean of its edges.
+    return this.kind === 'apple'
+      ? { ...region, latitude: latitudeAt(this.camera.centre.y) }
+      : region;
   }
 
   /** What a driver reads on a marker, which may not be what its views hold. */

@@ -1,6 +1,6 @@
 // What each map has drawn. The runner also fails any test in which a marker lags behind its views.
 import { cheapestIn, chooseGuro, DIESEL, expect, expectTopTen, GURO, test } from './fixtures';
-import { isMarker, isShown } from './runner/view';
+import { isMarker } from './runner/view';
 
 const MAPS = {
   googleAndroid: { platform: 'android' },
@@ -48,10 +48,12 @@ for (const [kind, { platform: home, ...buildSettings }] of Object.entries(MAPS))
     });
 
     if (kind === 'apple') {
-      test('no marker is merely transparent, since the map may show it again', async ({ app }) => {
-        await app.tap('fuel-PREMIUM');
-        expect(app.testIDs(/^rank-marker-\d+$/)).toHaveLength(6);
-        expect(markersOf(app).every(isShown)).toBe(true);
+      test("the last list's markers leave while the next loads, as the map may show transparent ones", async ({
+        app,
+      }) => {
+        await app.touch('fuel-DIESEL');
+        await app.wait(100);
+        expect(markersOf(app)).toHaveLength(0);
       });
     }
 

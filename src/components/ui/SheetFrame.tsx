@@ -2,7 +2,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useMemo, useReducer, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
 
@@ -66,13 +66,18 @@ type SheetFrameProps = SheetLayoutProps &
 export function SheetFrame(props: SheetFrameProps): ReactElement {
   const { index, onDragEnd, isClosable = false, reduceMotion, children, ...layout } = props;
   const mountIndex = isClosable ? CLOSED : 0;
-  const control = useMemo(() => ({ index, onDragEnd, mountIndex }), [index, onDragEnd, mountIndex]);
+  const [build, rebuild] = useReducer(() => 'second', 'first');
+  const control = useMemo(
+    () => ({ index, onDragEnd, mountIndex, onStuck: rebuild }),
+    [index, onDragEnd, mountIndex],
+  );
   const { width } = useWindowDimensions();
   const style = useMemo(() => ({ marginHorizontal: columnMargin(width) }), [width]);
   return (
     <SheetControlContext value={control}>
       <ChildrenContext value={children}>
         <BottomSheet
+          key={build}
           index={mountIndex}
           animateOnMount={false}
           enablePanDownToClose={isClosable}

@@ -9,6 +9,8 @@ export type SheetControl = {
   onDragEnd: (index: number) => void;
   /** Where the library itself puts the sheet when it mounts. */
   mountIndex: number;
+  /** It was never placed. After a slow start, all of a sheet's animated reactions may be dead. */
+  onStuck: () => void;
 };
 
 export const SheetControlContext = createContext<SheetControl | null>(null);

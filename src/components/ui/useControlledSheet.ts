@@ -6,14 +6,14 @@ import {
   type GestureEventHandlerCallbackType,
   type GestureEventsHandlersHookType,
 } from '@gorhom/bottom-sheet';
-import { use, useCallback, useEffect, useReducer, useState } from 'react';
+import { use, useCallback, useEffect, useReducer } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { CLOSED, SheetControlContext } from './sheetControl';
 
-/** How long the library has to place a sheet that has just mounted. */
-const PLACING_MS = 1000;
+/** How long a sheet that has just mounted may take to be placed. */
+const PLACING_MS = 2000;
 
 /**
  * Makes a sheet a controlled component: whenever no finger holds it, it is sent to `index`, and only
@@ -26,7 +26,7 @@ const PLACING_MS = 1000;
 export const useControlledSheet: GestureEventsHandlersHookType = () => {
   const control = use(SheetControlContext);
   if (!control) throw new Error('useControlledSheet is used outside a SheetFrame.');
-  const { index, onDragEnd, mountIndex } = control;
+  const { index, onDragEnd, mountIndex, onStuck } = control;
   const {
     animatedAnimationState: animation,
     animatedDetentsState: snapPoints,
@@ -40,19 +40,12 @@ export const useControlledSheet: GestureEventsHandlersHookType = () => {
   const [dragCount, countDrag] = useReducer((count: number) => count + 1, 0);
   useEffect(() => goal.set(index), [goal, index, dragCount]);
 
-  // After a slow start the library's reactions may never run. This change starts ours afresh.
-  const [isOverdue, setIsOverdue] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsOverdue(true), PLACING_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   useAnimatedReaction(
     () => {
       const to = goal.get();
       const { status, nextPosition } = animation.get();
       const isUnplaced = status === ANIMATION_STATUS.UNDETERMINED;
-      if (to === null || (isUnplaced && to === mountIndex && !isOverdue)) return undefined;
+      if (to === null || (isUnplaced && to === mountIndex)) return undefined;
       const { detents, closedDetentPosition } = snapPoints.get();
       const wanted = to === CLOSED ? closedDetentPosition : detents?.[to];
       const heading = status === ANIMATION_STATUS.RUNNING ? nextPosition : position.get();
@@ -62,6 +55,13 @@ export const useControlledSheet: GestureEventsHandlersHookType = () => {
       if (wanted !== undefined) animateToPosition(wanted, ANIMATION_SOURCE.USER);
     },
   );
+
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (animation.get().status === ANIMATION_STATUS.UNDETERMINED) onStuck();
+    }, PLACING_MS);
+    return () => clearTimeout(timer);
+  }, [animation, onStuck]);
 
   const finishDrag = useCallback(
     (to: number) => {

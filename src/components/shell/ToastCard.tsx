@@ -30,6 +30,7 @@ export function ToastCard({ subject, text, action, onExpire }: ToastCardProps): 
 
   return (
     <View
+      testID="toast"
       className="min-h-touch w-full flex-row flex-wrap content-center items-center justify-end rounded-card border border-accent bg-screen"
       style={FLOATING_SHADOW}
     >

@@ -11,6 +11,17 @@ async function doubleTap({ page }, control, gapMs) {
   }
 }
 
+/** The first half presses one control, and the second lands on another that has since appeared. */
+async function doubleTapOnto(app, first, second) {
+  await app.settle();
+  await first.click();
+  await app.settle();
+  await second.hover();
+  await app.page.mouse.down({ clickCount: 2 });
+  await app.page.mouse.up({ clickCount: 2 });
+  await app.settle();
+}
+
 async function withFourFavourites(app) {
   await app.openOn(GURO);
   for (const rank of [1, 2, 3]) await app.star(rank);
@@ -56,6 +67,74 @@ test('a hasty swipe deletes one row, opens none, and leaves the next in place', 
   await app.settle();
   await expect(app.sheet()).toHaveCount(0);
   expect(await app.get(`favourite-${ids[1]}`).boundingBox()).toMatchObject({ x, y });
+});
+
+test('a short swipe neither deletes nor opens a favourite', async ({ app }) => {
+  const { rows, ids } = await withFourFavourites(app);
+  const place = await app.get(`favourite-${ids[2]}`).boundingBox();
+  await app.drag({ x: place.x + 200, y: place.y + 30 }, { x: -40, y: 0 });
+  await expect.poll(() => app.get(`favourite-${ids[2]}`).boundingBox()).toEqual(place);
+  await expect(rows).toHaveCount(4);
+  await expect(app.sheet()).toHaveCount(0);
+});
+
+test('a swipe on an error toast spares the favourite under it', async ({ app, page, context }) => {
+  const { rows, ids } = await withFourFavourites(app);
+  await page.setViewportSize({ width: 390, height: 480 });
+  await context.setOffline(true);
+  await app.settle();
+  const row = await app.get(`favourite-${ids[0]}`).boundingBox();
+  await app.tap('refresh-favourites');
+  const { y, height } = await app.get('toast').boundingBox();
+  const from = { x: 300, y: y + height / 2 };
+  expect(from.y).toBeLessThan(row.y + row.height);
+
+  await app.drag(from, { x: -240, y: 0 });
+  await expect(app.get('toast')).toHaveCount(0);
+  await expect(rows).toHaveCount(4);
+  await app.drag(from, { x: -240, y: 0 });
+  await expect(rows).toHaveCount(3);
+});
+
+test("a double tap on the top favourite leaves the map's fuel", async ({ app }) => {
+  const { ids } = await withFourFavourites(app);
+  await doubleTapOnto(app, app.get(`favourite-${ids[3]}`), app.get('fuel-DIESEL'));
+  await expect(app.get('fuel-GASOLINE')).toBeChecked();
+  await expect(app.sheet()).toBeVisible();
+});
+
+test('a double tap on Undo opens no station', async ({ app }) => {
+  const { rows, ids } = await withFourFavourites(app);
+  await app.tap(`delete-${ids[0]}`);
+  await doubleTapOnto(app, app.button('Undo'), app.get(`favourite-${ids[1]}`));
+  await expect(rows).toHaveCount(4);
+  await expect(app.sheet()).toHaveCount(0);
+});
+
+for (const control of ['search-here', 'show-all']) {
+  test(`a double tap on ${control} opens no station`, async ({ app }) => {
+    await app.openOn(GURO);
+    await app.settle();
+    await app.drag({ x: 380, y: 300 }, { x: -370, y: 0 });
+    await doubleTapOnto(app, app.get(control), app.get('rank-marker-1'));
+    await expect(app.get(control)).toHaveCount(0);
+    await expect(app.sheet()).toHaveCount(0);
+  });
+}
+
+test('a double tap zooms the map only if it began on the map', async ({ app, page }) => {
+  await app.openOn(GURO);
+  await app.tap('zoom-out');
+  await app.tap('show-all');
+  await app.settle();
+  await page.mouse.move(3, 300);
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await app.settle();
+  await expect(app.get('show-all')).toHaveCount(0);
+
+  await page.mouse.dblclick(3, 300);
+  await expect(app.get('show-all')).toBeVisible();
 });
 
 test('a double tap on a region chooses no area', async ({ app }) => {
@@ -104,6 +183,10 @@ test("a double tap on the list's title opens no station", async ({ app }) => {
   await doubleTap(app, app.get('list-toggle'), 300);
   await app.settle();
   await expect(app.get('list-toggle')).toHaveAttribute('aria-expanded', 'true');
+  await expect(app.sheet()).toHaveCount(0);
+
+  await doubleTapOnto(app, app.get('list-toggle'), app.get('rank-marker-1'));
+  await expect(app.get('list-toggle')).toHaveAttribute('aria-expanded', 'false');
   await expect(app.sheet()).toHaveCount(0);
 });
 
@@ -164,6 +247,8 @@ test("a favourite's sheet leads with the price that it has just fetched", async 
   await app.choose('11');
   await app.expectTen('11');
   app.opinet.stations.find((station) => station.id === id).prices.B027 = 1983;
+  // Leaflet times a flight by the clock, so the camera must have landed.
+  await app.settle();
   // A detail is reused for 30 minutes.
   await page.clock.setSystemTime(Date.now() + 31 * 60_000);
   await page.reload();

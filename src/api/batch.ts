@@ -13,13 +13,11 @@ type Batch<Reply> = {
 };
 
 /** The source did answer, so the fault may lie with this one question. */
-function isBadReply(error: unknown): error is SourceError {
-  return error instanceof SourceError && ['failed', 'oversized'].includes(error.kind);
-}
+const isBadReply = ({ kind }: SourceError): boolean => kind === 'failed' || kind === 'oversized';
 
 /**
- * Requests three ids at a time. It goes on past a bad reply, and resolves to those errors. It stops
- * and rejects at a refusal or an outage.
+ * Requests three ids at a time. It goes on past one id's failure, and resolves to those errors. It
+ * rejects at a refusal or an outage: three failures in a row, or no answer at all.
  *
  * A refusal looks like an empty reply. So each empty is asked again alone, in case the burst was
  * refused. One control call must then bring a row: it is last, since the quota may end at any call.
@@ -30,10 +28,9 @@ export async function requestInBatch<Reply>(
 ): Promise<SourceError[]> {
   const waiting = [...ids];
   const empties: string[] = [];
-  const badReplies: SourceError[] = [];
-  const outages: unknown[] = [];
+  const failures: SourceError[] = [];
   /** Counted since the last reply with rows. */
-  let misses = { empty: 0, bad: 0 };
+  let run = { empty: 0, failed: 0 };
   let maxEmptyRun = MAX_CONCURRENT_CALLS;
 
   async function attempt(id: string): Promise<void> {
@@ -41,44 +38,47 @@ export async function requestInBatch<Reply>(
       const reply = await request(id);
       if (reply === null) {
         empties.push(id);
-        misses.empty += 1;
+        run.empty += 1;
       } else {
-        misses = { empty: 0, bad: 0 };
+        run = { empty: 0, failed: 0 };
         onReply(id, reply);
       }
     } catch (error) {
-      if (isBadReply(error)) badReplies.push(error);
-      else outages.push(error);
-      misses.bad += 1;
+      failures.push(error instanceof SourceError ? error : new SourceError('failed'));
+      run.failed += 1;
     }
   }
 
-  const isFailing = (): boolean => misses.bad >= MAX_CONCURRENT_CALLS;
-
+  /** Pauses at a failure, until the other open calls show whether it is an outage. */
   async function worker(): Promise<void> {
-    while (outages.length === 0 && !isFailing() && misses.empty < maxEmptyRun) {
+    do {
       const id = waiting.shift();
       if (id === undefined) return;
       await attempt(id);
-    }
+    } while (run.failed === 0 && run.empty < maxEmptyRun);
+  }
+
+  function stopAtOutage(): void {
+    if (run.failed >= MAX_CONCURRENT_CALLS) throw failures.at(-1);
   }
 
   while (waiting.length > 0) {
-    if (isFailing()) throw badReplies[0];
-    if (misses.empty >= maxEmptyRun) {
+    stopAtOutage();
+    if (run.empty >= maxEmptyRun) {
       // Stops a refused batch within a few calls.
       await controlCall();
-      misses.empty = 0;
+      run.empty = 0;
       maxEmptyRun *= EMPTY_RUN_GROWTH;
     }
     await Promise.all(Array.from({ length: MAX_CONCURRENT_CALLS }, worker));
-    if (outages.length > 0) throw outages[0];
   }
   for (const id of empties.splice(0)) {
+    stopAtOutage();
     await attempt(id);
-    if (outages.length > 0) throw outages[0];
   }
   if (empties.length > 0) await controlCall();
   for (const id of empties) onReply(id, null);
-  return badReplies;
+  const unanswered = failures.find((failure) => !isBadReply(failure));
+  if (unanswered && failures.length === ids.length) throw unanswered;
+  return failures;
 }

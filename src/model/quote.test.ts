@@ -116,6 +116,15 @@ describe('an unusual price', () => {
   });
 });
 
+test('a favourite stays "not found" after its detail has left the cache', () => {
+  const gone = favourite('A', { fetchedAt: minute(-20), caution: 'notFound' });
+  const cautionAfter = (reply) => updateFavourite(bookOf(reply), gone, NOON).caution;
+  expect([list(1699, -10, { fuel: 'DIESEL' }), list(1699, 0)].map(cautionAfter)).toEqual([
+    'notFound',
+    null,
+  ]);
+});
+
 test('a newer reply brings its brand, and keeps what it leaves blank', () => {
   const changed = {
     ...detail({ GASOLINE: 1689 }, 0),

@@ -77,7 +77,7 @@ export function cautionOf(book: PriceBook, quote: Quote, now: number): Caution |
   if (reported === 'notFound' || reported === 'withdrawn') {
     const listedSince = [quote, ...listingsOf(book, station.id).map(({ list }) => list)]
       .filter((each) => reported === 'notFound' || each.fuel === fuel)
-      .some((each) => isNewer(each, detail ?? quote, now));
+      .some((each) => detail && isNewer(each, detail, now));
     if (!listedSince) return reported;
   }
 

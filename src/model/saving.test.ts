@@ -25,7 +25,7 @@ function adviceOn(book, position = HERE) {
   const saved = listIn(book);
   const savings = saved.rows.map((each) => {
     const quote = rowQuote(book, { list: saved, row: each }, NOON);
-    return baseline && tankSaving(quote, { baseline, position }, NOON);
+    return baseline && tankSaving(book, { quote, baseline, position }, NOON);
   });
   return { baseline, savings };
 }
@@ -69,6 +69,20 @@ test.each([
   ['is in doubt', row('A', 1400, 2), null],
 ])('a cheaper station that %s', (_, cheaper, saving) => {
   expect(adviceOn(bookOf(list([cheaper, row('B', 1800, 1)]))).savings[0]).toBe(saving);
+});
+
+test.each([
+  ['a newer list of its region lacks', list([row('B', 1800, 1)], { areaCode: '01' })],
+  [
+    'an earlier detail that is still fresh denies',
+    detailReply('A', { GASOLINE: 1919 }, minute(-6)),
+  ],
+])('no saving is claimed for a price that %s', (_, reply) => {
+  const guro = list([row('A', 1750, 2), row('B', 1800, 1)], { fetchedAt: minute(-5) });
+  expect(adviceOn(bookOf(guro, reply))).toMatchObject({
+    baseline: { priceKrw: 1800 },
+    savings: [null, null],
+  });
 });
 
 test('nothing is said of a list that is far away', () => {

@@ -2,9 +2,10 @@
 import { isFresh } from './freshness';
 import type { FuelType } from './fuel';
 import { metresBetween, type LatLng } from './geo';
-import type { PriceBook } from './priceBook';
+import { listingsOf, type PriceBook } from './priceBook';
 import { newestQuote, rowQuote, type Quote } from './quote';
 import type { RankedStation, TopTen } from './ranking';
+import { freshList } from './staleness';
 import type { PricedStation, Station } from './station';
 
 export const TANK_LITRES = 50;
@@ -21,6 +22,20 @@ function isOnExpressway({ brand, name, roadAddress }: Station): boolean {
   );
 }
 
+/** The price, if a fresh reply vouches for it and the station is an ordinary drive away. */
+function comparablePrice(book: PriceBook, quote: Quote, now: number): number | null {
+  const { station, fuel, priceKrw, caution } = quote;
+  if (caution || isOnExpressway(station)) return null;
+  const detail = book.details.get(station.id);
+  const isCurrent =
+    detail && isFresh(detail, now)
+      ? detail.prices[fuel]?.priceKrw === priceKrw
+      : listingsOf(book, station.id).some(
+          ({ list }) => list.fuel === fuel && freshList(book, list, now),
+        );
+  return isCurrent ? priceKrw : null;
+}
+
 function nearestFirst<Item>(items: readonly Item[], metresTo: (item: Item) => number): Item[] {
   return items.filter((item) => metresTo(item) <= NEAR_M).sort((a, b) => metresTo(a) - metresTo(b));
 }
@@ -35,21 +50,22 @@ export function findBaseline(
     .filter((list) => list.fuel === fuel && isFresh(list, now))
     .flatMap((list) => list.rows.map((row) => ({ list, row })));
   for (const listing of nearestFirst(listings, ({ row }) => metresBetween(position, row.station))) {
-    const { station, priceKrw, caution } = newestQuote(book, rowQuote(book, listing, now), now);
-    if (priceKrw && !caution && !isOnExpressway(station)) return { station, priceKrw };
+    const quote = newestQuote(book, rowQuote(book, listing, now), now);
+    const priceKrw = comparablePrice(book, quote, now);
+    if (priceKrw) return { station: quote.station, priceKrw };
   }
   return null;
 }
 
 /** What a tank saves against the baseline. Null unless that pays for the longer drive and back. */
 export function tankSaving(
-  quote: Quote,
-  { baseline, position }: { baseline: PricedStation; position: LatLng },
+  book: PriceBook,
+  { quote, baseline, position }: { quote: Quote; baseline: PricedStation; position: LatLng },
   now: number,
 ): number | null {
-  const { station, priceKrw, caution } = quote;
-  if (!priceKrw || caution || !isFresh(quote, now) || isOnExpressway(station)) return null;
-  const extraM = metresBetween(position, station) - metresBetween(position, baseline.station);
+  const priceKrw = comparablePrice(book, quote, now);
+  if (!priceKrw) return null;
+  const extraM = metresBetween(position, quote.station) - metresBetween(position, baseline.station);
   const driveKrw = (Math.max(2 * extraM, 0) / METRES_PER_LITRE) * baseline.priceKrw;
   const savingKrw = (baseline.priceKrw - priceKrw) * TANK_LITRES;
   return savingKrw > driveKrw ? savingKrw : null;

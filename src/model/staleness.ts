@@ -1,4 +1,5 @@
 // Whether a saved reply can still stand in for a call.
+import { districtOf } from './areas/address';
 import { districtsOf } from './areas/areas';
 import { isFresh, isNewer } from './freshness';
 import { invalidBelow } from './price';
@@ -17,28 +18,28 @@ function hasChangedPrice(book: PriceBook, list: SavedList, now: number): boolean
   });
 }
 
-/** Whether the region's rows lack an undoubted station of the district's ten that belongs there. */
-function lacksStation(book: PriceBook, region: SavedList, list: SavedList, now: number): boolean {
-  return list.rows
+const isRegion = ({ areaCode }: SavedList): boolean => districtsOf(areaCode).length > 0;
+
+/** Whether the list lacks a station of the other's ten that is in its area and cheap enough. */
+function lacksStation(list: SavedList, other: SavedList): boolean {
+  return other.rows
     .slice(0, RANKING_LENGTH)
-    .filter(({ priceKrw }) => priceKrw < (region.cutoffKrw ?? Infinity))
-    .filter(({ station }) => !region.rows.some((row) => row.station.id === station.id))
-    .filter(({ priceKrw }) => priceKrw >= invalidBelow(region.rows))
-    .some((row) => rowQuote(book, { list, row }, now).caution === null);
+    .filter(({ priceKrw }) => priceKrw < (list.cutoffKrw ?? Infinity))
+    .filter(({ station }) => !list.rows.some((row) => row.station.id === station.id))
+    .filter(({ priceKrw }) => priceKrw >= invalidBelow(list.rows))
+    .some(({ station }) => isRegion(list) || districtOf(station)?.code === list.areaCode);
 }
 
 /** Whether a newer reply shows that the list's ten have changed. */
 export function isContradicted(book: PriceBook, list: SavedList, now: number): boolean {
   const { areaCode, fuel } = list;
-  const districts = districtsOf(areaCode).map(({ code }) => code);
-  const isRegion = districts.length > 0;
-  const disagrees = (other: SavedList): boolean =>
-    isRegion ? lacksStation(book, list, other, now) : lacksStation(book, other, list, now);
+  const overlapping = isRegion(list) ? districtsOf(areaCode) : [{ code: areaCode.slice(0, 2) }];
   return (
     hasChangedPrice(book, list, now) ||
-    (isRegion ? districts : [areaCode.slice(0, 2)])
-      .flatMap((code) => book.lists.get(listKey({ areaCode: code, fuel })) ?? [])
-      .some((other) => isNewer(other, list, now) && disagrees(other))
+    overlapping
+      .flatMap(({ code }) => book.lists.get(listKey({ areaCode: code, fuel })) ?? [])
+      .filter((other) => isNewer(other, list, now))
+      .some((other) => lacksStation(list, other) || lacksStation(other, list))
   );
 }
 

@@ -13,6 +13,17 @@ import type { Progress, Stores } from './stores';
 
 export type RequestTarget = 'list' | 'station' | 'favourites';
 
+/**
+ * - `refresh`: a tap on Refresh or Retry. Always asks.
+ * - `choice`: an area, fuel or station was chosen. Asks unless it is fresh.
+ * - `resume`: the app or the map came back. Asks if stale or failed, unless backing off.
+ * - `reconnect`: as `resume`, and calls that hung through the outage start again.
+ * - `contradiction`: a reply has made the list stale. As `resume`, but it causes no further call.
+ * - `clear`: saved prices were cleared. Stops the list's request, and asks nothing.
+ */
+export type RevalidateReason =
+  'refresh' | 'choice' | 'resume' | 'reconnect' | 'contradiction' | 'clear';
+
 type RunOptions = {
   signal: AbortSignal;
   /** Refresh asks for every part of a batch. Its retry asks only for those that are missing. */
@@ -28,7 +39,7 @@ export type RequestJob = {
   run: (options: RunOptions) => Promise<FetchError | undefined>;
 };
 
-type RequestJobs = Record<RequestTarget, (isChoice?: boolean) => RequestJob | null>;
+type RequestJobs = Record<RequestTarget, (reason: RevalidateReason) => RequestJob | null>;
 
 const timestamp = (): string => new Date().toISOString();
 
@@ -51,7 +62,7 @@ export function createRequestJobs(
 
     async function fetchLists(codes: string[], onList?: (list: SavedList) => void) {
       const lists: SavedList[] = [];
-      const [badReply] = await requestInBatch(codes, {
+      const [failure] = await requestInBatch(codes, {
         request: (code) => source.topTen(code, fuel, signal),
         controlCall: () => source.controlCall(signal),
         onReply(code, reply) {
@@ -61,7 +72,7 @@ export function createRequestJobs(
           onList?.(list);
         },
       });
-      if (badReply) throw badReply;
+      if (failure) throw failure;
       return lists;
     }
 
@@ -77,13 +88,12 @@ export function createRequestJobs(
       return part && !outdated.has(part) ? part : undefined;
     }
 
-    if (tap) outdateDetails();
     if (!isMergedRegion(areaCode)) await fetchLists([areaCode], save);
     else save(await loadMerged(query, { savedPart, fetchLists, onPart: save, onProgress }));
   }
 
   async function loadDetails(ids: string[], signal: AbortSignal): Promise<FetchError[]> {
-    const badReplies = await requestInBatch(ids, {
+    const failures = await requestInBatch(ids, {
       request: (id) => source.detail(id, signal),
       controlCall: () => source.controlCall(signal),
       onReply(id, reply) {
@@ -92,7 +102,7 @@ export function createRequestJobs(
         onReply(stationKey(id));
       },
     });
-    return badReplies.map(({ kind }) => kind);
+    return failures.map(({ kind }) => kind);
   }
 
   function freshDetail(id: string): SavedDetail | undefined {
@@ -101,20 +111,21 @@ export function createRequestJobs(
   }
 
   return {
-    list() {
+    list(reason) {
+      if (reason === 'refresh') outdateDetails();
       const query = selectQuery(prefs.getState());
       if (!query) return null;
       const isFresh = freshList(book.getState(), query, Date.now()) !== undefined;
       return { key: listKey(query), isFresh, run: (options) => loadList(query, options) };
     },
 
-    station(isChoice) {
+    station(reason) {
       const id = session.getState().activeStation?.stationId;
       if (!id) return null;
       const detail = freshDetail(id);
       // Only a tap acts on this, or a list that lags behind the details would be chased for ever.
       const isContradicted =
-        isChoice && detail && isDetailContradicted(book.getState(), detail, Date.now());
+        reason === 'choice' && detail && isDetailContradicted(book.getState(), detail, Date.now());
       const run: RequestJob['run'] = async ({ signal }) => (await loadDetails([id], signal))[0];
       return { key: stationKey(id), isFresh: detail !== undefined && !isContradicted, run };
     },

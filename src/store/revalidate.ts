@@ -3,20 +3,14 @@ import { backoffAfter, isBackingOff } from '@/model/backoff';
 import { isContradicted } from '@/model/staleness';
 
 import { toFetchError, type FetchError } from './fetchError';
-import { createRequestJobs, type RequestJob, type RequestTarget } from './requestJobs';
+import {
+  createRequestJobs,
+  type RequestJob,
+  type RequestTarget,
+  type RevalidateReason,
+} from './requestJobs';
 import { selectListKey } from './selectors';
 import type { Progress, RequestsState, Stores } from './stores';
-
-/**
- * - `refresh`: a tap on Refresh or Retry. Always asks.
- * - `choice`: an area, fuel or station was chosen. Asks unless it is fresh.
- * - `resume`: the app or the map came back. Asks if stale or failed, unless backing off.
- * - `reconnect`: as `resume`, and calls that hung through the outage start again.
- * - `contradiction`: a reply has made the list stale. As `resume`, but it causes no further call.
- * - `clear`: saved prices were cleared. Stops the list's request, and asks nothing.
- */
-export type RevalidateReason =
-  'refresh' | 'choice' | 'resume' | 'reconnect' | 'contradiction' | 'clear';
 
 export type Revalidate = (reason: RevalidateReason, targets?: readonly RequestTarget[]) => void;
 
@@ -118,13 +112,13 @@ export function createRevalidate(
       else if (reason === 'reconnect') {
         cancel(request);
         // The station may have been closed, or a favourite deleted, since the request began.
-        const job = jobs[request.target]();
+        const job = jobs[request.target](reason);
         if (job?.key === request.job.key) void start({ ...request, job }, reason);
       }
     }
 
     for (const target of targets) {
-      const job = jobs[target](reason === 'choice');
+      const job = jobs[target](reason);
       if (!job) continue;
       const isManual = reason === 'refresh';
       const joined = running.get(job.key);

@@ -2,6 +2,7 @@
 import { screen } from 'expo-router/testing-library';
 import { StyleSheet } from 'react-native';
 
+import { createFakeSource } from '@/api/fakeSource';
 import { PALETTE } from '@/theme/palette';
 
 import {
@@ -37,6 +38,19 @@ test('a list that cannot reload keeps its order and time, and says the new price
   expect(rows()[0]).toHaveTextContent(/1,659.*Now 1,919$/);
   expect(screen.getByTestId('rank-marker-1')).toHaveTextContent(/!/);
   expect(screen.queryByText('Lowest')).toBeNull();
+});
+
+test('the sheet gives both prices if the list lags behind the details', async () => {
+  await launchIn();
+  const lagging = createFakeSource({ stations: fake.stations });
+  source.topTen.mockImplementation(lagging.topTen);
+  changeStation(first, { prices: { GASOLINE: 1919 } });
+  fake.delayMs = 100;
+  await tap('rank-row-1');
+  expect(stationSheet()).toHaveTextContent(
+    /1,659.*Opinet gives two prices. The other is 1,919 won/,
+  );
+  expect([source.topTen.mock.calls.length, source.detail.mock.calls.length]).toEqual([2, 1]);
 });
 
 test('the other rows do not count from an unusual price', async () => {

@@ -73,15 +73,18 @@ describe('a saved list', () => {
     expect(await run('openStation', second)).toEqual([second]);
   });
 
-  test('of a region reloads when a district shows a station that belongs in it', async () => {
-    await app.choose('01');
-    const dearest = within(GURO).at(-1);
-    dearest.prices.B027 = 2300;
-    await run('refreshList');
-    dearest.prices.B027 = 1700;
-    await choose(GURO);
-    expect([await choose('01'), app.rankedIds()[0]]).toEqual([['01'], dearest.id]);
-  });
+  test.each([1700, 1500])(
+    'of a region reloads when a district shows a station at %d',
+    async (won) => {
+      await app.choose('01');
+      const dearest = within(GURO).at(-1);
+      dearest.prices.B027 = 2300;
+      await run('refreshList');
+      dearest.prices.B027 = won;
+      await choose(GURO);
+      expect([await choose('01'), app.rankedIds()[0]]).toEqual([['01'], dearest.id]);
+    },
+  );
 
   test('of a district reloads when its region no longer holds its first', async () => {
     await app.choose(GURO);
@@ -191,20 +194,23 @@ describe('a favourite', () => {
     expect(app.favourite(FIRST).priceKrw).toBe(1964);
   });
 
-  test('whose detail always fails holds back neither the others nor the map', async () => {
-    await choose(GURO);
-    const others = app.rankedIds().slice(0, 3);
-    for (const id of others) await app.toggleStar(id);
-    opinet.server.fault = (call) => (call.searchParams.get('id') === FIRST ? 'error' : null);
-    for (let pull = 0; pull < 2; pull++) {
-      expect((await run('refreshFavourites')).sort()).toEqual([FIRST, ...others].sort());
-      expect(app.favourite(others[0]).fetchedAt).toBe(new Date().toISOString());
-    }
-    expect([app.error(FAVOURITES_REQUEST), app.stores.requests.getState().backoff]).toEqual([
-      'partial',
-      null,
-    ]);
-  });
+  test.each(['error', 'drop'])(
+    'whose detail always fails (%s) holds back no other',
+    async (fault) => {
+      await choose(GURO);
+      const others = app.rankedIds().slice(0, 3);
+      for (const id of others) await app.toggleStar(id);
+      opinet.server.fault = (call) => (call.searchParams.get('id') === FIRST ? fault : null);
+      for (let pull = 0; pull < 2; pull++) {
+        expect((await run('refreshFavourites')).sort()).toEqual([FIRST, ...others].sort());
+        expect(app.favourite(others[0]).fetchedAt).toBe(new Date().toISOString());
+      }
+      expect([app.error(FAVOURITES_REQUEST), app.stores.requests.getState().backoff]).toEqual([
+        'partial',
+        null,
+      ]);
+    },
+  );
 });
 
 describe('a detail', () => {
@@ -220,10 +226,14 @@ describe('a detail', () => {
     expect(app.topTen().items[0]).toMatchObject({ isLowest: true, caution: null });
   });
 
-  test('is asked for again after a tap on Refresh', async () => {
-    served(FIRST).prices.D047 = 1750;
+  test.each([
+    ['alone', () => undefined],
+    ['that joins a running call', () => app.actions.chooseFuel('DIESEL')],
+  ])('is asked for again after a tap on Refresh %s', async (_, before) => {
+    served(FIRST).prices.B034 = 1750;
+    before();
     await run('refreshList');
-    expect([await run('openStation', FIRST), app.quote(FIRST, 'DIESEL').priceKrw]).toEqual([
+    expect([await run('openStation', FIRST), app.quote(FIRST, 'PREMIUM').priceKrw]).toEqual([
       [FIRST],
       1750,
     ]);

@@ -190,6 +190,24 @@ const STEPS = {
   ],
   lag: [2, fc.boolean(), ({ opinet }, isLagging) => opinet.setListsLagging(isLagging)],
   rest: [4, nothing, (sim) => sim.rest()],
+  chooseAgain: [
+    3,
+    nothing,
+    async (sim) => {
+      const { app, opinet, received, chosen } = sim;
+      if (!chosen.areaCode || !sim.isOnline || opinet.isQuotaSpent || !received.isOrderKnown)
+        return;
+      const choose = async () => (app.actions.chooseArea(findArea(chosen.areaCode)), settle());
+      sim.choose({});
+      await sim.rest();
+      await choose();
+      await sim.rest();
+      // A list that can reload hides behind no caution, and then needs no further call.
+      expect(app.cautions()).not.toContain('changed');
+      await choose();
+      expect(opinet.open).toEqual([]);
+    },
+  ],
   typo: [
     3,
     fc.tuple(anyIndex, fc.constantFrom(181, 799, 17_980, 0, null)),
@@ -259,13 +277,14 @@ function checkList({ app, opinet, received, chosen: { areaCode, fuel } }) {
   if (!topTen) return;
   const { fetchedAt } = app.list();
   expect([topTen.key, received.isOneRanking(topTen, fetchedAt)]).toEqual([app.listKey(), true]);
-  const silentRows = topTen.items.filter(({ station, priceKrw, caution }) => {
+  const wrongRows = topTen.items.filter(({ station, priceKrw, caution, newPriceKrw }) => {
     const newer = received.newerThan(fetchedAt, station.id, fuel);
-    return (
-      newer.length > 0 && !newer.includes(priceKrw) && !['changed', 'withdrawn'].includes(caution)
-    );
+    if (caution === 'withdrawn') return false;
+    if (caution !== 'changed') return newer.length > 0 && !newer.includes(priceKrw);
+    const sent = received.pricesIn(received.all, station.id, fuel).map((each) => each.priceKrw);
+    return newPriceKrw === priceKrw || !sent.includes(newPriceKrw);
   });
-  expect(silentRows).toEqual([]);
+  expect(wrongRows).toEqual([]);
 }
 
 function checkFavourites({ app, disk, starred }) {

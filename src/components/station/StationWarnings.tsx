@@ -41,11 +41,18 @@ export function StationWarnings(props: StationWarningsProps): ReactElement | nul
   const error = isSettled ? fetchError : null;
   const isStale = isSettled && !error && !isFresh(quote, now);
   const change = priceKrw && tappedKrw ? priceKrw - tappedKrw : 0;
+  // A list that lags behind the details has brought the old price back.
+  const reported = detail && isFresh(detail, now) ? detail.prices[quote.fuel] : null;
+  const isDisputed = reported?.isValid && reported.priceKrw !== priceKrw && change === 0;
   const text = [
     caution === 'notFound' && t('station.gone'),
     caution === 'withdrawn' && priceKrw && t('station.withdrawn'),
     change !== 0 &&
       t(change > 0 ? 'station.rose' : 'station.fell', { amount: formatAmount(Math.abs(change)) }),
+    isDisputed &&
+      !isPending &&
+      !fetchError &&
+      t('station.disputed', { amount: formatAmount(reported.priceKrw) }),
     quote.isUnusual && t('station.unusual'),
     caution === 'oldReport' && t('station.oldReport'),
     error && t(`fetchError.${error}`),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBaseline } from '@/hooks/useBaseline';
+import { useBookValue } from '@/hooks/useBookValue';
 import { useNow } from '@/hooks/useNow';
 import { formatAmount, formatMetres } from '@/i18n/formats';
 import { metresBetween, type LatLng } from '@/model/geo';
@@ -18,7 +19,9 @@ export function TankSaving({ quote, position }: TankSavingProps): ReactElement |
   const { t } = useTranslation();
   const now = useNow();
   const baseline = useBaseline(quote.fuel);
-  const savingKrw = baseline && tankSaving(quote, { baseline, position }, now);
+  const savingKrw = useBookValue(
+    (book) => baseline && tankSaving(book, { quote, baseline, position }, now),
+  );
   if (!baseline || !savingKrw) return null;
 
   const name = shortName(baseline.station.name);

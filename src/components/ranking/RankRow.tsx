@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFocusReturnRef } from '@/hooks/useSheetFocus';
 import {
@@ -22,9 +22,12 @@ import { AppText } from '../ui/AppText';
 const BADGE_SIZE = 28;
 const PADDING = 4;
 
-/** The middle of a stacked row may lie below the resting sheet. */
-function besidePrice(textScale: number): ViewStyle {
-  return { top: PADDING + (TYPE_SCALE.heading[1] * textScale - BADGE_SIZE) / 2 };
+/** The rank and the price keep to the top, since a long name can reach below the resting sheet. */
+function badgeTop(textScale: number): number {
+  const height = isLargeText(textScale)
+    ? TYPE_SCALE.heading[1] * textScale + 2 * PADDING
+    : rowPitch(textScale) - ROW_GAP;
+  return (height - BADGE_SIZE) / 2;
 }
 
 function renderNote({ note, noteKind }: RankRowText): ReactElement | null {
@@ -61,7 +64,7 @@ export const RankRow = memo(function RankRow(props: RankRowProps): ReactElement 
   const hasCaution = noteKind === 'caution';
 
   const nameText = (
-    <AppText bold style={!isLarge && styles.fill}>
+    <AppText bold style={!isLarge && styles.name}>
       {name}
       {isStarred && <AppText style={{ color: colours.starEdge }}>{'\u00a0★'}</AppText>}
       {nearestTag !== null && (
@@ -96,7 +99,7 @@ export const RankRow = memo(function RankRow(props: RankRowProps): ReactElement 
       <View
         style={[
           styles.badge,
-          isLarge && besidePrice(textScale),
+          { top: badgeTop(textScale) },
           rank === 1 && { backgroundColor: colours.accent },
         ]}
       >
@@ -116,7 +119,7 @@ export const RankRow = memo(function RankRow(props: RankRowProps): ReactElement 
         </>
       ) : (
         <>
-          <View style={styles.line}>
+          <View style={styles.firstLine}>
             {nameText}
             {priceText}
           </View>
@@ -159,6 +162,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.full,
   },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
+  firstLine: { flexDirection: 'row', alignItems: 'flex-start', columnGap: 6 },
+  name: { ...FILL_ROW, alignSelf: 'center' },
   wrapping: { flexWrap: 'wrap' },
   // A caution that leaves the facts too little room stays under the price, and they go below it.
   cautionFirst: { flexWrap: 'wrap-reverse', justifyContent: 'flex-end' },

@@ -34,7 +34,13 @@ const styles = StyleSheet.create({
   half: { width: `${HALF_WIDTH_PERCENT}%` },
   name: { flexGrow: 1, flexShrink: 1 },
   shrink: { flexShrink: 1 },
-  ending: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', columnGap: CELL_GAP },
+  ending: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    columnGap: CELL_GAP,
+    marginStart: 'auto',
+  },
 });
 
 export type AreaOptionProps = {

@@ -16,7 +16,7 @@ import { AppText } from '../ui/AppText';
 
 const INSET = 4;
 /** Beside each name. It shrinks from the largest where the switch is short of room. */
-const NAME_PADDING = { min: 5, max: 14 };
+const NAME_PADDING = { min: 6, max: 14 };
 
 type FuelOptionProps = { fuel: FuelType; isChosen: boolean; size: TypeSize; maxScale: number };
 

@@ -63,7 +63,7 @@ export function RankedListEmpty(): ReactElement | null {
   const areButtonsFirst = isLargeText(textScale);
   const hasRoomForIcon = textScale <= 1 && savedFuels.length === 0;
   return (
-    <View className="items-center gap-2 px-4 pb-2">
+    <View className="items-center gap-2 px-4 py-1">
       {hasRoomForIcon && (
         <AppIcon icon={isEmpty ? Fuel : isOffline ? WifiOff : CloudOff} size={36} colour="muted" />
       )}

@@ -71,6 +71,19 @@ for (const [width, height, percent] of [
   });
 }
 
+test('"Locate me" stays in reach above a message in large text', async ({ app, page, context }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await setTextSize(page, 200);
+  await app.open();
+  await app.choose(GURO);
+  await expect(app.get('rank-row-1')).toBeVisible();
+  await context.setOffline(true);
+  await app.tap('fuel-DIESEL');
+  await app.settle();
+  expect(await isUncovered(app.get('retry'))).toBe(true);
+  expect(await isUncovered(app.get('locate'))).toBe(true);
+});
+
 test('toasts in large text stay on a small screen', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await setTextSize(page, 200);

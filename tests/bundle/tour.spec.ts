@@ -6,7 +6,7 @@ import { tour } from './tour/route';
 
 /** What shows that a stop reached its state, where the route's own taps do not. */
 const SIGNS = {
-  'map-moved': 'show-all',
+  'map-moved': 'search-here',
   'station-saving': 'station-saving',
   loading: 'skeleton-row',
   'no-stations': 'show-region',
@@ -15,6 +15,7 @@ const SIGNS = {
   'offline-unsaved': 'saved-fuel-GASOLINE',
   'favourite-open': 'station-retry',
   undo: 'toast-undo',
+  approximate: 'toast-action',
 };
 
 for (const [phone, settings] of PHONES) {

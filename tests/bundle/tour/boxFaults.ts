@@ -19,7 +19,7 @@ import {
 export const SLACK = 1;
 /** More than margins, and less than a line. */
 const MAX_BLANK = 16;
-const PRICE = /^₩?\d,\d{3}( ₩\/L|원\/L)?$/;
+export const PRICE = /^₩?\d,\d{3}( ₩\/L|원\/L)?$/;
 
 const isInk = ({ glyphs, name }: View): boolean => Boolean(glyphs) || name.includes('SvgView');
 const isControl = ({ props }: View): boolean => Boolean(props.accessible && props.focusable);
@@ -102,11 +102,9 @@ function wastedLine(row: View): string[] {
   const needed = Math.max(bottom - top + inset.top + inset.bottom, Number(props.minHeight ?? 0));
   if (frame.height - needed > MAX_BLANK) return [`${describe(row)} has a blank line`];
 
-  const gap = Number(props.columnGap ?? props.gap ?? 0);
-  const oneLine = frames.reduce((sum, { width }) => sum + gap + width, -gap);
-  const wraps = frames.some(({ y }) => frames.some((other) => other.y + other.height <= y));
-  const fits = oneLine < frame.width - inset.left - inset.right + SLACK / 2;
-  return wraps && fits ? [`${describe(row)} wraps although it has room`] : [];
+  // For about one content width in fifty, Yoga's rounding wraps such a row although it has room.
+  const isSizedByContent = row.parent?.props.flexDirection === 'row' && !props.flex && !props.width;
+  return isSizedByContent ? [`${describe(row)} may wrap, and is only as wide as its content`] : [];
 }
 
 function smallTarget(view: View): string[] {

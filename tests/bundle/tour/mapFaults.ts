@@ -4,15 +4,16 @@ import { rowPitch, SHEET_HANDLE_HEIGHT, TAB_PILL, TOUCH_SIZE } from '@/theme/met
 
 import type { App } from '../runner/app';
 import { visibleBoxOf } from '../runner/geometry';
-import { isScrollView, lineage, subtree, type Sides, type View } from '../runner/view';
-import { overlap, SLACK } from './boxFaults';
+import { isScrollView, lineage, subtree, textOf, type Sides, type View } from '../runner/view';
+import { overlap, PRICE, SLACK } from './boxFaults';
 
 const CONTROLS = /^(area-chip|area-shortcut-|fuel-|zoom-|locate|show-all|search-here)/;
 const LABELS = /^rank-marker-/;
 /** Labels are placed in whole dp, and their targets may touch. */
 const LABEL_SLACK = 2;
 
-const differ = (a: number, b: number): boolean => Math.abs(a - b) > SLACK;
+/** Also true if either is not a number. */
+const differ = (a: number, b: number): boolean => !(Math.abs(a - b) <= SLACK);
 
 function scrollViewAround(app: App, testID: string): View | undefined {
   return lineage(app.find(testID)).find(isScrollView);
@@ -31,7 +32,7 @@ function sheetFaults(app: App): string[] {
   return differ(covered, kept) ? [`The sheet covers ${covered} dp, where ${kept} are kept`] : [];
 }
 
-/** The resting list shows whole rows, unless it is as tall as "Locate me" allows. */
+/** It shows the first price, and whole rows unless it is as tall as "Locate me" allows. */
 function restingListFaults(app: App): string[] {
   const { screen: view, insets, textScale } = app.device;
   if (!app.find('locate')) return ['"Locate me" is missing'];
@@ -44,7 +45,13 @@ function restingListFaults(app: App): string[] {
   const height = view.height - aboveTabs - app.box(list ?? 'list-header').y;
   const pitch = rowPitch(textScale);
   const hasPartRow = differ(height, Math.round(height / pitch) * pitch);
-  return hasPartRow && !isTallest ? [`The list shows ${height} dp of ${pitch} dp rows`] : [];
+  if (hasPartRow && !isTallest) return [`The list shows ${height} dp of ${pitch} dp rows`];
+
+  const firstRow = app.find('rank-row-1');
+  const price =
+    firstRow && subtree(firstRow).find((part) => part.glyphs && PRICE.test(textOf(part)));
+  const tabBar = { x: 0, y: view.height - aboveTabs, ...view };
+  return price && overlap(app.box(price), tabBar) ? ['The first price is under the tab bar'] : [];
 }
 
 /** No control or label covers another, or lies under the sheet. */

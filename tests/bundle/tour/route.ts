@@ -3,6 +3,7 @@ import { centreOf } from '@/model/areas/places';
 
 import { katecProjection, type ServedStation } from '../../support/inventedStations';
 import type { App } from '../runner/app';
+import { TOUCH_SLOP } from '../runner/finger';
 import { HARD_DISTRICT, harden, hardStations } from './stations';
 
 export type Stop = { name: string; app: App };
@@ -14,6 +15,7 @@ const YEONGDEUNGPO = '0111';
 const TOAST_MS = 8000;
 const BEFORE_REPLY_MS = 200;
 const TWO_DAYS_MS = 48 * 3_600_000;
+const ROUGH_METRES = 2000;
 const FAR = 3000;
 
 function standAt({ device }: App, station: ServedStation | undefined, accuracy = 20): void {
@@ -28,15 +30,18 @@ function answerLists({ device }: App, body: string): () => void {
   return () => (device.reply = reply);
 }
 
+/** Brings a district's centre halfway between the controls and the list. */
 async function dragMapTo(app: App, districtCode: string): Promise<void> {
   const { lat, lng } = centreOf(districtCode);
   const { latitude, longitude, latitudeDelta, longitudeDelta } = app.map.region;
-  const dpPerDegree = app.device.screen.width / longitudeDelta;
-  const height = app.box('list-header').y - app.box('area-chip').y;
-  await app.drag(
-    { x: 1, y: app.box('locate').y },
-    { x: (longitude - lng) * dpPerDegree, y: ((lat - latitude) * height) / latitudeDelta },
-  );
+  const top = app.box('area-chip').y;
+  const zoom = app.box('zoom-in');
+  const height = app.box('list-header').y - top;
+  const runUp = { x: -TOUCH_SLOP[app.device.platform] };
+  await app.drag({ x: 1, y: app.box('locate').y }, runUp, {
+    x: ((longitude - lng) / longitudeDelta) * app.device.screen.width,
+    y: ((lat - latitude) / latitudeDelta) * height + (zoom.y + zoom.height - top) / 2,
+  });
 }
 
 async function* firstRun(app: App): Leg {
@@ -130,6 +135,12 @@ async function* daysLater(app: App): Leg {
   yield 'favourite-open';
   await app.scrollAndTap('station-close');
   await app.tap('tab-favourites');
+  // Opinet drops the station.
+  Object.assign(hardStations(app.device.stations)[0] ?? {}, { id: 'other' });
+  await app.setOnline(true);
+  await app.tap('refresh-favourites');
+  await app.wait(TOAST_MS);
+  yield 'favourite-not-found';
   for (const [index, button] of app.testIDs(/^delete-/).entries()) {
     await app.scrollAndTap(button);
     if (index === 0) yield 'undo';
@@ -140,6 +151,9 @@ async function* daysLater(app: App): Leg {
   yield 'settings';
   await app.drag('default-fuel-last-used', { y: -FAR });
   yield 'settings-end';
+  standAt(app, app.device.stations[0], ROUGH_METRES);
+  await app.tap('tab-map', 'locate');
+  yield 'approximate';
 }
 
 /** Takes a first launch on a new device, and pauses at each stop. */

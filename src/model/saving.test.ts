@@ -85,6 +85,12 @@ test.each([
   });
 });
 
+test('a further station does not stand in for one whose list is contradicted', () => {
+  const guro = list([row('A', 1750, 3), row('B', 1800, 1)], { fetchedAt: minute(-5) });
+  const risen = { ...detailReply('A', { GASOLINE: 1790 }), station: guro.rows[0].station };
+  expect(adviceOn(bookOf(guro, risen)).baseline).toBeNull();
+});
+
 test('nothing is said of a list that is far away', () => {
   const book = bookOf(list([row('A', 1700, 10.2), row('B', 1800, 10.1)]));
   expect(adviceOn(book)).toEqual({ baseline: null, savings: [null, null] });

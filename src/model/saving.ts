@@ -22,10 +22,11 @@ function isOnExpressway({ brand, name, roadAddress }: Station): boolean {
   );
 }
 
-/** The price, if a fresh reply vouches for it and the station is an ordinary drive away. */
-function comparablePrice(book: PriceBook, quote: Quote, now: number): number | null {
-  const { station, fuel, priceKrw, caution } = quote;
-  if (caution || isOnExpressway(station)) return null;
+const isComparable = ({ station, caution }: Quote): boolean => !caution && !isOnExpressway(station);
+
+/** The price, if a fresh detail gives it or, without one, a list that nothing contradicts. */
+function currentPrice(book: PriceBook, quote: Quote, now: number): number | null {
+  const { station, fuel, priceKrw } = quote;
   const detail = book.details.get(station.id);
   const isCurrent =
     detail && isFresh(detail, now)
@@ -51,8 +52,10 @@ export function findBaseline(
     .flatMap((list) => list.rows.map((row) => ({ list, row })));
   for (const listing of nearestFirst(listings, ({ row }) => metresBetween(position, row.station))) {
     const quote = newestQuote(book, rowQuote(book, listing, now), now);
-    const priceKrw = comparablePrice(book, quote, now);
-    if (priceKrw) return { station: quote.station, priceKrw };
+    if (!isComparable(quote)) continue;
+    // If this one's price may have changed, a further station is still not her nearest.
+    const priceKrw = currentPrice(book, quote, now);
+    return priceKrw ? { station: quote.station, priceKrw } : null;
   }
   return null;
 }
@@ -63,7 +66,7 @@ export function tankSaving(
   { quote, baseline, position }: { quote: Quote; baseline: PricedStation; position: LatLng },
   now: number,
 ): number | null {
-  const priceKrw = comparablePrice(book, quote, now);
+  const priceKrw = isComparable(quote) && currentPrice(book, quote, now);
   if (!priceKrw) return null;
   const extraM = metresBetween(position, quote.station) - metresBetween(position, baseline.station);
   const driveKrw = (Math.max(2 * extraM, 0) / METRES_PER_LITRE) * baseline.priceKrw;

@@ -83,6 +83,16 @@ test('a list far from the driver has no "Nearest" and no saving', async () => {
   ]);
 });
 
+test('an old list has no "Nearest", though a fresh list holds one of its stations', async () => {
+  phone.location.position = first;
+  await launchIn();
+  await leaveFor(25 * MINUTE);
+  for (const step of ['area-chip', 'region-01', 'entire-region', 'locate']) await tap(step);
+  expect(rows()[0]).toHaveTextContent(/Nearest/);
+  await wait(6 * MINUTE);
+  expect(rows()[0]).toHaveTextContent(/^1가람주유소1,659.* 0 m/);
+});
+
 test('the tie line offers a station that is nearer than all ten, and opens it', async () => {
   const tied = { ...stationNamed('해솔'), lat: 37.4924, lng: 126.8621, prices: { GASOLINE: 1765 } };
   changeStation(tied, tied);

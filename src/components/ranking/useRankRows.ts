@@ -2,11 +2,13 @@ import { useMemo } from 'react';
 
 import { useAppStore } from '@/hooks/useAppStore';
 import { useBaseline } from '@/hooks/useBaseline';
+import { useBookValue } from '@/hooks/useBookValue';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useChosenFuel, usePrecisePosition } from '@/hooks/useSelection';
 import { formatAmount, formatMetres, joinFacts } from '@/i18n/formats';
 import { districtOf, townOf } from '@/model/areas/address';
 import { findArea } from '@/model/areas/areas';
+import { isFresh } from '@/model/freshness';
 import { metresBetween } from '@/model/geo';
 import type { TopTen } from '@/model/ranking';
 import { stationNames } from '@/model/shortName';
@@ -30,7 +32,12 @@ export type RankRowText = {
 export function useRankRows(topTen: TopTen | undefined): readonly RankRowText[] | undefined {
   const formatters = useFormatters();
   const position = usePrecisePosition();
-  const nearestId = useBaseline(useChosenFuel())?.station.id;
+  const baseline = useBaseline(useChosenFuel());
+  // An old list's stations are no candidates, so one of them may be nearer than the baseline.
+  const nearestId = useBookValue((book, now) => {
+    const list = topTen && book.lists.get(topTen.key);
+    return list && isFresh(list, now) ? baseline?.station.id : undefined;
+  });
   const favourites = useAppStore('favourites', (state) => state.favourites);
 
   return useMemo(() => {

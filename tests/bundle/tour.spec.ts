@@ -16,6 +16,7 @@ const SIGNS = {
   'favourite-open': 'station-retry',
   undo: 'toast-undo',
   approximate: 'toast-action',
+  crash: 'crash-back',
 };
 
 for (const [phone, settings] of PHONES) {

@@ -29,7 +29,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
         <EmptyState
           icon={TriangleAlert}
           text={t('crash.message')}
-          action={{ text: t('crash.back'), onPress: goBack }}
+          action={{ text: t('crash.back'), testID: 'crash-back', onPress: goBack }}
         />
       </View>
     </ThemedRoot>

@@ -10,7 +10,7 @@ type EmptyStateProps = {
   /** Left out where there is little room. */
   icon?: LucideIcon;
   text: string;
-  action?: { text: string; onPress: () => void };
+  action?: { text: string; testID?: string; onPress: () => void };
 };
 
 /** An empty or failed state, and what to do about it. */

@@ -66,9 +66,14 @@ export class App {
     return this;
   }
 
-  /** Only the device, with its storage, survives. */
-  restart(afterMs = 0): Promise<App> {
-    return new App(this.bundle, this.device, this.launchTime + this.clock.now + afterMs).launch();
+  /** Only the device, with its storage, survives. `settings` are laid over the build's. */
+  restart(afterMs = 0, settings = {}): Promise<App> {
+    const { code, appConfig } = this.bundle;
+    const bundle = {
+      code,
+      appConfig: { ...appConfig, extra: { ...appConfig.extra, ...settings } },
+    };
+    return new App(bundle, this.device, this.launchTime + this.clock.now + afterMs).launch();
   }
 
   wait(ms = SETTLE_MS): Promise<void> {

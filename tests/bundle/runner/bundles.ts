@@ -12,7 +12,7 @@ import {
 } from '../../../scripts/builds/sandbox';
 
 /** A bundle as JavaScript, and the app config that its native build would embed. */
-export type Bundle = { code: string; appConfig: object };
+export type Bundle = { code: string; appConfig: { extra?: object } };
 
 const APP_CONFIG = 'app-config.json';
 

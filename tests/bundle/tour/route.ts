@@ -156,6 +156,18 @@ async function* daysLater(app: App): Leg {
   yield 'approximate';
 }
 
+async function* breakdowns(app: App): Leg {
+  await app.wait(TOAST_MS);
+  await app.tap('tab-favourites');
+  yield 'favourites-damaged';
+  // The list's time is then an error while rendering.
+  app.realm.evaluate('Date.prototype.getTimezoneOffset = null');
+  await app.tap('tab-map', 'refresh');
+  await app.wait();
+  app.device.errors.splice(0);
+  yield 'crash';
+}
+
 /** Takes a first launch on a new device, and pauses at each stop. */
 export async function* tour(first: App): AsyncGenerator<Stop> {
   hardStations(first.device.stations).forEach(harden);
@@ -163,4 +175,8 @@ export async function* tour(first: App): AsyncGenerator<Stop> {
     for await (const name of leg(first)) yield { name, app: first };
   const app = await first.restart(TWO_DAYS_MS);
   for await (const name of daysLater(app)) yield { name, app };
+  app.device.storage.set('live/favourites/3', '[{');
+  const damaged = await app.restart();
+  for await (const name of breakdowns(damaged)) yield { name, app: damaged };
+  yield { name: 'unconfigured', app: await damaged.restart(0, { opinetKey: '' }) };
 }

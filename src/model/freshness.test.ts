@@ -1,5 +1,5 @@
 import { minute, NOON } from '../../tests/faults/clock';
-import { isFresh, isNewer } from './freshness';
+import { isFresh, isMoreRecent } from './freshness';
 
 test.each([
   [0, true],
@@ -20,5 +20,5 @@ test.each([
   ['a newer reply', minute(-5), false],
   ['a reply from before the clock was put back', minute(60), true],
 ])('a reply of ten minutes ago is newer than %s: %s → %s', (_, fetchedAt, verdict) => {
-  expect(isNewer({ fetchedAt: minute(-10) }, { fetchedAt }, NOON)).toBe(verdict);
+  expect(isMoreRecent({ fetchedAt: minute(-10) }, { fetchedAt }, NOON)).toBe(verdict);
 });

@@ -14,6 +14,6 @@ export function isFresh({ fetchedAt }: Fetched, now: number): boolean {
   return ageOf(fetchedAt, now) < FRESH_FOR_MS;
 }
 
-export function isNewer(a: Fetched, b: Fetched, now: number): boolean {
+export function isMoreRecent(a: Fetched, b: Fetched, now: number): boolean {
   return ageOf(a.fetchedAt, now) < ageOf(b.fetchedAt, now);
 }

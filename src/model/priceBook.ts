@@ -1,6 +1,6 @@
 import { memoize } from '@/utils/memoize';
 
-import { isNewer } from './freshness';
+import { isMoreRecent } from './freshness';
 import type { SavedDetail } from './savedDetail';
 import type { ListQuery, ListRow, SavedList } from './savedList';
 
@@ -42,7 +42,7 @@ export function addList(book: PriceBook, list: SavedList, keyInUse?: string): Pr
 /** A station's sheet and its favourite can both ask, and be answered out of order. */
 export function addDetail(book: PriceBook, detail: SavedDetail, now: number): PriceBook {
   const saved = book.details.get(detail.stationId);
-  if (saved && isNewer(saved, detail, now)) return book;
+  if (saved && isMoreRecent(saved, detail, now)) return book;
   return { ...book, details: withLatest(book.details, [detail.stationId, detail]) };
 }
 

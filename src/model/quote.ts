@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { ageOf, isFresh, isNewer } from './freshness';
+import { ageOf, isFresh, isMoreRecent } from './freshness';
 import { FUEL_TYPES, type FuelType } from './fuel';
 import { PriceSchema } from './price';
 import { listingsOf, type Listing, type PriceBook } from './priceBook';
@@ -77,18 +77,18 @@ export function cautionOf(book: PriceBook, quote: Quote, now: number): Caution |
   if (reported === 'notFound' || reported === 'withdrawn') {
     const listedSince = [quote, ...listingsOf(book, station.id).map(({ list }) => list)]
       .filter((each) => reported === 'notFound' || each.fuel === fuel)
-      .some((each) => detail && isNewer(each, detail, now));
+      .some((each) => detail && isMoreRecent(each, detail, now));
     if (!listedSince) return reported;
   }
 
   const prices = savedPrices(book, quote, now);
   const newest = prices.find(({ isValid }) => isValid);
-  if (newest && newest.priceKrw !== priceKrw && !isNewer(quote, newest, now)) return 'changed';
+  if (newest && newest.priceKrw !== priceKrw && !isMoreRecent(quote, newest, now)) return 'changed';
 
   const compared = prices.find(({ isCompared }) => isCompared);
   const isMarked = prices
     .filter((each) => each.isUnusual && each.priceKrw === priceKrw)
-    .some((each) => isFresh(each, now) || !compared || !isNewer(compared, each, now));
+    .some((each) => isFresh(each, now) || !compared || !isMoreRecent(compared, each, now));
   if (quote.isUnusual || isMarked) return 'unusual';
   return reported === 'oldReport' ? reported : null;
 }
@@ -107,7 +107,7 @@ export function rowQuote(book: PriceBook, { list, row }: Listing, now: number): 
 /** The newest valid price: that of a saved reply, or else the one already known. */
 export function newestQuote(book: PriceBook, known: Quote, now: number): Quote {
   const since = savedPrices(book, known, now).filter(
-    (each) => each.isValid && !isNewer(known, each, now),
+    (each) => each.isValid && !isMoreRecent(known, each, now),
   );
   const { station, priceKrw, fetchedAt } = since[0] ?? known;
   const isSamePrice = priceKrw === known.priceKrw;

@@ -1,7 +1,7 @@
 // Whether a saved reply can still stand in for a call.
 import { districtOf } from './areas/address';
 import { districtsOf } from './areas/areas';
-import { isFresh, isNewer } from './freshness';
+import { isFresh, isMoreRecent } from './freshness';
 import { invalidBelow } from './price';
 import { listingsOf, listKey, type PriceBook } from './priceBook';
 import { newestQuote, rowQuote } from './quote';
@@ -38,7 +38,7 @@ export function isContradicted(book: PriceBook, list: SavedList, now: number): b
     hasChangedPrice(book, list, now) ||
     overlapping
       .flatMap(({ code }) => book.lists.get(listKey({ areaCode: code, fuel })) ?? [])
-      .filter((other) => isNewer(other, list, now))
+      .filter((other) => isMoreRecent(other, list, now))
       .some((other) => lacksStation(list, other) || lacksStation(other, list))
   );
 }
@@ -52,6 +52,6 @@ export function freshList(book: PriceBook, query: ListQuery, now: number): Saved
 export function isDetailContradicted(book: PriceBook, detail: SavedDetail, now: number): boolean {
   return listingsOf(book, detail.stationId).some(
     ({ list, row }) =>
-      row.priceKrw !== detail.prices[list.fuel]?.priceKrw && isNewer(list, detail, now),
+      row.priceKrw !== detail.prices[list.fuel]?.priceKrw && isMoreRecent(list, detail, now),
   );
 }

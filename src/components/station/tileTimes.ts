@@ -1,4 +1,4 @@
-import { isFresh, isNewer } from '@/model/freshness';
+import { isFresh, isMoreRecent } from '@/model/freshness';
 import type { Quote } from '@/model/quote';
 import type { Timestamp } from '@/model/station';
 
@@ -16,5 +16,5 @@ export function hasOwnTime(other: Quote, lead: Quote, now: number): boolean {
 export function sharedTime(lead: Quote, others: readonly Quote[], now: number): Timestamp | null {
   const undated = others.filter((each) => shownPrice(each, false) && !hasOwnTime(each, lead, now));
   const quotes = lead.priceKrw ? [lead, ...undated] : undated;
-  return quotes.sort((a, b) => (isNewer(a, b, now) ? 1 : -1))[0]?.fetchedAt ?? null;
+  return quotes.sort((a, b) => (isMoreRecent(a, b, now) ? 1 : -1))[0]?.fetchedAt ?? null;
 }

@@ -6,12 +6,17 @@ import { invalidBelow } from './price';
 import { listingsOf, listKey, type PriceBook } from './priceBook';
 import { newestQuote, rowQuote } from './quote';
 import type { SavedDetail } from './savedDetail';
-import { RANKING_LENGTH, type ListQuery, type SavedList } from './savedList';
+import { RANKING_LENGTH, type ListQuery, type ListRow, type SavedList } from './savedList';
 
 /** Whether a station that is in the ten, ties with them or now belongs there has a newer price. */
 function hasChangedPrice(book: PriceBook, list: SavedList, now: number): boolean {
   const tenthKrw = list.rows[RANKING_LENGTH - 1]?.priceKrw ?? Infinity;
-  return list.rows.some((row) => {
+  const mayDiffer = ({ station: { id }, priceKrw }: ListRow): boolean =>
+    book.details.has(id) ||
+    listingsOf(book, id).some(
+      (each) => each.list.fuel === list.fuel && each.row.priceKrw !== priceKrw,
+    );
+  return list.rows.filter(mayDiffer).some((row) => {
     const quote = rowQuote(book, { list, row }, now);
     const newKrw = quote.caution === 'changed' && newestQuote(book, quote, now).priceKrw;
     return newKrw && Math.min(row.priceKrw, newKrw) <= tenthKrw;

@@ -1,11 +1,13 @@
 import { findArea, type Area } from '@/model/areas/areas';
 import { updateFavourite, type Favourite } from '@/model/favourite';
+import { FUEL_TYPES } from '@/model/fuel';
 import { areaCodeOf, type Prefs } from '@/model/prefs';
 import { listKey, type PriceBook } from '@/model/priceBook';
 import { newestQuote, withCaution, type Quote } from '@/model/quote';
 import { rankList, type TopTen } from '@/model/ranking';
 import type { ListQuery } from '@/model/savedList';
 import { keepIfEqual } from '@/utils/keepIfEqual';
+import { memoize } from '@/utils/memoize';
 
 export const FAVOURITES_REQUEST = 'favourites';
 
@@ -26,19 +28,21 @@ export function selectListKey(prefs: Prefs): string {
   return query ? listKey(query) : '';
 }
 
-let lastRanking: { book: PriceBook; key: string; topTen: TopTen | undefined } | undefined;
+/** The last ranking of each recent list, so that a switch of fuel and back builds no text again. */
+const lastRankingOf = memoize(
+  (_key: string): { book?: PriceBook; topTen?: TopTen } => ({}),
+  FUEL_TYPES.length,
+);
 
-/** Ranks again only when the book or the key changes, and keeps the same object if the ten do not. */
+/** Ranks again only when the book changes, and keeps the same object if the ten do not. */
 export function selectTopTen(book: PriceBook, key: string): TopTen | undefined {
-  if (lastRanking?.book === book && lastRanking.key === key) return lastRanking.topTen;
-  const list = book.lists.get(key);
-  const previous = lastRanking?.key === key ? lastRanking.topTen : undefined;
-  lastRanking = {
-    book,
-    key,
-    topTen: list && keepIfEqual(previous, rankList(book, list, Date.now())),
-  };
-  return lastRanking.topTen;
+  const last = lastRankingOf(key);
+  if (last.book !== book) {
+    const list = book.lists.get(key);
+    last.book = book;
+    last.topTen = list && keepIfEqual(last.topTen, rankList(book, list, Date.now()));
+  }
+  return last.topTen;
 }
 
 /** A price on the station sheet. It keeps the mark that it was tapped with, and its favourite's. */

@@ -1,4 +1,5 @@
 import { MAX_CONTROL_TEXT_SCALE, TYPE_SCALE, type TypeSize } from '@/theme/metrics';
+import { memoize } from '@/utils/memoize';
 
 import { clamp } from './geometry';
 
@@ -27,14 +28,20 @@ const ADVANCES: Record<'regular' | 'bold', Advances> = {
 /** ㈜, the widest character in station names. */
 const OTHER_ADVANCE = 1.14;
 
+const emsOf = (advances: Advances): ((text: string) => number) =>
+  memoize((text: string) => {
+    let ems = 0;
+    for (const character of text) {
+      ems += advances.find(([characters]) => characters.test(character))?.[1] ?? OTHER_ADVANCE;
+    }
+    return ems;
+  });
+
+const EMS = { regular: emsOf(ADVANCES.regular), bold: emsOf(ADVANCES.bold) };
+
 /** An upper estimate in dp, for what must be sized before its text is drawn. */
-export function textWidth(text: string, fontSize: number, weight: keyof typeof ADVANCES): number {
-  const advances = ADVANCES[weight];
-  let ems = 0;
-  for (const character of text) {
-    ems += advances.find(([characters]) => characters.test(character))?.[1] ?? OTHER_ADVANCE;
-  }
-  return ems * fontSize;
+export function textWidth(text: string, fontSize: number, weight: keyof typeof EMS): number {
+  return EMS[weight](text) * fontSize;
 }
 
 /** How far one line of bold text in a control may grow with the device's text size, and still fit. */

@@ -5,7 +5,7 @@ import { metresBetween, type LatLng } from './geo';
 import { listingsOf, type PriceBook } from './priceBook';
 import { newestQuote, rowQuote, type Quote } from './quote';
 import type { RankedStation, TopTen } from './ranking';
-import { freshList } from './staleness';
+import { freshDetail, freshList } from './staleness';
 import type { PricedStation, Station } from './station';
 
 export const TANK_LITRES = 50;
@@ -27,13 +27,12 @@ const isComparable = ({ station, caution }: Quote): boolean => !caution && !isOn
 /** The price, if a fresh detail gives it or, without one, a list that nothing contradicts. */
 function currentPrice(book: PriceBook, quote: Quote, now: number): number | null {
   const { station, fuel, priceKrw } = quote;
-  const detail = book.details.get(station.id);
-  const isCurrent =
-    detail && isFresh(detail, now)
-      ? detail.prices[fuel]?.priceKrw === priceKrw
-      : listingsOf(book, station.id).some(
-          ({ list }) => list.fuel === fuel && freshList(book, list, now),
-        );
+  const detail = freshDetail(book, station.id, now);
+  const isCurrent = detail
+    ? detail.prices[fuel]?.priceKrw === priceKrw
+    : listingsOf(book, station.id).some(
+        ({ list }) => list.fuel === fuel && freshList(book, list, now),
+      );
   return isCurrent ? priceKrw : null;
 }
 

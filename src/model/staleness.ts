@@ -11,6 +11,7 @@ import { RANKING_LENGTH, type ListQuery, type ListRow, type SavedList } from './
 /** Whether a station that is in the ten, ties with them or now belongs there has a newer price. */
 function hasChangedPrice(book: PriceBook, list: SavedList, now: number): boolean {
   const tenthKrw = list.rows[RANKING_LENGTH - 1]?.priceKrw ?? Infinity;
+  // Spares most rows the work of a quote.
   const mayDiffer = ({ station: { id }, priceKrw }: ListRow): boolean =>
     book.details.has(id) ||
     listingsOf(book, id).some(
@@ -52,6 +53,15 @@ export function isContradicted(book: PriceBook, list: SavedList, now: number): b
 export function freshList(book: PriceBook, query: ListQuery, now: number): SavedList | undefined {
   const list = book.lists.get(listKey(query));
   return list && isFresh(list, now) && !isContradicted(book, list, now) ? list : undefined;
+}
+
+export function freshDetail(
+  book: PriceBook,
+  stationId: string,
+  now: number,
+): SavedDetail | undefined {
+  const detail = book.details.get(stationId);
+  return detail && isFresh(detail, now) ? detail : undefined;
 }
 
 export function isDetailContradicted(book: PriceBook, detail: SavedDetail, now: number): boolean {

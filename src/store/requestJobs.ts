@@ -1,10 +1,9 @@
 import { requestInBatch } from '@/api/batch';
 import type { FuelSource } from '@/api/fuelSource';
-import { isFresh } from '@/model/freshness';
 import { addDetail, addList, listKey } from '@/model/priceBook';
 import { judgeDetail, notFoundDetail, type SavedDetail } from '@/model/savedDetail';
 import { judgeList, type ListQuery, type SavedList } from '@/model/savedList';
-import { freshList, isDetailContradicted } from '@/model/staleness';
+import { freshDetail, freshList, isDetailContradicted } from '@/model/staleness';
 
 import type { FetchError } from './fetchError';
 import { createMergedLoader, isMergedRegion } from './mergedRegions';
@@ -105,9 +104,9 @@ export function createRequestJobs(
     return failures.map(({ kind }) => kind);
   }
 
-  function freshDetail(id: string): SavedDetail | undefined {
-    const detail = book.getState().details.get(id);
-    return detail && isFresh(detail, Date.now()) && !outdated.has(detail) ? detail : undefined;
+  function reusableDetail(id: string): SavedDetail | undefined {
+    const detail = freshDetail(book.getState(), id, Date.now());
+    return detail && !outdated.has(detail) ? detail : undefined;
   }
 
   return {
@@ -122,7 +121,7 @@ export function createRequestJobs(
     station(reason) {
       const id = session.getState().activeStation?.stationId;
       if (!id) return null;
-      const detail = freshDetail(id);
+      const detail = reusableDetail(id);
       // Only a tap acts on this, or a list that lags behind the details would be chased for ever.
       const isContradicted =
         reason === 'choice' && detail && isDetailContradicted(book.getState(), detail, Date.now());
@@ -133,9 +132,9 @@ export function createRequestJobs(
     favourites() {
       const ids = favourites.getState().favourites.map(({ stationId }) => stationId);
       const run: RequestJob['run'] = async ({ signal, tap }) => {
-        if (tap === 'refresh' || ids.every(freshDetail)) outdateDetails();
+        if (tap === 'refresh' || ids.every(reusableDetail)) outdateDetails();
         const errors = await loadDetails(
-          ids.filter((id) => !freshDetail(id)),
+          ids.filter((id) => !reusableDetail(id)),
           signal,
         );
         return errors.length > 0 && errors.length < ids.length ? 'partial' : errors[0];

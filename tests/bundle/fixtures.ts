@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { App } from './runner/app';
-import { bundleFolder, readBundle } from './runner/bundles';
+import { bundleFolder, readBundle, withSettings } from './runner/bundles';
 import { Device } from './runner/device';
 
 export { expect };
@@ -17,13 +17,8 @@ export const test = base.extend({
   },
   /** Laid over those in the bundle's app config. */
   buildSettings: [{}, { option: true }],
-  bundle: ({ platform, buildSettings }, run) => {
-    const { code, appConfig } = readBundle(bundleFolder('current'), platform);
-    return run({
-      code,
-      appConfig: { ...appConfig, extra: { ...appConfig.extra, ...buildSettings } },
-    });
-  },
+  bundle: ({ platform, buildSettings }, run) =>
+    run(withSettings(readBundle(bundleFolder('current'), platform), buildSettings)),
   app: async ({ bundle, device }, run) => run(await new App(bundle, device).launch()),
 });
 

@@ -37,12 +37,13 @@ export function StationWarnings(props: StationWarningsProps): ReactElement | nul
   const fetchError = useFetchError(key);
   const isPending = useIsPending(key);
 
-  const isSettled = !isPending && !(detail && isFresh(detail, now));
+  const hasFreshDetail = detail !== undefined && isFresh(detail, now);
+  const isSettled = !isPending && !hasFreshDetail;
   const error = isSettled ? fetchError : null;
   const isStale = isSettled && !error && !isFresh(quote, now);
   const change = priceKrw && tappedKrw ? priceKrw - tappedKrw : 0;
   // A list that lags behind the details has brought the old price back.
-  const reported = detail && isFresh(detail, now) ? detail.prices[quote.fuel] : null;
+  const reported = hasFreshDetail ? detail.prices[quote.fuel] : null;
   const isDisputed = reported?.isValid && reported.priceKrw !== priceKrw && change === 0;
   const text = [
     caution === 'notFound' && t('station.gone'),

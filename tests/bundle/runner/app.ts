@@ -1,4 +1,4 @@
-import type { Bundle } from './bundles';
+import { withSettings, type Bundle } from './bundles';
 import { Clock, FRAME_MS } from './clock';
 import type { Device } from './device';
 import { TOUCH_SLOP, type Finger } from './finger';
@@ -68,11 +68,7 @@ export class App {
 
   /** Only the device, with its storage, survives. `settings` are laid over the build's. */
   restart(afterMs = 0, settings = {}): Promise<App> {
-    const { code, appConfig } = this.bundle;
-    const bundle = {
-      code,
-      appConfig: { ...appConfig, extra: { ...appConfig.extra, ...settings } },
-    };
+    const bundle = withSettings(this.bundle, settings);
     return new App(bundle, this.device, this.launchTime + this.clock.now + afterMs).launch();
   }
 

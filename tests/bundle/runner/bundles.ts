@@ -48,3 +48,8 @@ export function readBundle(folder: string, platform: Platform): Bundle {
     appConfig: JSON.parse(readFileSync(join(folder, APP_CONFIG), 'utf8')),
   };
 }
+
+/** The same code, with `settings` laid over those in its app config. */
+export function withSettings({ code, appConfig }: Bundle, settings: object): Bundle {
+  return { code, appConfig: { ...appConfig, extra: { ...appConfig.extra, ...settings } } };
+}

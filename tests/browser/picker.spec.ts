@@ -77,3 +77,19 @@ test('each step starts at its top, and Back ends a search at step 2', async ({ a
   await page.keyboard.press('Enter');
   await expect(app.get('area-chip')).toHaveText('Seoul · Guro-gu');
 });
+
+test('a search typed over a scrolled list keeps every letter', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 420 });
+  await app.open();
+  await app.tap('area-chip');
+  await app.settle();
+  await app.get('region-09').scrollIntoViewIfNeeded();
+  await app.settle();
+  await expect(app.get('region-01')).not.toBeInViewport();
+
+  // The first letter scrolls the list back to its top.
+  await app.get('area-search').pressSequentially('guro', { delay: 150 });
+  await expect(app.get('area-search')).toHaveValue('guro');
+  await page.keyboard.press('Enter');
+  await expect(app.get('area-chip')).toHaveText('Seoul · Guro-gu');
+});

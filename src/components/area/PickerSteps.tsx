@@ -8,7 +8,7 @@ import {
   type ReactElement,
   type RefObject,
 } from 'react';
-import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View, type TextInput } from 'react-native';
 
 import { addBackHandler } from '@/device/backButton';
 import { useKeyboardHeight } from '@/device/keyboard';
@@ -26,6 +26,9 @@ import { SearchField } from './SearchField';
 import { SheetScrollView } from '../ui/SheetScrollView';
 
 const TYPING_PAUSE_MS = 700;
+
+// React Native Web takes any scroll for a drag, so a search's own scroll would end the typing.
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 const styles = StyleSheet.create({ dialog: { flex: 1 } });
 
@@ -94,7 +97,7 @@ export function PickerSteps({ heading: headingRef, isOpen }: PickerStepsProps): 
       <SheetScrollView
         ref={scroller}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
       >
         <AreaList region={region} matches={matches} onOpenRegion={showStep} />

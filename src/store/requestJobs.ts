@@ -119,7 +119,7 @@ export function createRequestJobs(
     },
 
     station(reason) {
-      const id = session.getState().activeStation?.stationId;
+      const id = session.getState().activeStation?.tapped.station.id;
       if (!id) return null;
       const detail = reusableDetail(id);
       // Only a tap acts on this, or a list that lags behind the details would be chased for ever.

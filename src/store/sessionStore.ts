@@ -14,7 +14,6 @@ export type UserPosition = {
 
 /** The station whose sheet is open. */
 export type ActiveStation = {
-  stationId: string;
   /** The price that was tapped. The station may since have left every list. */
   tapped: Quote;
   isFromFavourites: boolean;

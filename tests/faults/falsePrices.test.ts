@@ -215,8 +215,7 @@ describe('a favourite', () => {
 
     expect([app.listKey(), opinet.takeCalls()]).toEqual(['0116|GASOLINE', [far]]);
     expect(app.session().activeStation).toMatchObject({
-      stationId: far,
-      tapped: { fuel: 'DIESEL' },
+      tapped: { station: { id: far }, fuel: 'DIESEL' },
     });
     expect(app.quote(far, 'DIESEL').priceKrw).toBe(served(far).prices.D047);
     expect((await app.restart()).favourites().favourites).toMatchObject([{ fuel: 'DIESEL' }]);

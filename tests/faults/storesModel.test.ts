@@ -150,7 +150,8 @@ const STEPS = {
     anyIndex,
     (sim, index) => {
       if (index % 3 > 0) sim.open(index);
-      const { stationId, tapped } = sim.app.session().activeStation ?? {};
+      const { tapped } = sim.app.session().activeStation ?? {};
+      const stationId = tapped?.station.id;
       const savedIndex = sim.starred.findIndex((each) => each.stationId === stationId);
       if (savedIndex >= 0) sim.remove(savedIndex);
       else if (stationId) sim.insert({ stationId, fuel: tapped.fuel }, 0);

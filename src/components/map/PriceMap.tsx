@@ -34,7 +34,7 @@ export function PriceMap({ layout }: PriceMapProps): ReactElement {
   const area = useChosenArea();
   const hasList = Boolean(useTopTen()?.items.length);
   const { openStation } = useAppActions();
-  const activeStationId = useAppStore('session', (session) => session.activeStation?.stationId);
+  const activeStationId = useAppStore('session', (now) => now.activeStation?.tapped.station.id);
   const userPosition = useAppStore('session', (session) => session.userPosition?.position);
   const reduceMotion = useAppStore('session', (session) => session.reduceMotion);
   const { camera, isOffFit, onUserMove, zoomBy, refit } = useMapCamera(layout);

@@ -29,7 +29,7 @@ export function StationSheet(): ReactElement | null {
   // The last station stays on the sheet while it slides away.
   const [shown, setShown] = useState(activeStation);
   if (activeStation && activeStation !== shown) setShown(activeStation);
-  const stationId = shown?.stationId ?? '';
+  const stationId = shown?.tapped.station.id ?? '';
   const { heading, enter } = useSheetFocus(activeStation !== null, stationId);
 
   const scrollView = useRef<BottomSheetScrollViewMethods>(null);

@@ -30,7 +30,8 @@ export function createFavouriteActions(context: ActionContext): FavouriteActions
       const { activeStation } = session.getState();
       if (!activeStation) return;
       triggerHaptic('impact');
-      const { stationId, tapped } = activeStation;
+      const { tapped } = activeStation;
+      const stationId = tapped.station.id;
       const quote = selectSheetQuote(book.getState(), [], tapped, Date.now());
       report(await toggle({ ...quote, createdAt: new Date().toISOString(), stationId }));
     },

@@ -72,7 +72,7 @@ test.each([
   [
     'an open station',
     () => app.actions.openStation('S00'),
-    { activeStation: { stationId: 'S00' } },
+    { activeStation: { tapped: { station: { id: 'S00' } } } },
   ],
   ['another tab', () => app.actions.setMapInFront(false), { isMapInFront: false }],
 ])('a late fix draws the dot, and leaves %s and the area alone', async (_, meanwhile, session) => {

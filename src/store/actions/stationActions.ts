@@ -22,7 +22,7 @@ export function createStationActions(context: ActionContext): StationActions {
 
   function open(tapped: Quote, isFromFavourites: boolean): void {
     hideToast('station');
-    session.setState({ activeStation: { stationId: tapped.station.id, tapped, isFromFavourites } });
+    session.setState({ activeStation: { tapped, isFromFavourites } });
     revalidate('choice', ['station']);
     context.triggerHaptic('impact');
   }
@@ -30,7 +30,7 @@ export function createStationActions(context: ActionContext): StationActions {
   return {
     openStation(stationId) {
       // A tap on the open station's own marker must not change its fuel.
-      if (session.getState().activeStation?.stationId === stationId) {
+      if (session.getState().activeStation?.tapped.station.id === stationId) {
         return revalidate('choice', ['station']);
       }
       const list = book.getState().lists.get(selectListKey(prefs.getState()));

@@ -59,7 +59,6 @@ async function main(): Promise<void> {
   const pattern = new RegExp(positionals[0] ?? '');
   const colourScheme = values.dark ? 'dark' : 'light';
 
-  process.env.TZ = 'Asia/Seoul';
   await buildBundles();
   const browser = await chromium.launch({ executablePath: chromiumPath() });
   try {

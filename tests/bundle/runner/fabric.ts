@@ -15,6 +15,13 @@ const nodeOf = (handle: Handle): ShadowNode => nativeState.get(handle) as Shadow
 export const viewOf = (views: Views, handle: Handle): View | undefined =>
   views.byTag(nodeOf(handle).tag);
 
+export type Command = [handle: Handle, name: string, args: unknown[]];
+
+export function dispatchCommand(views: Views, [handle, name, args]: Command): void {
+  const view = viewOf(views, handle);
+  if (view) views.emit('command', view, name, args);
+}
+
 /** In the order in which `measure` reports them. */
 export function measurementOf(view?: View): Box & { pageX: number; pageY: number } {
   if (!view) return { x: 0, y: 0, width: 0, height: 0, pageX: 0, pageY: 0 };
@@ -52,10 +59,6 @@ export function uiManager(native: NativeSide): object {
     const node = nodeOf(handle);
     return realm.holding({ ...node, props: { ...node.props, ...props }, children });
   };
-  function dispatchCommand(handle: Handle, name: string, args: unknown[]): void {
-    const view = viewOf(views, handle);
-    if (view) views.emit('command', view, name, args);
-  }
   return nativeModule({
     ...measurements(native),
     createNode(tag: number, name: string, _root: number, props: Props, fiber: unknown) {
@@ -72,8 +75,8 @@ export function uiManager(native: NativeSide): object {
     appendChildToSet: (set: ShadowNode[], child: Handle) => set.push(nodeOf(child)),
     completeRoot: (_root: number, set: ShadowNode[]) => views.commit(set),
     // A command waits for the UI thread.
-    dispatchCommand: (...args: Parameters<typeof dispatchCommand>) =>
-      native.clock.after(0, () => dispatchCommand(...args)),
+    dispatchCommand: (...command: Command) =>
+      native.clock.after(0, () => dispatchCommand(views, command)),
     registerEventHandler: (dispatch: Dispatch) =>
       views.on('event', ({ tag }, type, event) =>
         native.clock.after(0, () => dispatch(fibers.get(tag), type, realm.copy(event))),

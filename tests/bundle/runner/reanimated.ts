@@ -2,7 +2,7 @@
 import { version } from 'react-native-reanimated/package.json';
 import featureFlags from 'react-native-reanimated/src/featureFlags/staticFlags.json';
 
-import { measurementOf, viewOf, type Handle } from './fabric';
+import { dispatchCommand, measurementOf, viewOf, type Command, type Handle } from './fabric';
 import { unpack } from './serializables';
 import { nativeModule, type NativeSide } from './standIns';
 import type { UiThread, Worklet } from './uiThread';
@@ -35,10 +35,7 @@ export function reanimatedModule(
       views.animate(
         all.map((each) => [viewOf(views, each.shadowNodeWrapper), ui.copy(each.updates)]),
       ),
-    _dispatchCommand(handle: Handle, name: string, args: unknown[]) {
-      const view = viewOf(views, handle);
-      if (view) views.emit('command', view, name, args);
-    },
+    _dispatchCommand: (...command: Command) => dispatchCommand(views, command),
   });
 
   const proxy = nativeModule({
